@@ -1,0 +1,20 @@
+import { join } from 'node:path';
+import type { Adapters } from '../../src/adapters/types';
+import { createManualNetwork, type ManualNetwork } from './manualNetwork';
+import { createMemorySecureStorage } from './memorySecureStorage';
+import { createNodeDatabase } from './nodeDatabase';
+import { createNodeFileStorage } from './nodeFileStorage';
+
+export interface NodeAdapters extends Pick<Adapters, 'database' | 'fileStorage' | 'secureStorage'> {
+  network: ManualNetwork;
+}
+
+/** The adapters that storage and sync need, for a device with no screen whose data is in `directory`. */
+export function createNodeAdapters(directory: string): NodeAdapters {
+  return {
+    database: createNodeDatabase(join(directory, 'databases')),
+    fileStorage: createNodeFileStorage(join(directory, 'files')),
+    network: createManualNetwork(),
+    secureStorage: createMemorySecureStorage(),
+  };
+}

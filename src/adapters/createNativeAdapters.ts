@@ -1,0 +1,22 @@
+import { expoDatabase } from './database';
+import { nativeDialogs } from './dialogs';
+import { nativeDocumentPicker } from './documentPicker';
+import { nativeFileStorage } from './fileStorage';
+import { expoNetwork } from './network';
+import { nativePrinter } from './printer';
+import { nativeSecureStorage } from './secureStorage';
+import { nativeShareSheet } from './shareSheet';
+import type { Adapters } from './types';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    database: expoDatabase,
+    dialogs: nativeDialogs,
+    documentPicker: nativeDocumentPicker,
+    fileStorage: nativeFileStorage,
+    network: expoNetwork,
+    printer: nativePrinter,
+    secureStorage: nativeSecureStorage,
+    shareSheet: nativeShareSheet,
+  };
+}

@@ -1,0 +1,32 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { nativeFileStorage } from './fileStorage';
+
+export interface PrintJob {
+  html: string;
+  widthPoints: number;
+  heightPoints: number;
+  /** A path in the file storage. */
+  outputPath: string;
+}
+
+export interface PrinterAdapter {
+  /** Prints `html` with zero margins into a PDF at `outputPath`. */
+  printToFile(job: PrintJob): Promise<void>;
+}
+
+export const nativePrinter: PrinterAdapter = {
+  async printToFile({ html, widthPoints, heightPoints, outputPath }) {
+    const { uri } = await printToFileAsync({
+      html,
+      width: widthPoints,
+      height: heightPoints,
+      margins: { top: 0, right: 0, bottom: 0, left: 0 },
+    });
+    try {
+      await nativeFileStorage.copyFromUri(uri, outputPath);
+    } finally {
+      new File(uri).delete();
+    }
+  },
+};

@@ -1,0 +1,20 @@
+import type { DatabaseAdapter } from './database';
+import type { DialogsAdapter } from './dialogs';
+import type { DocumentPickerAdapter } from './documentPicker';
+import type { FileStorageAdapter } from './fileStorage';
+import type { NetworkAdapter } from './network';
+import type { PrinterAdapter } from './printer';
+import type { SecureStorageAdapter } from './secureStorage';
+import type { ShareSheetAdapter } from './shareSheet';
+
+/** The device capabilities that an entry point passes to `App`. */
+export interface Adapters {
+  database: DatabaseAdapter;
+  dialogs: DialogsAdapter;
+  documentPicker: DocumentPickerAdapter;
+  fileStorage: FileStorageAdapter;
+  network: NetworkAdapter;
+  printer: PrinterAdapter;
+  secureStorage: SecureStorageAdapter;
+  shareSheet: ShareSheetAdapter;
+}

@@ -1,0 +1,94 @@
+import type { DatabaseAdapter, SqlConnection, SqlValue } from '../adapters/database';
+import { migrateDatabase } from './migrateDatabase';
+import { UndoHistory } from './UndoHistory';
+
+export interface SqlReader {
+  query<Result>(sql: string, parameters: SqlValue[]): Promise<Result[]>;
+}
+
+export interface Transaction extends SqlReader {
+  run(sql: string, parameters: SqlValue[]): Promise<void>;
+  /** Reports `topic` to the store's listeners if the transaction commits. See `topics.ts`. */
+  markChanged(productionId: string, topic: string): void;
+}
+
+/** The topics that a transaction changed, by production id. */
+export type ChangedTopics = Map<string, Set<string>>;
+
+/**
+ * One account's SQLite database. All access goes through one queue, because a connection has one
+ * transaction, which would otherwise absorb unrelated statements and lose them on rollback.
+ */
+export class LocalStore implements SqlReader {
+  readonly undoHistory = new UndoHistory();
+  private readonly listeners = new Set<(changedTopics: ChangedTopics) => void>();
+  private queueTail: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    private readonly connection: SqlConnection,
+    readonly getDeviceTime: () => number,
+  ) {}
+
+  static async open(
+    database: DatabaseAdapter,
+    name: string,
+    getDeviceTime: () => number = Date.now,
+  ): Promise<LocalStore> {
+    const connection = await database.open(name);
+    try {
+      await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+      await migrateDatabase(connection);
+    } catch (error) {
+      await connection.close();
+      throw error;
+    }
+    return new LocalStore(connection, getDeviceTime);
+  }
+
+  query<Result>(sql: string, parameters: SqlValue[]): Promise<Result[]> {
+    return this.enqueue(() => this.connection.query<Result>(sql, parameters));
+  }
+
+  /** `work` must use its `transaction` argument: a call on the store would wait for `work` for ever. */
+  runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
+    return this.enqueue(async () => {
+      const changedTopics: ChangedTopics = new Map();
+      let result: Result;
+      await this.connection.execute('BEGIN IMMEDIATE');
+      try {
+        result = await work({
+          query: (sql, parameters) => this.connection.query(sql, parameters),
+          run: (sql, parameters) => this.connection.run(sql, parameters),
+          markChanged: (productionId, topic) =>
+            changedTopics.set(
+              productionId,
+              (changedTopics.get(productionId) ?? new Set<string>()).add(topic),
+            ),
+        });
+        await this.connection.execute('COMMIT');
+      } catch (error) {
+        // SQLite rolls back by itself after some errors, such as a full disk; ROLLBACK then fails.
+        await this.connection.execute('ROLLBACK').catch(() => undefined);
+        throw error;
+      }
+      if (changedTopics.size > 0) for (const listener of this.listeners) listener(changedTopics);
+      return result;
+    });
+  }
+
+  /** Returns a function that removes the listener. */
+  subscribe(listener: (changedTopics: ChangedTopics) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  close(): Promise<void> {
+    return this.enqueue(() => this.connection.close());
+  }
+
+  private enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = this.queueTail.then(operation);
+    this.queueTail = result.catch(() => undefined);
+    return result;
+  }
+}
