@@ -1,0 +1,48 @@
+import { chromium, type Browser } from '@playwright/test';
+import cors from 'cors';
+import express from 'express';
+import { getChromiumLaunchOptions } from './chromium';
+import { startHttpService, type Service } from './listen';
+
+const POINTS_PER_INCH = 72;
+
+async function printHtml(
+  browser: Browser,
+  html: string,
+  widthPoints: number,
+  heightPoints: number,
+): Promise<Buffer> {
+  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+  try {
+    await page.setContent(html);
+    return await page.pdf({
+      width: `${widthPoints / POINTS_PER_INCH}in`,
+      height: `${heightPoints / POINTS_PER_INCH}in`,
+      printBackground: true,
+    });
+  } finally {
+    await page.close();
+  }
+}
+
+/** Stands in for expo-print in the preview: prints the HTML of `POST /print` with Chromium. */
+export async function startPrintService(port = 0): Promise<Service> {
+  let browserPromise: Promise<Browser> | undefined;
+  const app = express()
+    .use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/ }))
+    .post('/print', express.text({ limit: '200mb' }), async (request, response) => {
+      browserPromise ??= chromium.launch(getChromiumLaunchOptions());
+      const { width, height } = request.query;
+      response
+        .type('pdf')
+        .send(await printHtml(await browserPromise, request.body, Number(width), Number(height)));
+    });
+  const service = await startHttpService(app, port);
+  return {
+    url: service.url,
+    async stop() {
+      await service.stop();
+      await (await browserPromise)?.close();
+    },
+  };
+}
