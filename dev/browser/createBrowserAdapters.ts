@@ -1,0 +1,23 @@
+import { expoDatabase } from '../../src/adapters/database';
+import { expoNetwork } from '../../src/adapters/network';
+import type { Adapters } from '../../src/adapters/types';
+import { browserDialogs } from './browserDialogs';
+import { browserDocumentPicker } from './browserDocumentPicker';
+import { browserFileStorage } from './browserFileStorage';
+import { createBrowserPrinter } from './browserPrinter';
+import { browserSecureStorage } from './browserSecureStorage';
+import { browserShareSheet } from './browserShareSheet';
+
+/** expo-sqlite and expo-network run in a browser, so the preview uses the phone's adapters for those. */
+export function createBrowserAdapters({ printServiceUrl }: { printServiceUrl: string }): Adapters {
+  return {
+    database: expoDatabase,
+    dialogs: browserDialogs,
+    documentPicker: browserDocumentPicker,
+    fileStorage: browserFileStorage,
+    network: expoNetwork,
+    printer: createBrowserPrinter(printServiceUrl),
+    secureStorage: browserSecureStorage,
+    shareSheet: browserShareSheet,
+  };
+}

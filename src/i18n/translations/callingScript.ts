@@ -1,0 +1,1 @@
+export const callingScript = {} as const;

@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, fonts, spacing } from '../constants/theme';
+import type { Tone } from '../constants/tones';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** Secondary text at the trailing edge. */
+  value?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Must not be a control if the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = true,
+  isDestructive,
+  isDisabled,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
+      <View style={styles.texts}>
+        <AppText
+          color={isDestructive ? colors.dangerText : colors.text}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+      </View>
+      {value ? (
+        <AppText variant="secondary" numberOfLines={2} style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+      {onPress && hasChevron ? <Icon name="chevron-forward" size={18} color={colors.textSecondary} /> : null}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  title: { fontFamily: fonts.medium, fontSize: 16 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+});

@@ -1,0 +1,54 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+import { create } from 'zustand';
+
+const SUCCESS_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+
+interface Toast {
+  message: string;
+  /** Defaults to `success`. */
+  tone?: 'success' | 'warning' | 'danger' | 'neutral';
+  action?: { label: string; onPress: () => void };
+}
+
+interface ToastState {
+  toast: Toast | null;
+  hostIds: string[];
+  isSuspended: boolean;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [], isSuspended: false }));
+
+let dismissTimer: ReturnType<typeof setTimeout> | undefined;
+
+export function dismissToast(): void {
+  clearTimeout(dismissTimer);
+  useToastStore.setState({ toast: null });
+}
+
+function startDismissTimer(): void {
+  clearTimeout(dismissTimer);
+  const { toast, isSuspended } = useToastStore.getState();
+  if (!toast || isSuspended) return;
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  const isBrief = (toast.tone ?? 'success') === 'success' && !toast.action;
+  dismissTimer = setTimeout(dismissToast, isBrief ? SUCCESS_DURATION_MS : LONG_DURATION_MS);
+}
+
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+  startDismissTimer();
+}
+
+/** While suspended, as in show mode, the latest toast is held back until toasts resume. */
+export function setToastsSuspended(isSuspended: boolean): void {
+  useToastStore.setState({ isSuspended });
+  startDismissTimer();
+}
+
+/** Returns a function that unregisters the host. */
+export function registerToastHost(hostId: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () => useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+}
