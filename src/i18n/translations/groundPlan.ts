@@ -1,1 +1,9 @@
-export const groundPlan = {} as const;
+export const groundPlan = {
+  position: {
+    center: 'Centre',
+    stageLeft: '{{value}} stage left',
+    stageRight: '{{value}} stage right',
+    upstage: '{{length}} upstage',
+    downstageEdge: 'downstage edge',
+  },
+} as const;
