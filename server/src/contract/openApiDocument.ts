@@ -37,15 +37,15 @@ function describeResponses(operation: Operation): ZodOpenApiResponsesObject {
   const responses: ZodOpenApiResponsesObject = {};
   if (operation.isDownload) {
     const content = { '*/*': { schema: z.string().meta({ format: 'binary' }) } };
-    responses[200] = { description: 'The file', content };
-    responses[206] = { description: 'The requested range', content };
+    responses['200'] = { description: 'The file', content };
+    responses['206'] = { description: 'The requested range', content };
   } else {
     const content = operation.response && { 'application/json': { schema: operation.response } };
-    responses[operation.status] = { description: 'Success', content };
+    responses[`${operation.status}`] = { description: 'Success', content };
   }
   const codes = listErrorCodes(operation);
   for (const status of new Set(codes.map((code) => errorStatuses[code]))) {
-    responses[status] = {
+    responses[`${status}`] = {
       description: codes.filter((code) => errorStatuses[code] === status).join(', '),
       content: { 'application/json': { schema: errorBodySchema } },
     };

@@ -11,6 +11,8 @@ export interface Operation {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
+  /** The limit of a JSON body; 100 kB if unset. */
+  maxBodyBytes?: number;
   /** Replaces `body` in openapi.json where the handler validates a part of the request itself. */
   documentedBody?: { mediaType: string; schema: z.ZodType };
   status: 200 | 201 | 204;

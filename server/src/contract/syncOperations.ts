@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { uploadFieldsSchema, uploadRequestSchema, uploadStatusSchema } from '../schemas/files.js';
 import { idSchema } from '../schemas/primitives.js';
 import {
+  MAX_PUSH_BYTES,
   pullQuerySchema,
   pullResponseSchema,
   pushEnvelopeSchema,
@@ -25,6 +26,7 @@ export const syncOperations = {
     path: '/sync/push',
     summary: 'Apply queued changes, each with its own result',
     body: pushEnvelopeSchema,
+    maxBodyBytes: MAX_PUSH_BYTES,
     documentedBody: { mediaType: 'application/json', schema: pushRequestSchema },
     status: 200,
     response: pushResponseSchema,

@@ -29,3 +29,11 @@ export function createTextSchema(maxLength: number, minLength = 0): z.ZodString 
     )
     .meta({ minLength, maxLength });
 }
+
+/** Names the first few invalid values; a stroke can have thousands. */
+export function describeIssues(error: z.ZodError): string {
+  return error.issues
+    .slice(0, 3)
+    .map((issue) => `${issue.path.join('.') || 'value'}: ${issue.message}`)
+    .join('; ');
+}

@@ -45,6 +45,13 @@ export const changeSchema = z
   })
   .meta({ id: 'Change' });
 
+export const changeTargetSchema = changeSchema.pick({
+  id: true,
+  productionId: true,
+  entity: true,
+  entityId: true,
+});
+
 export const pushRequestSchema = z
   .object({
     deviceId: z.string().regex(/^[\w-]{1,64}$/),

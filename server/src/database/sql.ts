@@ -1,0 +1,60 @@
+import pg from 'pg';
+import { ServiceError } from '../serviceError.js';
+
+/** SQLSTATE classes: connection exception, rollback, insufficient resources, operator intervention. */
+const TRANSIENT_STATE_PATTERN = /^(08|40|53|57)/;
+
+/** Runs parameterised statements on the pool or on one transaction's connection. */
+export interface Sql {
+  queryRows<Row>(text: string, values?: unknown[]): Promise<Row[]>;
+  queryRow<Row>(text: string, values: unknown[]): Promise<Row | null>;
+  queryRequiredRow<Row>(text: string, values: unknown[]): Promise<Row>;
+  queryTuples(text: string, values: unknown[]): Promise<unknown[][]>;
+  /** Returns the number of rows affected. */
+  execute(text: string, values?: unknown[]): Promise<number>;
+}
+
+const statementNames = new Map<string, string>();
+
+/** A named statement is parsed once per connection. The set of texts is fixed, so the map is bounded. */
+function getStatementName(text: string): string {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+/** Throws `service_unavailable` for a failure that a retry may cure, and any other error as it is. */
+export function rethrowDatabaseError(error: unknown): never {
+  if (error instanceof pg.DatabaseError && !TRANSIENT_STATE_PATTERN.test(error.code ?? '')) throw error;
+  throw new ServiceError('service_unavailable', 'The database is unavailable', { cause: error });
+}
+
+export function createSql(connection: pg.Pool | pg.PoolClient): Sql {
+  function runQuery(config: pg.QueryConfig | pg.QueryArrayConfig): Promise<pg.QueryResult> {
+    return connection.query({ ...config, name: getStatementName(config.text) }).catch(rethrowDatabaseError);
+  }
+
+  return {
+    async queryRows<Row>(text: string, values?: unknown[]) {
+      return (await runQuery({ text, values })).rows as Row[];
+    },
+    async queryRow<Row>(text: string, values: unknown[]) {
+      return ((await runQuery({ text, values })).rows[0] as Row | undefined) ?? null;
+    },
+    async queryRequiredRow<Row>(text: string, values: unknown[]) {
+      const row = (await runQuery({ text, values })).rows[0] as Row | undefined;
+      if (!row) throw new Error(`Expected a row from: ${text}`);
+      return row;
+    },
+    async queryTuples(text, values) {
+      return (await runQuery({ text, values, rowMode: 'array' })).rows as unknown[][];
+    },
+    async execute(text, values) {
+      return (await runQuery({ text, values })).rowCount ?? 0;
+    },
+  };
+}
+
+export function toDate(milliseconds: number | null): Date | null {
+  return milliseconds === null ? null : new Date(milliseconds);
+}

@@ -1,0 +1,39 @@
+import { io, type Socket } from 'socket.io-client';
+import { onTestFinished } from 'vitest';
+import type { ChangeEvent, JoinResult, MembershipEvent } from '../../src/schemas/socketEvents.js';
+import type { Requester } from './client.js';
+
+export interface Listener {
+  socket: Socket;
+  changeEvents: ChangeEvent[];
+  membershipEvents: MembershipEvent[];
+}
+
+/** Rejects with the error code if the handshake is refused. The socket closes when the test ends. */
+export async function connectSocket({ url, accessToken }: Requester): Promise<Listener> {
+  const socket = io(url, {
+    auth: { token: accessToken },
+    transports: ['websocket'],
+    reconnection: false,
+    forceNew: true,
+  });
+  onTestFinished(() => void socket.close());
+  const listener: Listener = { socket, changeEvents: [], membershipEvents: [] };
+  socket.on('change', (event: ChangeEvent) => listener.changeEvents.push(event));
+  socket.on('membership', (event: MembershipEvent) => listener.membershipEvents.push(event));
+  await new Promise<void>((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
+  return listener;
+}
+
+/** Returns `ok`, or the error code. */
+export async function joinRoom({ socket }: Listener, productionId: string): Promise<string> {
+  const { error } = (await socket.emitWithAck('join', { productionId })) as JoinResult;
+  return error?.code ?? 'ok';
+}
+
+export async function listenToProduction(requester: Requester, productionId: string): Promise<Listener> {
+  const listener = await connectSocket(requester);
+  const outcome = await joinRoom(listener, productionId);
+  if (outcome !== 'ok') throw new Error(outcome);
+  return listener;
+}
