@@ -7,6 +7,7 @@ import { browserFileStorage } from './browserFileStorage';
 import { createBrowserPrinter } from './browserPrinter';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserShareSheet } from './browserShareSheet';
+import { fetchFileTransfer } from './fetchFileTransfer';
 
 /** expo-sqlite and expo-network run in a browser, so the preview uses the phone's adapters for those. */
 export function createBrowserAdapters({ printServiceUrl }: { printServiceUrl: string }): Adapters {
@@ -15,6 +16,7 @@ export function createBrowserAdapters({ printServiceUrl }: { printServiceUrl: st
     dialogs: browserDialogs,
     documentPicker: browserDocumentPicker,
     fileStorage: browserFileStorage,
+    fileTransfer: fetchFileTransfer,
     network: expoNetwork,
     printer: createBrowserPrinter(printServiceUrl),
     secureStorage: browserSecureStorage,

@@ -1,11 +1,12 @@
 import { join } from 'node:path';
-import type { Adapters } from '../../src/adapters/types';
+import type { SyncAdapters } from '../../src/sync/types';
+import { fetchFileTransfer } from '../browser/fetchFileTransfer';
 import { createManualNetwork, type ManualNetwork } from './manualNetwork';
 import { createMemorySecureStorage } from './memorySecureStorage';
 import { createNodeDatabase } from './nodeDatabase';
 import { createNodeFileStorage } from './nodeFileStorage';
 
-export interface NodeAdapters extends Pick<Adapters, 'database' | 'fileStorage' | 'secureStorage'> {
+export interface NodeAdapters extends SyncAdapters {
   network: ManualNetwork;
 }
 
@@ -14,6 +15,7 @@ export function createNodeAdapters(directory: string): NodeAdapters {
   return {
     database: createNodeDatabase(join(directory, 'databases')),
     fileStorage: createNodeFileStorage(join(directory, 'files')),
+    fileTransfer: fetchFileTransfer,
     network: createManualNetwork(),
     secureStorage: createMemorySecureStorage(),
   };

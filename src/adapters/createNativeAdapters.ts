@@ -2,6 +2,7 @@ import { expoDatabase } from './database';
 import { nativeDialogs } from './dialogs';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeFileStorage } from './fileStorage';
+import { nativeFileTransfer } from './fileTransfer';
 import { expoNetwork } from './network';
 import { nativePrinter } from './printer';
 import { nativeSecureStorage } from './secureStorage';
@@ -14,6 +15,7 @@ export function createNativeAdapters(): Adapters {
     dialogs: nativeDialogs,
     documentPicker: nativeDocumentPicker,
     fileStorage: nativeFileStorage,
+    fileTransfer: nativeFileTransfer,
     network: expoNetwork,
     printer: nativePrinter,
     secureStorage: nativeSecureStorage,

@@ -2,6 +2,7 @@ import type { DatabaseAdapter } from './database';
 import type { DialogsAdapter } from './dialogs';
 import type { DocumentPickerAdapter } from './documentPicker';
 import type { FileStorageAdapter } from './fileStorage';
+import type { FileTransferAdapter } from './fileTransfer';
 import type { NetworkAdapter } from './network';
 import type { PrinterAdapter } from './printer';
 import type { SecureStorageAdapter } from './secureStorage';
@@ -13,6 +14,7 @@ export interface Adapters {
   dialogs: DialogsAdapter;
   documentPicker: DocumentPickerAdapter;
   fileStorage: FileStorageAdapter;
+  fileTransfer: FileTransferAdapter;
   network: NetworkAdapter;
   printer: PrinterAdapter;
   secureStorage: SecureStorageAdapter;

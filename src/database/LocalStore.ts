@@ -1,4 +1,5 @@
 import type { DatabaseAdapter, SqlConnection, SqlValue } from '../adapters/database';
+import { SerialQueue } from '../domain/SerialQueue';
 import { migrateDatabase } from './migrateDatabase';
 import { UndoHistory } from './UndoHistory';
 
@@ -22,7 +23,7 @@ export type ChangedTopics = Map<string, Set<string>>;
 export class LocalStore implements SqlReader {
   readonly undoHistory = new UndoHistory();
   private readonly listeners = new Set<(changedTopics: ChangedTopics) => void>();
-  private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly queue = new SerialQueue();
 
   private constructor(
     private readonly connection: SqlConnection,
@@ -46,12 +47,12 @@ export class LocalStore implements SqlReader {
   }
 
   query<Result>(sql: string, parameters: SqlValue[]): Promise<Result[]> {
-    return this.enqueue(() => this.connection.query<Result>(sql, parameters));
+    return this.queue.enqueue(() => this.connection.query<Result>(sql, parameters));
   }
 
   /** `work` must use its `transaction` argument: a call on the store would wait for `work` for ever. */
   runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result> {
-    return this.enqueue(async () => {
+    return this.queue.enqueue(async () => {
       const changedTopics: ChangedTopics = new Map();
       let result: Result;
       await this.connection.execute('BEGIN IMMEDIATE');
@@ -83,12 +84,6 @@ export class LocalStore implements SqlReader {
   }
 
   close(): Promise<void> {
-    return this.enqueue(() => this.connection.close());
-  }
-
-  private enqueue<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.queueTail.then(operation);
-    this.queueTail = result.catch(() => undefined);
-    return result;
+    return this.queue.enqueue(() => this.connection.close());
   }
 }

@@ -45,6 +45,11 @@ export class UndoHistory {
     }
   }
 
+  clearProduction(productionId: string): void {
+    for (const key of this.stacks.keys()) if (key.startsWith(`${productionId}/`)) this.stacks.delete(key);
+    this.notifyListeners();
+  }
+
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);

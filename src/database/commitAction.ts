@@ -6,11 +6,13 @@ import { planChange } from './planChange';
 import { ACCOUNT_SCOPE, readSetting, SERVER_CLOCK_OFFSET_KEY } from './settings';
 import {
   applyChange,
+  markRowChanged,
   readStoredRows,
   writeStoredRows,
   type StampedChange,
   type StoredRow,
 } from './storedRows';
+import { getRole } from './syncStates';
 import { getVisibilityTopic } from './topics';
 import type { UndoDirection, UndoScope } from './UndoHistory';
 
@@ -23,12 +25,20 @@ export interface Action {
   changes: RowChange[];
 }
 
+/** The user is a viewer of the production. */
+export class ReadOnlyError extends Error {
+  override readonly name = 'ReadOnlyError';
+}
+
 /** Writes the rows and queues their changes. Returns the changes that reverse them. */
 async function writeAction(
   transaction: Transaction,
   { productionId, changes }: Action,
-  deviceTime: number,
+  { deviceTime, isUndoStep }: { deviceTime: number; isUndoStep: boolean },
 ): Promise<RowChange[]> {
+  if ((await getRole(transaction, productionId)) === 'viewer') {
+    throw new ReadOnlyError(`cannot edit production ${productionId} with role viewer`);
+  }
   const clockOffset = await readSetting<number>(transaction, ACCOUNT_SCOPE, SERVER_CLOCK_OFFSET_KEY);
   const serverTime = deviceTime + (clockOffset ?? 0);
   const rowsByEntity = new Map<EntityName, Map<string, StoredRow>>();
@@ -42,6 +52,8 @@ async function writeAction(
   for (const change of changes) {
     const rows = rowsByEntity.get(change.entity)!;
     const row = rows.get(change.id);
+    // A step of the undo history can name a row whose create the server has since rejected.
+    if (!row && isUndoStep) continue;
     const plan = planChange(row, change);
     if (!plan) continue;
     // A change must be later than the row that the user saw, even if the device's clock is behind.
@@ -65,6 +77,7 @@ async function writeAction(
   for (const [entity, entityChanges] of groupBy(stampedChanges, (change) => change.entity)) {
     const changedRows = entityChanges.map((change) => rowsByEntity.get(entity)!.get(change.entityId)!);
     await writeStoredRows(transaction, entity, productionId, changedRows);
+    for (const row of changedRows) markRowChanged(transaction, entity, productionId, row);
   }
   await enqueueAction(transaction, productionId, stampedChanges);
   return inverseChanges.reverse();
@@ -73,7 +86,7 @@ async function writeAction(
 /** Saves `action` in one transaction. Fields that already have their value are left out. */
 export async function commitAction(store: LocalStore, action: Action): Promise<void> {
   const inverseChanges = await store.runTransaction((transaction) =>
-    writeAction(transaction, action, store.getDeviceTime()),
+    writeAction(transaction, action, { deviceTime: store.getDeviceTime(), isUndoStep: false }),
   );
   if (action.undoScope && inverseChanges.length > 0) {
     store.undoHistory.recordAction(action.productionId, action.undoScope, inverseChanges);
@@ -89,7 +102,11 @@ export function applyUndoStep(
 ): Promise<void> {
   return store.undoHistory.applyStep(productionId, scope, direction, (changes) =>
     store.runTransaction((transaction) =>
-      writeAction(transaction, { productionId, changes }, store.getDeviceTime()),
+      writeAction(
+        transaction,
+        { productionId, changes },
+        { deviceTime: store.getDeviceTime(), isUndoStep: true },
+      ),
     ),
   );
 }

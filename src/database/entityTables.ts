@@ -155,6 +155,8 @@ const TABLES: { [Entity in EntityName]: EntityTable<Extract<keyof EntityFields[E
 /** The local table of each synced entity, with parents before their children. */
 export const ENTITY_TABLES: Record<EntityName, EntityTable> = TABLES;
 
+export const ENTITY_NAMES = Object.keys(TABLES) as EntityName[];
+
 export function getColumnName(field: string): string {
   return field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }

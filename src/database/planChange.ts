@@ -25,20 +25,24 @@ function getCreateInverse({ entity, id }: RowChange): RowChange | null {
   return clearedFields ? buildUpdate(entity, id, clearedFields) : { entity, id, op: 'delete' };
 }
 
-function planUpdate(entity: EntityName, row: StoredRow, requestedFields: FieldValues): PlannedChange | null {
-  const changedFields = pickChangedFields(row.fields, requestedFields);
-  const changedNames = Object.keys(changedFields);
-  if (changedNames.length === 0) return null;
+/** Returns the entries of `nextFields` that differ from `previousFields`, with the fields coupled to them. */
+export function pickChangedGroups(
+  entity: EntityName,
+  previousFields: FieldValues,
+  nextFields: FieldValues,
+): FieldValues {
+  const changedFields = pickChangedFields(previousFields, nextFields);
   const { coupledFields = [] } = ENTITY_TABLES[entity];
-  const names = coupledFields.some((name) => name in changedFields)
-    ? [...changedNames, ...coupledFields]
-    : changedNames;
-  const previousFields = pickFields(row.fields, names);
-  return {
-    op: 'update',
-    fields: { ...previousFields, ...changedFields },
-    inverse: buildUpdate(entity, row.id, previousFields),
-  };
+  return coupledFields.some((name) => name in changedFields)
+    ? { ...pickFields(previousFields, coupledFields), ...changedFields }
+    : changedFields;
+}
+
+function planUpdate(entity: EntityName, row: StoredRow, requestedFields: FieldValues): PlannedChange | null {
+  const fields = pickChangedGroups(entity, row.fields, requestedFields);
+  const names = Object.keys(fields);
+  if (names.length === 0) return null;
+  return { op: 'update', fields, inverse: buildUpdate(entity, row.id, pickFields(row.fields, names)) };
 }
 
 /** Reduces `change` to what it alters in `row`. Returns null if it alters nothing. */
@@ -54,6 +58,6 @@ export function planChange(row: StoredRow | undefined, change: RowChange): Plann
   return {
     op: change.op,
     fields: {},
-    inverse: { entity, id, op: change.op === 'delete' ? 'restore' : 'delete' },
+    inverse: { entity, id, op: change.op === 'delete' ? 'restore' : 'delete' } as RowChange,
   };
 }

@@ -8,6 +8,16 @@ import { ENTITY_TABLES } from './entityTables';
 export const ALL_DATA_TOPIC = 'allData';
 
 export const PENDING_CHANGES_TOPIC = 'pendingChanges';
+export const REJECTED_CHANGES_TOPIC = 'rejectedChanges';
+
+/** The user's role and the member list. */
+export const MEMBERS_TOPIC = 'members';
+
+/** The time of the last sync, and whether the first pull is complete. */
+export const SYNC_STATE_TOPIC = 'syncState';
+
+/** Which files are on the device or on the server, and which uploads were refused. */
+export const FILES_TOPIC = 'files';
 
 /** The rows of `entity` whose `partitionField` is `partitionId`, such as one chart's placements. */
 export function getPartitionTopic(entity: EntityName, partitionId: string): string {

@@ -1,9 +1,13 @@
-/** `version` is 0 until the server has the row. */
+/**
+ * `version` is 0 until the server has the row. While queued changes are applied on top of a server
+ * row, `server_state` holds that row as JSON.
+ */
 const ROW_COLUMNS = `production_id TEXT NOT NULL,
   id TEXT NOT NULL,
   version INTEGER NOT NULL,
   updated_at INTEGER NOT NULL,
-  is_deleted INTEGER NOT NULL`;
+  is_deleted INTEGER NOT NULL,
+  server_state TEXT`;
 
 /** There are no foreign keys, because a pull can deliver a child before its parent. */
 export const ENTITY_TABLES_SQL = `
