@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY_PACKAGES = ['uuid', 'fractional-indexing', '@shopify/flash-list'];
+const ESM_ONLY_PACKAGES = ['image-dimensions', 'uuid', 'fractional-indexing', '@shopify/flash-list'];
 
 /** Logic tests (`.test.ts`) run once in Node. Component tests (`.test.tsx`) run under both phone presets. */
 const sharedOptions = {
