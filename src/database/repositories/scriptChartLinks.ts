@@ -1,0 +1,35 @@
+import { createId } from '../../domain/ids';
+import type { LocalStore } from '../LocalStore';
+import { buildAnchorChanges, commitScriptAction, type AnchorTarget } from './anchors';
+
+export async function linkChartToScript(
+  store: LocalStore,
+  productionId: string,
+  chartId: string,
+  target: AnchorTarget,
+): Promise<string> {
+  const id = createId();
+  const { anchorId, changes } = buildAnchorChanges(target);
+  await commitScriptAction(store, productionId, [
+    ...changes,
+    { entity: 'chartLink', id, op: 'create', fields: { chartId, anchorId, scoreCellRange: null } },
+  ]);
+  return id;
+}
+
+export function moveScriptChartLink(
+  store: LocalStore,
+  productionId: string,
+  id: string,
+  target: AnchorTarget,
+): Promise<void> {
+  const { anchorId, changes } = buildAnchorChanges(target);
+  return commitScriptAction(store, productionId, [
+    ...changes,
+    { entity: 'chartLink', id, op: 'update', fields: { anchorId } },
+  ]);
+}
+
+export function deleteScriptChartLink(store: LocalStore, productionId: string, id: string): Promise<void> {
+  return commitScriptAction(store, productionId, [{ entity: 'chartLink', id, op: 'delete' }]);
+}
