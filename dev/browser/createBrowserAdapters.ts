@@ -4,6 +4,8 @@ import type { Adapters } from '../../src/adapters/types';
 import { browserDialogs } from './browserDialogs';
 import { browserDocumentPicker } from './browserDocumentPicker';
 import { browserFileStorage } from './browserFileStorage';
+import { browserImagePicker } from './browserImagePicker';
+import { browserImageProcessor } from './browserImageProcessor';
 import { createBrowserPrinter } from './browserPrinter';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserShareSheet } from './browserShareSheet';
@@ -17,6 +19,8 @@ export function createBrowserAdapters({ printServiceUrl }: { printServiceUrl: st
     documentPicker: browserDocumentPicker,
     fileStorage: browserFileStorage,
     fileTransfer: fetchFileTransfer,
+    imagePicker: browserImagePicker,
+    imageProcessor: browserImageProcessor,
     network: expoNetwork,
     printer: createBrowserPrinter(printServiceUrl),
     secureStorage: browserSecureStorage,

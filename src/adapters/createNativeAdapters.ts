@@ -3,6 +3,8 @@ import { nativeDialogs } from './dialogs';
 import { nativeDocumentPicker } from './documentPicker';
 import { nativeFileStorage } from './fileStorage';
 import { nativeFileTransfer } from './fileTransfer';
+import { nativeImagePicker } from './imagePicker';
+import { nativeImageProcessor } from './imageProcessor';
 import { expoNetwork } from './network';
 import { nativePrinter } from './printer';
 import { nativeSecureStorage } from './secureStorage';
@@ -16,6 +18,8 @@ export function createNativeAdapters(): Adapters {
     documentPicker: nativeDocumentPicker,
     fileStorage: nativeFileStorage,
     fileTransfer: nativeFileTransfer,
+    imagePicker: nativeImagePicker,
+    imageProcessor: nativeImageProcessor,
     network: expoNetwork,
     printer: nativePrinter,
     secureStorage: nativeSecureStorage,

@@ -3,6 +3,8 @@ import type { DialogsAdapter } from './dialogs';
 import type { DocumentPickerAdapter } from './documentPicker';
 import type { FileStorageAdapter } from './fileStorage';
 import type { FileTransferAdapter } from './fileTransfer';
+import type { ImagePickerAdapter } from './imagePicker';
+import type { ImageProcessorAdapter } from './imageProcessor';
 import type { NetworkAdapter } from './network';
 import type { PrinterAdapter } from './printer';
 import type { SecureStorageAdapter } from './secureStorage';
@@ -15,6 +17,8 @@ export interface Adapters {
   documentPicker: DocumentPickerAdapter;
   fileStorage: FileStorageAdapter;
   fileTransfer: FileTransferAdapter;
+  imagePicker: ImagePickerAdapter;
+  imageProcessor: ImageProcessorAdapter;
   network: NetworkAdapter;
   printer: PrinterAdapter;
   secureStorage: SecureStorageAdapter;
