@@ -22,6 +22,8 @@ export const nativePrinter: PrinterAdapter = {
       width: widthPoints,
       height: heightPoints,
       margins: { top: 0, right: 0, bottom: 0, left: 0 },
+      // Android otherwise applies the system's text size.
+      textZoom: 100,
     });
     try {
       await nativeFileStorage.copyFromUri(uri, outputPath);
