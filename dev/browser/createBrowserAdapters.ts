@@ -9,6 +9,7 @@ import { browserImageProcessor } from './browserImageProcessor';
 import { createBrowserPrinter } from './browserPrinter';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserShareSheet } from './browserShareSheet';
+import { IframePdfHost } from './IframePdfHost';
 import { fetchFileTransfer } from './fetchFileTransfer';
 
 /** expo-sqlite and expo-network run in a browser, so the preview uses the phone's adapters for those. */
@@ -22,6 +23,7 @@ export function createBrowserAdapters({ printServiceUrl }: { printServiceUrl: st
     imagePicker: browserImagePicker,
     imageProcessor: browserImageProcessor,
     network: expoNetwork,
+    pdfHost: IframePdfHost,
     printer: createBrowserPrinter(printServiceUrl),
     secureStorage: browserSecureStorage,
     shareSheet: browserShareSheet,

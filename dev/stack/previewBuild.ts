@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import express from 'express';
@@ -7,6 +8,7 @@ import { startHttpService, type Service } from './listen';
 const PREVIEW_DIRECTORY = join(REPOSITORY_ROOT, 'dev');
 
 async function exportPreview(): Promise<void> {
+  execFileSync('npm', ['run', '--silent', 'build:webview'], { cwd: REPOSITORY_ROOT, stdio: 'inherit' });
   // Unminified, so that stack traces and profiles name their functions.
   const child = spawnExpo(['export', '--platform', 'web', '--no-minify'], {
     cwd: PREVIEW_DIRECTORY,

@@ -10,6 +10,7 @@ import { nativePrinter } from './printer';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './shareSheet';
 import type { Adapters } from './types';
+import { WebViewPdfHost } from './WebViewPdfHost';
 
 export function createNativeAdapters(): Adapters {
   return {
@@ -21,6 +22,7 @@ export function createNativeAdapters(): Adapters {
     imagePicker: nativeImagePicker,
     imageProcessor: nativeImageProcessor,
     network: expoNetwork,
+    pdfHost: WebViewPdfHost,
     printer: nativePrinter,
     secureStorage: nativeSecureStorage,
     shareSheet: nativeShareSheet,

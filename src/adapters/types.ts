@@ -6,6 +6,7 @@ import type { FileTransferAdapter } from './fileTransfer';
 import type { ImagePickerAdapter } from './imagePicker';
 import type { ImageProcessorAdapter } from './imageProcessor';
 import type { NetworkAdapter } from './network';
+import type { PdfHostAdapter } from './pdfHost';
 import type { PrinterAdapter } from './printer';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { ShareSheetAdapter } from './shareSheet';
@@ -20,6 +21,7 @@ export interface Adapters {
   imagePicker: ImagePickerAdapter;
   imageProcessor: ImageProcessorAdapter;
   network: NetworkAdapter;
+  pdfHost: PdfHostAdapter;
   printer: PrinterAdapter;
   secureStorage: SecureStorageAdapter;
   shareSheet: ShareSheetAdapter;

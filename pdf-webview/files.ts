@@ -1,0 +1,33 @@
+import { decodeBase64, encodeBase64 } from '../src/pdf/byteStrings';
+import { PdfError } from '../src/pdf/PdfError';
+import { callApp } from './app';
+
+/** Small enough that converting one chunk does not drop frames on the app's JavaScript thread. */
+const CHUNK_BYTES = 192 * 1024;
+
+export async function getFileSize(path: string): Promise<number> {
+  const size = await callApp('getSize', { path });
+  if (size === null) throw new PdfError('failed', `file ${path} does not exist`);
+  return size;
+}
+
+/** `end` is exclusive. */
+export async function readRange(path: string, start: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
+  const bytes = new Uint8Array(end - start);
+  for (let offset = start; offset < end; offset += CHUNK_BYTES) {
+    const length = Math.min(CHUNK_BYTES, end - offset);
+    bytes.set(decodeBase64(await callApp('read', { path, offset, length })), offset - start);
+  }
+  return bytes;
+}
+
+export async function readFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
+  return readRange(path, 0, await getFileSize(path));
+}
+
+export async function writeFile(path: string, bytes: Uint8Array): Promise<void> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    const base64 = encodeBase64(bytes.subarray(offset, offset + CHUNK_BYTES));
+    await callApp('write', { path, base64, isAppend: offset > 0 });
+  }
+}

@@ -1,0 +1,14 @@
+import { serveAppRequests } from './app';
+import { getContentBounds } from './contentBounds';
+import { closeDocument } from './documents';
+import { inspect } from './inspect';
+import { renderPage } from './renderPage';
+import { getWords } from './text/getWords';
+
+serveAppRequests({
+  inspect,
+  renderPage,
+  getContentBounds,
+  getWords,
+  closeDocument,
+});
