@@ -1,13 +1,13 @@
 import dotenv from 'dotenv';
-import { pino } from 'pino';
 import { parseConfig } from './config/config.js';
 import { exitWithError } from './exitWithError.js';
+import { createLogger } from './logger.js';
 import { startServer } from './startServer.js';
 
 async function runServer(): Promise<void> {
   dotenv.config({ quiet: true });
   const config = parseConfig(process.env);
-  const logger = pino({ level: config.logLevel });
+  const logger = createLogger(config.logLevel);
   const server = await startServer(config, logger);
   const stopSignal = new Promise((resolve) => {
     process.once('SIGINT', resolve);

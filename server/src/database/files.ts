@@ -13,13 +13,12 @@ function toProgressValues(file: FileRecord): unknown[] {
 export function createFileRepository(sql: Sql): FileRepository {
   return {
     async insert(file) {
-      const rowCount = await sql.execute(
+      await sql.execute(
         `INSERT INTO files
            (key, received_bytes, content_type, updated_at, released_at, production_id, total_bytes, md5)
          VALUES ($1, $2, $3, $4, $5, $6, $7, $8) ON CONFLICT DO NOTHING`,
         [...toProgressValues(file), file.productionId, file.totalBytes, file.md5],
       );
-      return rowCount === 1;
     },
     lock: (key) => sql.queryRow(`${SELECT_FILE} WHERE key = $1 FOR UPDATE`, [key]),
     findByKeys: (keys) => sql.queryRows(`${SELECT_FILE} WHERE key = ANY($1)`, [keys]),

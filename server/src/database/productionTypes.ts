@@ -103,8 +103,8 @@ export interface FileRecord {
 }
 
 export interface FileRepository {
-  /** Returns false if the key is taken. */
-  insert(file: FileRecord): Promise<boolean>;
+  /** Does nothing if the key is taken. */
+  insert(file: FileRecord): Promise<void>;
   /** Locks the file until the transaction ends. */
   lock(key: string): Promise<FileRecord | null>;
   findByKeys(keys: string[]): Promise<FileRecord[]>;

@@ -5,6 +5,8 @@ import { memberSchema, roleSchema } from './members.js';
 import { idSchema, timestampSchema } from './primitives.js';
 
 const MAX_PUSH_CHANGE_COUNT = 500;
+const MIN_PAGE_BYTES = 16 * 1024;
+export const MAX_PAGE_BYTES = 1024 * 1024;
 export const MAX_PUSH_BYTES = 2 * 1024 * 1024;
 
 /** The status of each per-change result. The push itself answers HTTP 200. */
@@ -107,6 +109,9 @@ export const pullQuerySchema = z.object({
   since: cursorListSchema.optional(),
   acknowledged: cursorListSchema.optional().meta({
     description: 'Cursors from push responses that no pull has reached yet. Only verified.',
+  }),
+  maxBytes: z.coerce.number().int().min(MIN_PAGE_BYTES).max(MAX_PAGE_BYTES).optional().meta({
+    description: 'A smaller page for a slow link. A page ends with the row that reaches this size.',
   }),
 });
 

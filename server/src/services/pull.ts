@@ -2,13 +2,11 @@ import type { UserProduction } from '../database/productionTypes.js';
 import type { Repositories } from '../database/types.js';
 import { decodeCursors, encodeCursor, type Cursor } from '../merge/cursor.js';
 import type { CompleteFile } from '../schemas/files.js';
-import type { PulledProduction, PullQuery, PullResponse } from '../schemas/sync.js';
+import { MAX_PAGE_BYTES, type PulledProduction, type PullQuery, type PullResponse } from '../schemas/sync.js';
 import { getRemovalCode } from './access.js';
 import type { ServiceContext } from './context.js';
 import { listMembers } from './memberships.js';
 import { readRowPage } from './rowPages.js';
-
-const PAGE_BYTE_LIMIT = 1_000_000;
 
 interface PullPlan {
   /** Holds everything that is known without reading an entity table. */
@@ -73,9 +71,10 @@ async function listCompleteFiles(repositories: Repositories, productionId: strin
 async function readBacklogs(
   repositories: Repositories,
   { response, backlogs }: PullPlan,
+  maxBytes: number,
 ): Promise<PullResponse> {
   const productions = [...response.productions];
-  let remainingBytes = PAGE_BYTE_LIMIT;
+  let remainingBytes = maxBytes;
   for (const { production, afterVersion } of backlogs) {
     if (remainingBytes <= 0) return { ...response, productions, hasMore: true };
     const { id: productionId, version: untilVersion } = production;
@@ -107,6 +106,6 @@ export async function pullChanges(
   const { response, backlogs } = await planPull(database, userId, query);
   if (backlogs.length === 0) return response;
   return database.runInSnapshot(async (repositories) =>
-    readBacklogs(repositories, await planPull(repositories, userId, query)),
+    readBacklogs(repositories, await planPull(repositories, userId, query), query.maxBytes ?? MAX_PAGE_BYTES),
   );
 }

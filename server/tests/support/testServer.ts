@@ -1,10 +1,10 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { pino } from 'pino';
 import { afterAll, beforeAll } from 'vitest';
 import { parseConfig } from '../../src/config/config.js';
 import { runMigrations } from '../../src/database/runMigrations.js';
+import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/startServer.js';
 import { startMailbox, type Mailbox } from './mailbox.js';
 import { createTestDatabase, type TestDatabase } from './testDatabase.js';
@@ -57,7 +57,7 @@ export async function startInstance(
   overrides: Environment = {},
 ): Promise<TestServer> {
   const config = parseConfig({ ...infrastructure.environment, ...overrides });
-  const server = await startServer(config, pino({ level: process.env.LOG_LEVEL ?? 'silent' }));
+  const server = await startServer(config, createLogger(process.env.LOG_LEVEL ?? 'silent'));
   return {
     url: `http://127.0.0.1:${server.port}`,
     mailbox: infrastructure.mailbox,
