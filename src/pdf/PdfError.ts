@@ -2,6 +2,7 @@ export type PdfErrorCode =
   | 'password'
   | 'not_pdf'
   | 'unreadable'
+  | 'too_large'
   | 'too_many_pages'
   | 'aborted'
   /** The WebView's process ended or stopped answering. */
