@@ -9,9 +9,11 @@ import { cueList } from './translations/cueList';
 import { groundPlan } from './translations/groundPlan';
 import { pdfExport } from './translations/pdfExport';
 import { productions } from './translations/productions';
+import { requestErrors } from './translations/requestErrors';
 import { score } from './translations/score';
 import { script } from './translations/script';
 import { scriptDrafts } from './translations/scriptDrafts';
+import { syncStatus } from './translations/syncStatus';
 import { tracks } from './translations/tracks';
 import { validation } from './translations/validation';
 
@@ -27,9 +29,11 @@ export const english = {
   groundPlan,
   pdfExport,
   productions,
+  requestErrors,
   score,
   script,
   scriptDrafts,
+  syncStatus,
   tracks,
   validation,
 } as const;

@@ -1,4 +1,5 @@
 import { useEffect, useId, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing, TOUCH_TARGET } from '../constants/theme';
@@ -17,6 +18,7 @@ const TOAST_ICONS = {
 
 /** The app and each modal mount one host, because a native modal covers the app's. The newest shows the toast. */
 export function ToastHost(): ReactElement | null {
+  const { t } = useTranslation();
   const hostId = useId();
   const { top } = useSafeAreaInsets();
   const toast = useToastStore((state) =>
@@ -25,7 +27,8 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => registerToastHost(hostId), [hostId]);
   if (!toast) return null;
 
-  const { message, tone = 'success', action } = toast;
+  const { message, tone = 'success', isPersistent } = toast;
+  const action = isPersistent ? { label: t('common.close'), onPress: dismissToast } : toast.action;
   return (
     // Below the header, so that the toast covers neither its controls nor the tools under the thumb.
     <View style={[styles.container, { top: top + 56 }]}>

@@ -9,6 +9,8 @@ interface Toast {
   /** Defaults to `success`. */
   tone?: 'success' | 'warning' | 'danger' | 'neutral';
   action?: { label: string; onPress: () => void };
+  /** Stays until the user closes it or another toast replaces it. */
+  isPersistent?: boolean;
 }
 
 interface ToastState {
@@ -32,6 +34,7 @@ function startDismissTimer(): void {
   if (!toast || isSuspended) return;
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  if (toast.isPersistent) return;
   const isBrief = (toast.tone ?? 'success') === 'success' && !toast.action;
   dismissTimer = setTimeout(dismissToast, isBrief ? SUCCESS_DURATION_MS : LONG_DURATION_MS);
 }

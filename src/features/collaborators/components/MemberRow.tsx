@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Member } from '../../../api/types';
+import { Badge } from '../../../shared/components/Badge';
+import { ListRow } from '../../../shared/components/ListRow';
+import { UserAvatar } from '../../../shared/components/UserAvatar';
+import { useUser } from '../../../shared/hooks/useSession';
+
+export function MemberRow({ member, onPress }: { member: Member; onPress?: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isCurrentUser = useUser().id === member.userId;
+  const { displayName, email, role } = member;
+  const badge = <Badge label={t(`common.roles.${role}`)} tone={role === 'viewer' ? 'neutral' : 'accent'} />;
+  if (displayName === null) return <ListRow icon="mail" tone="neutral" title={email} trailing={badge} onPress={onPress} />;
+  return <ListRow leading={<UserAvatar name={displayName} />} title={isCurrentUser ? t('collaborators.you', { name: displayName }) : displayName} subtitle={email} trailing={badge} onPress={onPress} />;
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../shared/components/AppText';
+import { Card } from '../../../shared/components/Card';
+import { Icon } from '../../../shared/components/Icon';
+import { Touchable } from '../../../shared/components/Touchable';
+import { colors } from '../../../shared/constants/theme';
+import { useCanEdit } from '../../../shared/hooks/useCanEdit';
+import { useRowCount } from '../../../shared/hooks/useRows';
+import { ChartThumbnail } from '../../../shared/stage/ChartThumbnail';
+import { useCurrentChart } from '../hooks/useCurrentChart';
+import { cardStyles as styles } from '../styles/cardStyles';
+
+/** Leads to the chart that was last open or, before there is one, to the next step towards it. */
+export function ContinueCard({ productionId }: { productionId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = useCanEdit(productionId);
+  const chart = useCurrentChart(productionId);
+  const chartCount = useRowCount('chart', productionId);
+  const performerCount = useRowCount('performer', productionId);
+  if (chart === undefined || performerCount === undefined || (!chart && !canEdit)) return null;
+
+  const step = performerCount === 0 ? 'Cast' : 'Charts';
+  const content = chart
+    ? {
+        heading: t('productions.home.continue'),
+        title: chart.title || t('productions.home.chartNumber', { number: chart.number }),
+        message: t('productions.home.chartPosition', { number: chart.number, total: chartCount ?? chart.number }),
+        onPress: () => navigation.navigate('ChartEditor', { productionId, chartId: chart.id }),
+      }
+    : {
+        heading: t('productions.home.nextStep'),
+        title: t(`productions.home.steps.${step}.title`),
+        message: t(`productions.home.steps.${step}.message`),
+        onPress: () => navigation.navigate(step, { productionId }),
+      };
+
+  return (
+    <Touchable onPress={content.onPress}>
+      <Card style={styles.card}>
+        <ChartThumbnail productionId={productionId} chartId={chart?.id ?? null} width={116} />
+        <View style={styles.texts}>
+          <AppText variant="overline">{content.heading}</AppText>
+          <AppText variant="header" numberOfLines={2}>
+            {content.title}
+          </AppText>
+          <AppText variant="secondary">{content.message}</AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      </Card>
+    </Touchable>
+  );
+}
