@@ -49,10 +49,11 @@ export class FileStore {
     return fileKey;
   }
 
-  /** Deletes the local copy, as of an imported file whose action was never committed. */
+  /** Deletes the local copy and its cached pages, as of an imported file whose action was never committed. */
   async discardFile(productionId: string, fileKey: string): Promise<void> {
     await writeFileColumn(this.store, { productionId, fileKey }, 'is_local', 0);
     await this.storage.deleteFile(this.getPath(productionId, fileKey));
+    await this.storage.deleteDirectory(`${this.getCacheDirectory(productionId)}/${fileKey}`);
   }
 
   /** Queues an upload again after the refusal `storage_quota_exceeded`. */
