@@ -16,7 +16,13 @@ import { ErrorState } from './shared/components/ErrorState';
 import { useSyncLifecycle } from './shared/session/useSyncLifecycle';
 import { SessionManager } from './sync/SessionManager';
 
-const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
+const FONT_SOURCES = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...Ionicons.font,
+};
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -44,7 +50,12 @@ export function App({ adapters, serverUrl }: { adapters: Adapters; serverUrl: st
   return (
     <AppProviders adapters={adapters} sessionManager={sessionManager}>
       <StatusBar style="light" />
-      {isReady && (status === 'loading' ? <ErrorState message={i18n.t('common.openFailed')} onRetry={restoreSession} /> : <RootNavigator />)}
+      {isReady &&
+        (status === 'loading' ? (
+          <ErrorState message={i18n.t('common.openFailed')} onRetry={restoreSession} />
+        ) : (
+          <RootNavigator />
+        ))}
     </AppProviders>
   );
 }

@@ -29,21 +29,31 @@ class DemoRows {
 function buildArrowPoints(start: number[], control: number[], end: number[]): number[] {
   return Array.from({ length: ARROW_SEGMENT_COUNT + 1 }, (_, index) => {
     const t = 0.1 + (0.78 * index) / ARROW_SEGMENT_COUNT;
-    const [x, y] = [0, 1].map((axis) => (1 - t) ** 2 * start[axis]! + 2 * t * (1 - t) * control[axis]! + t ** 2 * end[axis]!);
+    const [x, y] = [0, 1].map(
+      (axis) => (1 - t) ** 2 * start[axis]! + 2 * t * (1 - t) * control[axis]! + t ** 2 * end[axis]!,
+    );
     return [Number(x!.toFixed(3)), Number(y!.toFixed(3)), 0.5];
   }).flat();
 }
 
 function addStage(rows: DemoRows): void {
   for (const shape of DEMO_SHAPES) rows.add('planShape', shape);
-  for (const [label, performer] of Object.entries(DEMO_PERFORMERS)) rows.ids.set(label, rows.add('performer', { ...performer, label }));
-  for (const [key, item] of Object.entries(DEMO_SET_ITEMS)) rows.ids.set(key, rows.add('setItem', { ...item, imageKey: null }));
+  for (const [label, performer] of Object.entries(DEMO_PERFORMERS))
+    rows.ids.set(label, rows.add('performer', { ...performer, label }));
+  for (const [key, item] of Object.entries(DEMO_SET_ITEMS))
+    rows.ids.set(key, rows.add('setItem', { ...item, imageKey: null }));
 }
 
 function addCharts(rows: DemoRows): void {
   let previousPositions: Record<string, DemoPosition> = {};
   for (const { title, sceneTitle, moves, arrows = {} } of DEMO_CHARTS) {
-    const chartId = rows.add('chart', { title, sceneTitle, orderKey: rows.createNextOrderKey(), countStart: null, countEnd: null });
+    const chartId = rows.add('chart', {
+      title,
+      sceneTitle,
+      orderKey: rows.createNextOrderKey(),
+      countStart: null,
+      countEnd: null,
+    });
     rows.ids.set(title, chartId);
     const positions: Record<string, DemoPosition> = { ...previousPositions, ...moves };
     for (const [key, position] of Object.entries(positions)) {
@@ -51,19 +61,50 @@ function addCharts(rows: DemoRows): void {
       const isPerformer = key in DEMO_PERFORMERS;
       const [x, y] = Array.isArray(position) ? position : [position === 'offstageLeft' ? 5 : -5, 4];
       const stagePresence = Array.isArray(position) ? 'onstage' : position;
-      rows.add('placement', { chartId, subjectId, subjectType: isPerformer ? 'performer' : 'set', x, y, stagePresence, rotation: 0, facing: isPerformer ? 0 : null }, getPlacementId(chartId, subjectId));
+      rows.add(
+        'placement',
+        {
+          chartId,
+          subjectId,
+          subjectType: isPerformer ? 'performer' : 'set',
+          x,
+          y,
+          stagePresence,
+          rotation: 0,
+          facing: isPerformer ? 0 : null,
+        },
+        getPlacementId(chartId, subjectId),
+      );
     }
     for (const [label, control] of Object.entries(arrows)) {
-      const points = buildArrowPoints(previousPositions[label] as number[], control, positions[label] as number[]);
+      const points = buildArrowPoints(
+        previousPositions[label] as number[],
+        control,
+        positions[label] as number[],
+      );
       const { color } = DEMO_PERFORMERS[label as keyof typeof DEMO_PERFORMERS];
-      rows.add('stroke', { chartId, kind: 'arrow', subjectId: rows.ids.get(label)!, points, color, width: 3, authorId: null });
+      rows.add('stroke', {
+        chartId,
+        kind: 'arrow',
+        subjectId: rows.ids.get(label)!,
+        points,
+        color,
+        width: 3,
+        authorId: null,
+      });
     }
     previousPositions = positions;
   }
 }
 
 function addScript(rows: DemoRows, script: TypesetScript, fileKey: string): string {
-  const scriptFileId = rows.add('scriptFile', { fileKey, fileName: 'The Last Tram.pdf', pageCount: script.pageCount, pageLabels: null, uploadedAt: Date.now() });
+  const scriptFileId = rows.add('scriptFile', {
+    fileKey,
+    fileName: 'The Last Tram.pdf',
+    pageCount: script.pageCount,
+    pageLabels: null,
+    uploadedAt: Date.now(),
+  });
   function addAnchor(page: number, phrase: string): string {
     const anchorId = rows.add('scriptAnchor', {});
     const position = { anchorId, scriptFileId, needsReview: false, ...script.findPhrase(page, phrase) };
@@ -71,27 +112,58 @@ function addScript(rows: DemoRows, script: TypesetScript, fileKey: string): stri
     return anchorId;
   }
   for (const [orderKey, [page, phrase, type, number, text]] of DEMO_CUES.entries()) {
-    rows.add('cue', { anchorId: addAnchor(page, phrase), type, number, text, orderKey, standbyAnchorId: null, standbyText: '', isAutoFollow: false });
+    rows.add('cue', {
+      anchorId: addAnchor(page, phrase),
+      type,
+      number,
+      text,
+      orderKey,
+      standbyAnchorId: null,
+      standbyText: '',
+      isAutoFollow: false,
+    });
   }
-  for (const [page, phrase, text] of DEMO_NOTES) rows.add('note', { anchorId: addAnchor(page, phrase), text, authorId: null });
-  for (const { title, link } of DEMO_CHARTS) rows.add('chartLink', { chartId: rows.ids.get(title)!, anchorId: addAnchor(...link), scoreCellRange: null });
+  for (const [page, phrase, text] of DEMO_NOTES)
+    rows.add('note', { anchorId: addAnchor(page, phrase), text, authorId: null });
+  for (const { title, link } of DEMO_CHARTS)
+    rows.add('chartLink', {
+      chartId: rows.ids.get(title)!,
+      anchorId: addAnchor(...link),
+      scoreCellRange: null,
+    });
   return scriptFileId;
 }
 
 function addScore(rows: DemoRows): void {
   for (const section of DEMO_SECTIONS) {
-    const sectionId = rows.add('scoreSection', { title: section.title, countsPerBar: 8, orderKey: rows.createNextOrderKey() });
-    const barIds = section.bars.map((bar) => rows.add('scoreBar', { ...bar, sectionId, orderKey: rows.createNextOrderKey() }));
+    const sectionId = rows.add('scoreSection', {
+      title: section.title,
+      countsPerBar: 8,
+      orderKey: rows.createNextOrderKey(),
+    });
+    const barIds = section.bars.map((bar) =>
+      rows.add('scoreBar', { ...bar, sectionId, orderKey: rows.createNextOrderKey() }),
+    );
     for (const { subjects, moves } of section.rows) {
       for (const performerId of subjects?.map((label) => rows.ids.get(label)!) ?? [null]) {
         for (const [bar, count, countSpan, text] of moves) {
           const barId = barIds[bar - 1]!;
-          rows.add('scoreCell', { barId, performerId, count, countSpan, text }, getScoreCellId(barId, performerId, count));
+          rows.add(
+            'scoreCell',
+            { barId, performerId, count, countSpan, text },
+            getScoreCellId(barId, performerId, count),
+          );
         }
       }
     }
     for (const [chartTitle, barFrom, barTo] of section.links) {
-      const scoreCellRange = { sectionId, barFromId: barIds[barFrom - 1]!, countFrom: 1, barToId: barIds[barTo - 1]!, countTo: section.bars[barTo - 1]!.countTotal };
+      const scoreCellRange = {
+        sectionId,
+        barFromId: barIds[barFrom - 1]!,
+        countFrom: 1,
+        barToId: barIds[barTo - 1]!,
+        countTo: section.bars[barTo - 1]!.countTotal,
+      };
       rows.add('chartLink', { chartId: rows.ids.get(chartTitle)!, anchorId: null, scoreCellRange });
     }
   }
@@ -104,5 +176,8 @@ export function buildDemoChanges(productionId: string, script: TypesetScript, fi
   addCharts(rows);
   const currentScriptFileId = addScript(rows, script, fileKey);
   addScore(rows);
-  return [...rows.changes, { entity: 'production', id: productionId, op: 'update', fields: { currentScriptFileId } }];
+  return [
+    ...rows.changes,
+    { entity: 'production', id: productionId, op: 'update', fields: { currentScriptFileId } },
+  ];
 }

@@ -40,7 +40,10 @@ function layOutParagraph(paragraph: string): string[] {
   if (paragraph.startsWith('(')) return wrapText(paragraph, DIRECTION_INDENT);
   const [, speaker = '', speech = ''] = /^(.+?): (.*)$/.exec(paragraph) ?? [];
   const lines = speech.startsWith('~ ')
-    ? speech.slice(2).split(' / ').flatMap((lyric) => wrapText(lyric.toUpperCase(), LYRIC_INDENT))
+    ? speech
+        .slice(2)
+        .split(' / ')
+        .flatMap((lyric) => wrapText(lyric.toUpperCase(), LYRIC_INDENT))
     : wrapText(speech, 0);
   return [centerText(speaker), ...lines];
 }
@@ -51,7 +54,11 @@ function findPhrase(lines: string[], page: number, phrase: string): ScriptPhrase
   const left = LEFT_MARGIN + lines[lineIndex]!.indexOf(phrase) * CHARACTER_WIDTH;
   const top = FIRST_BASELINE + lineIndex * LINE_HEIGHT - FONT_SIZE * 0.8;
   const width = phrase.length * CHARACTER_WIDTH;
-  return { page, quoteText: phrase, rect: [left / PAGE_WIDTH, top / PAGE_HEIGHT, width / PAGE_WIDTH, (FONT_SIZE * 1.05) / PAGE_HEIGHT] };
+  return {
+    page,
+    quoteText: phrase,
+    rect: [left / PAGE_WIDTH, top / PAGE_HEIGHT, width / PAGE_WIDTH, (FONT_SIZE * 1.05) / PAGE_HEIGHT],
+  };
 }
 
 /** Typesets `source`, which has one paragraph a line and "---" between pages. */
@@ -65,11 +72,20 @@ export async function typesetScript(source: string): Promise<TypesetScript> {
   for (const [pageIndex, lines] of pages.entries()) {
     const page = document.addPage([PAGE_WIDTH, PAGE_HEIGHT]);
     const drawLine = (line: string, baseline: number): void =>
-      page.drawText(line.trimStart(), { font, size: FONT_SIZE, x: LEFT_MARGIN + line.search(/\S/) * CHARACTER_WIDTH, y: PAGE_HEIGHT - baseline });
+      page.drawText(line.trimStart(), {
+        font,
+        size: FONT_SIZE,
+        x: LEFT_MARGIN + line.search(/\S/) * CHARACTER_WIDTH,
+        y: PAGE_HEIGHT - baseline,
+      });
     drawLine(String(pageIndex + 1).padStart(COLUMN_COUNT), FIRST_BASELINE - 2 * LINE_HEIGHT);
     for (const [lineIndex, line] of lines.entries()) {
       if (line) drawLine(line, FIRST_BASELINE + lineIndex * LINE_HEIGHT);
     }
   }
-  return { bytes: await document.save(), pageCount: pages.length, findPhrase: (page, phrase) => findPhrase(pages[page - 1] ?? [], page, phrase) };
+  return {
+    bytes: await document.save(),
+    pageCount: pages.length,
+    findPhrase: (page, phrase) => findPhrase(pages[page - 1] ?? [], page, phrase),
+  };
 }

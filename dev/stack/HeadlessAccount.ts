@@ -16,7 +16,11 @@ export interface Login {
 }
 
 /** Stores `bytes` as a file of the production, and returns its key. It uploads once a row refers to it. */
-export async function importFileBytes({ files }: Session, productionId: string, bytes: Uint8Array): Promise<string> {
+export async function importFileBytes(
+  { files }: Session,
+  productionId: string,
+  bytes: Uint8Array,
+): Promise<string> {
   const sourcePath = `cache/${createId()}`;
   await files.storage.write(sourcePath, bytes);
   return files.importFile({ productionId, sourcePath });
@@ -36,7 +40,10 @@ export class HeadlessAccount {
   }
 
   /** Signs up and confirms the address. */
-  static async create({ serverUrl, mailboxUrl }: { serverUrl: string; mailboxUrl: string }, login: Login): Promise<HeadlessAccount> {
+  static async create(
+    { serverUrl, mailboxUrl }: { serverUrl: string; mailboxUrl: string },
+    login: Login,
+  ): Promise<HeadlessAccount> {
     const directory = await mkdtemp(join(tmpdir(), 'spikebook-device-'));
     const sessionManager = new SessionManager({ adapters: createNodeAdapters(directory), serverUrl });
     const session = await sessionManager.signUp(login);
@@ -53,7 +60,10 @@ export class HeadlessAccount {
   /** Invites `member`, who accepts and pulls the production. */
   async addMember(productionId: string, member: HeadlessAccount, role: CollaboratorRole): Promise<void> {
     await this.sync();
-    const { members } = await this.session.api.inviteMember(productionId, { email: member.login.email, role });
+    const { members } = await this.session.api.inviteMember(productionId, {
+      email: member.login.email,
+      role,
+    });
     await member.session.api.acceptInvitation(members.find(({ email }) => email === member.login.email)!.id);
     await member.sync();
   }

@@ -25,13 +25,25 @@ export class PreviewDevice {
     page.on('pageerror', (error) => this.pageErrors.push(error));
   }
 
-  static async open(browser: Browser, urls: PreviewStackUrls, viewport = VIEWPORTS.phone): Promise<PreviewDevice> {
+  static async open(
+    browser: Browser,
+    urls: PreviewStackUrls,
+    viewport = VIEWPORTS.phone,
+  ): Promise<PreviewDevice> {
     const proxy = await startTcpProxy(urls.serverUrl);
     const deviceScaleFactor = process.env.SCREENSHOT_DIRECTORY ? 2 : 1;
-    const context = await browser.newContext({ viewport, deviceScaleFactor, hasTouch: true, locale: 'en-GB', reducedMotion: 'reduce' });
+    const context = await browser.newContext({
+      viewport,
+      deviceScaleFactor,
+      hasTouch: true,
+      locale: 'en-GB',
+      reducedMotion: 'reduce',
+    });
     await context.addInitScript(NETWORK_SCRIPT);
     const device = new PreviewDevice(await context.newPage(), proxy);
-    await device.page.goto(`${urls.previewUrl}/?${new URLSearchParams({ serverUrl: proxy.url, printServiceUrl: urls.printServiceUrl })}`);
+    await device.page.goto(
+      `${urls.previewUrl}/?${new URLSearchParams({ serverUrl: proxy.url, printServiceUrl: urls.printServiceUrl })}`,
+    );
     return device;
   }
 
@@ -92,14 +104,20 @@ export class PreviewDevice {
   }
 
   /** Answers the file picker that `openPicker` opens, with a path or with content. */
-  async pickFile(openPicker: () => Promise<void>, file: string | { name: string; mimeType: string; buffer: Buffer }): Promise<void> {
+  async pickFile(
+    openPicker: () => Promise<void>,
+    file: string | { name: string; mimeType: string; buffer: Buffer },
+  ): Promise<void> {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), openPicker()]);
     await chooser.setFiles(file);
   }
 
   /** Returns the file that `openShareSheet` sends to the share sheet. */
   async receiveSharedFile(openShareSheet: () => Promise<void>): Promise<{ fileName: string; path: string }> {
-    const [download] = await Promise.all([this.page.waitForEvent('download', { timeout: 170_000 }), openShareSheet()]);
+    const [download] = await Promise.all([
+      this.page.waitForEvent('download', { timeout: 170_000 }),
+      openShareSheet(),
+    ]);
     return { fileName: download.suggestedFilename(), path: await download.path() };
   }
 

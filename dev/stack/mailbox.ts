@@ -19,7 +19,9 @@ function formatMail({ to, subject, text }: Mail): string {
 }
 
 /** Accepts all mail by SMTP, and shows it newest first: as text at `url`, and as JSON at `url`/messages. */
-export async function startMailbox(ports = { smtp: 0, mailbox: 0 }): Promise<Mailbox> {
+export async function startMailbox(
+  ports: { smtp: number; mailbox: number } = { smtp: 0, mailbox: 0 },
+): Promise<Mailbox> {
   const messages: Mail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],

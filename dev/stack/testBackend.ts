@@ -27,6 +27,8 @@ export async function startTestBackend(settings: Record<string, string> = {}): P
     MAIL_FROM: 'Spikebook <mail@spikebook.test>',
     FILE_STORAGE_DIRECTORY: fileDirectory,
     LOG_LEVEL: 'error',
+    BCRYPT_COST: '4',
+    RATE_LIMIT_PER_IP: '1000000',
     ...settings,
   });
   return {

@@ -1,3 +1,23 @@
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+configure({ asyncUtilTimeout: 20_000 });
+
+// Query results arrive outside any test step, and React requires every update to be inside `act`.
+notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// The cache's five-minute timers must not keep the test process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer as NodeJS.Timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer as NodeJS.Timeout),
+});
+
+// The native module reports the insets, and the provider renders nothing until it has.
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

@@ -42,7 +42,9 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
+    );
 }
 
 /** Asserts that the screen has no serious accessibility violation. With SCREENSHOT_DIRECTORY set, also captures it at every size. */

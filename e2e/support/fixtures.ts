@@ -18,7 +18,10 @@ export interface TestProduction {
   store: LocalStore;
   addMember(role: CollaboratorRole): Promise<HeadlessAccount>;
   /** Syncs the seeded data, and opens it on a new device: on Production home, or in `section`. */
-  open(section?: string, options?: { account?: HeadlessAccount; viewport?: Viewport }): Promise<PreviewDevice>;
+  open(
+    section?: string,
+    options?: { account?: HeadlessAccount; viewport?: Viewport },
+  ): Promise<PreviewDevice>;
 }
 
 interface Fixtures {
@@ -36,7 +39,12 @@ export function createLogin(displayName = 'Stage Manager'): Login {
   return { displayName, email: `user-${createId().slice(0, 8)}@example.com`, password: 'test-password' };
 }
 
-function createTestProduction(id: string, title: string, owner: HeadlessAccount, { createAccount, openDevice }: Pick<Fixtures, 'createAccount' | 'openDevice'>): TestProduction {
+function createTestProduction(
+  id: string,
+  title: string,
+  owner: HeadlessAccount,
+  { createAccount, openDevice }: Pick<Fixtures, 'createAccount' | 'openDevice'>,
+): TestProduction {
   return {
     id,
     title,
@@ -78,7 +86,8 @@ export const test = base.extend<Fixtures>({
       return device;
     });
     for (const [index, device] of devices.entries()) {
-      if (testInfo.status !== 'passed') await device.page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
+      if (testInfo.status !== 'passed')
+        await device.page.screenshot({ path: testInfo.outputPath(`device-${index}.png`) });
       await device.close();
     }
     expect(devices.flatMap((device) => device.pageErrors)).toEqual([]);

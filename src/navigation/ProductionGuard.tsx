@@ -4,7 +4,13 @@ import { useRole } from '../shared/hooks/useRole';
 import { useRow } from '../shared/hooks/useRows';
 
 /** Shows a production's screen while the production exists, and returns to the list once it is deleted or wiped. */
-export function ProductionGuard({ productionId, children }: { productionId: string; children: ReactNode }): ReactNode {
+export function ProductionGuard({
+  productionId,
+  children,
+}: {
+  productionId: string;
+  children: ReactNode;
+}): ReactNode {
   const navigation = useNavigation();
   const production = useRow('production', productionId, productionId);
   const role = useRole(productionId);

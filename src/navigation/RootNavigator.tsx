@@ -16,14 +16,27 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
-  colors: { ...DarkTheme.colors, primary: colors.accent, background: colors.background, card: colors.surface, text: colors.text, border: colors.border },
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+  },
   fonts: { ...DarkTheme.fonts, medium: { fontFamily: fonts.medium, fontWeight: 'normal' } },
 };
 
 /** A drag on these screens must not start iOS's swipe-back gesture. */
 const DRAG_SCREENS = new Set(['GroundPlan', 'ChartEditor', 'Script', 'Score', 'ShowMode']);
 
-function renderProductionLayout({ route, children }: { route: { params?: object }; children: ReactElement }): ReactElement {
+function renderProductionLayout({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactElement;
+}): ReactElement {
   const { productionId } = route.params as RootStackParams['ProductionHome'];
   return (
     <ScreenErrorBoundary>
@@ -36,13 +49,26 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
   const isSignedIn = useSessionState((state) => state.status === 'signedIn');
   const isAuthenticationExpired = useSessionState((state) => state.isAuthenticationExpired);
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}>
+    <NavigationContainer
+      theme={NAVIGATION_THEME}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      >
         {isSignedIn && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
             {Object.entries(PRODUCTION_SCREENS).map(([name, component]) => (
-              <Stack.Screen key={name} name={name as keyof RootStackParams} component={component as ComponentType} layout={renderProductionLayout} options={{ gestureEnabled: !DRAG_SCREENS.has(name) }} />
+              <Stack.Screen
+                key={name}
+                name={name as keyof RootStackParams}
+                component={component as ComponentType}
+                layout={renderProductionLayout}
+                options={{ gestureEnabled: !DRAG_SCREENS.has(name) }}
+              />
             ))}
           </>
         )}

@@ -27,8 +27,26 @@ export function Tabs(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
     >
-      <Tab.Screen name="Productions" component={ProductionsScreen} options={{ title: t('productions.title'), tabBarIcon: ({ color, focused }) => <Icon name={focused ? 'albums' : 'albums-outline'} size={24} color={color} /> }} />
-      <Tab.Screen name="Account" component={AccountScreen} options={{ title: t('account.title'), tabBarIcon: ({ color, focused }) => <Icon name={focused ? 'person-circle' : 'person-circle-outline'} size={24} color={color} /> }} />
+      <Tab.Screen
+        name="Productions"
+        component={ProductionsScreen}
+        options={{
+          title: t('productions.title'),
+          tabBarIcon: ({ color, focused }) => (
+            <Icon name={focused ? 'albums' : 'albums-outline'} size={24} color={color} />
+          ),
+        }}
+      />
+      <Tab.Screen
+        name="Account"
+        component={AccountScreen}
+        options={{
+          title: t('account.title'),
+          tabBarIcon: ({ color, focused }) => (
+            <Icon name={focused ? 'person-circle' : 'person-circle-outline'} size={24} color={color} />
+          ),
+        }}
+      />
     </Tab.Navigator>
   );
 }

@@ -8,7 +8,11 @@ export interface ChartSummary {
 }
 
 /** Returns the chart `preferredChartId` if it exists, else the first chart, else null. */
-export async function getChartSummary(reader: SqlReader, productionId: string, preferredChartId: string | null): Promise<ChartSummary | null> {
+export async function getChartSummary(
+  reader: SqlReader,
+  productionId: string,
+  preferredChartId: string | null,
+): Promise<ChartSummary | null> {
   const [summary] = await reader.query<ChartSummary>(
     `SELECT id, title,
        (SELECT count(*) FROM visible_charts earlier WHERE earlier.production_id = chart.production_id

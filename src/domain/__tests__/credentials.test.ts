@@ -1,5 +1,12 @@
 import openApi from '../../../server/openapi.json';
-import { getNewPasswordError, isEmailValid, MAX_DISPLAY_NAME_LENGTH, MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH, parseMailedCode } from '../credentials';
+import {
+  getNewPasswordError,
+  isEmailValid,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_PASSWORD_BYTES,
+  MIN_PASSWORD_LENGTH,
+  parseMailedCode,
+} from '../credentials';
 
 test('accepts an address with surrounding spaces and capitals', () => {
   expect(isEmailValid(' Stage.Manager+tour@Example.org ')).toBe(true);

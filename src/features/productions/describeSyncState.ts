@@ -39,17 +39,42 @@ export function describeSyncState(state: SyncState): SyncDescription {
   const blocker = describeBlocker(state);
   const fileDetail = i18n.t(state.isReadyOffline ? 'syncStatus.readyOffline' : 'syncStatus.filesMissing');
   if (state.hasUnseenRejection) {
-    return { icon: 'alert-circle', tone: 'danger', label: i18n.t('syncStatus.conflict'), detail: i18n.t('syncStatus.notSavedCount', { count: state.rejectedActionCount }) };
+    return {
+      icon: 'alert-circle',
+      tone: 'danger',
+      label: i18n.t('syncStatus.conflict'),
+      detail: i18n.t('syncStatus.notSavedCount', { count: state.rejectedActionCount }),
+    };
   }
   if (state.pendingActionCount > 0) {
-    return { icon: 'cloud-upload', tone: 'warning', label: i18n.t('syncStatus.pending', { count: state.pendingActionCount }), detail: blocker ?? fileDetail };
+    return {
+      icon: 'cloud-upload',
+      tone: 'warning',
+      label: i18n.t('syncStatus.pending', { count: state.pendingActionCount }),
+      detail: blocker ?? fileDetail,
+    };
   }
   if (blocker) return { icon: 'cloud-offline', tone: 'neutral', label: blocker, detail: fileDetail };
   if (!state.hasAllRows) {
-    return { icon: 'cloud-download', tone: 'accent', label: i18n.t('syncStatus.downloading', { percentage: Math.round(state.firstPullProgress * 100) }), detail: '' };
+    return {
+      icon: 'cloud-download',
+      tone: 'accent',
+      label: i18n.t('syncStatus.downloading', { percentage: Math.round(state.firstPullProgress * 100) }),
+      detail: '',
+    };
   }
   if (state.pendingUploadCount > 0) {
-    return { icon: 'cloud-upload', tone: 'warning', label: i18n.t('syncStatus.pendingUploads', { count: state.pendingUploadCount }), detail: fileDetail };
+    return {
+      icon: 'cloud-upload',
+      tone: 'warning',
+      label: i18n.t('syncStatus.pendingUploads', { count: state.pendingUploadCount }),
+      detail: fileDetail,
+    };
   }
-  return { icon: 'checkmark-circle', tone: 'success', label: i18n.t('syncStatus.synced'), detail: fileDetail };
+  return {
+    icon: 'checkmark-circle',
+    tone: 'success',
+    label: i18n.t('syncStatus.synced'),
+    detail: fileDetail,
+  };
 }

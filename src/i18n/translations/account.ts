@@ -11,11 +11,13 @@ export const account = {
   signOutMessage: 'Your productions are removed from this device, and come back when you sign in.',
   signOutPendingTitle_one: '{{count}} change has not synced',
   signOutPendingTitle_other: '{{count}} changes have not synced',
-  signOutPendingMessage: 'Signing out now discards that work for good. Connect and let it sync first to keep it.',
+  signOutPendingMessage:
+    'Signing out now discards that work for good. Connect and let it sync first to keep it.',
   discardAndSignOut: 'Discard and sign out',
   deleteAccount: 'Delete account',
   deleteMyAccount: 'Delete my account',
-  deleteMessage: 'This deletes your account and every production that you own, for good. Your notes and paths in other people’s productions stay, without your name.',
+  deleteMessage:
+    'This deletes your account and every production that you own, for good. Your notes and paths in other people’s productions stay, without your name.',
   deleteBlocked: 'Other people work in these productions. Transfer or delete each one first.',
   deleteTitle: 'Delete your account?',
   deleteConfirmMessage: 'This cannot be undone.',

@@ -23,7 +23,8 @@ export const common = {
   keepEditing: 'Keep editing',
   errorTitle: 'Something went wrong',
   errorMessage: 'This could not be shown. Your book is safe on this device.',
-  openFailed: 'Your book could not be opened. Check that this device has free space and that Spikebook is up to date.',
+  openFailed:
+    'Your book could not be opened. Check that this device has free space and that Spikebook is up to date.',
   saveFailed: 'That was not saved. Check that this device has free space, then try again.',
   cueTypes: { light: 'Light', sound: 'Sound', other: 'Other' },
   roles: { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' },

@@ -61,9 +61,11 @@ export const productions = {
   },
   rejected: {
     title: 'Not saved',
-    intro: 'These changes of yours did not reach the book. What you wrote is kept here, so that you can enter it again.',
+    intro:
+      'These changes of yours did not reach the book. What you wrote is kept here, so that you can enter it again.',
     emptyTitle: 'Everything is saved',
-    emptyMessage: 'If a collaborator ever overwrites or deletes something while you edit it, your version appears here.',
+    emptyMessage:
+      'If a collaborator ever overwrites or deletes something while you edit it, your version appears here.',
     dismiss: 'Dismiss',
     dismissAll: 'Dismiss all',
     dismissAllTitle: 'Dismiss everything?',

@@ -55,7 +55,11 @@ export function ListRow({
         </AppText>
       ) : null}
       {trailing}
-      {onPress && hasChevron ? <Icon name="chevron-forward" size={18} color={colors.textSecondary} /> : null}
+      {onPress && hasChevron ? (
+        <View style={styles.chevron}>
+          <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+        </View>
+      ) : null}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -77,5 +81,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   title: { fontFamily: fonts.medium, fontSize: 16 },
+  chevron: { marginLeft: -spacing.sm, marginRight: -2 },
   value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -14,12 +14,24 @@ export function AccountNotices(): ReactElement | null {
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (isAuthenticationExpired) {
-    return <Notice icon="lock-closed" tone="warning" message={t('auth.expiredPrompt')} action={{ label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') }} />;
+    return (
+      <Notice
+        icon="lock-closed"
+        tone="warning"
+        message={t('auth.expiredPrompt')}
+        action={{ label: t('auth.signIn'), onPress: () => navigation.navigate('SignIn') }}
+      />
+    );
   }
   if (isEmailConfirmed) return null;
   return (
     <>
-      <Notice icon="mail" tone="accent" message={t('auth.confirmPrompt')} action={{ label: t('auth.enterCode'), onPress: () => setIsConfirming(true) }} />
+      <Notice
+        icon="mail"
+        tone="accent"
+        message={t('auth.confirmPrompt')}
+        action={{ label: t('auth.enterCode'), onPress: () => setIsConfirming(true) }}
+      />
       {isConfirming && <EmailConfirmationSheet onClose={() => setIsConfirming(false)} />}
     </>
   );

@@ -9,7 +9,17 @@ type FieldProps = Omit<TextFieldProps, 'label'> & { label?: string };
 
 export function EmailField(props: FieldProps): ReactElement {
   const { t } = useTranslation();
-  return <TextField label={t('auth.email')} inputMode="email" autoComplete="email" textContentType="username" autoCapitalize="none" autoCorrect={false} {...props} />;
+  return (
+    <TextField
+      label={t('auth.email')}
+      inputMode="email"
+      autoComplete="email"
+      textContentType="username"
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
 }
 
 /** `isNew` makes a password manager offer a new password in place of a stored one. */
@@ -25,7 +35,15 @@ export function PasswordField({ isNew, ...props }: FieldProps & { isNew?: boolea
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="go"
-      trailing={<IconButton icon={isRevealed ? 'eye-off-outline' : 'eye-outline'} label={t(isRevealed ? 'auth.hidePassword' : 'auth.showPassword')} size={20} color={colors.textSecondary} onPress={() => setIsRevealed(!isRevealed)} />}
+      trailing={
+        <IconButton
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          label={t(isRevealed ? 'auth.hidePassword' : 'auth.showPassword')}
+          size={20}
+          color={colors.textSecondary}
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
+      }
       {...props}
     />
   );
@@ -33,7 +51,16 @@ export function PasswordField({ isNew, ...props }: FieldProps & { isNew?: boolea
 
 export function DisplayNameField(props: FieldProps): ReactElement {
   const { t } = useTranslation();
-  return <TextField label={t('auth.displayName')} hint={t('auth.displayNameHint')} autoComplete="name" autoCapitalize="words" maxCodePoints={MAX_DISPLAY_NAME_LENGTH} {...props} />;
+  return (
+    <TextField
+      label={t('auth.displayName')}
+      hint={t('auth.displayNameHint')}
+      autoComplete="name"
+      autoCapitalize="words"
+      maxCodePoints={MAX_DISPLAY_NAME_LENGTH}
+      {...props}
+    />
+  );
 }
 
 export function MailedCodeField(props: FieldProps): ReactElement {

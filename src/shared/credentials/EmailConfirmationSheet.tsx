@@ -34,11 +34,20 @@ export function EmailConfirmationSheet({ onClose }: { onClose: () => void }): Re
   }
 
   return (
-    <Sheet title={t('auth.confirmTitle')} onClose={onClose} footer={<Button label={t('auth.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />}>
+    <Sheet
+      title={t('auth.confirmTitle')}
+      onClose={onClose}
+      footer={<Button label={t('auth.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />}
+    >
       <AppText>{t('auth.confirmIntro', { email })}</AppText>
       <MailedCodeField autoFocus {...form.getFieldProps('code')} onSubmitEditing={form.submit} />
       <FormError message={form.formError} />
-      <Button variant="plain" label={t('auth.sendNewCode')} isBusy={isRunning} onPress={() => runRequest(sendNewCode)} />
+      <Button
+        variant="plain"
+        label={t('auth.sendNewCode')}
+        isBusy={isRunning}
+        onPress={() => runRequest(sendNewCode)}
+      />
     </Sheet>
   );
 }

@@ -1,4 +1,10 @@
-import { getNewPasswordError, isEmailValid, MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH, parseMailedCode } from '../../domain/credentials';
+import {
+  getNewPasswordError,
+  isEmailValid,
+  MAX_PASSWORD_BYTES,
+  MIN_PASSWORD_LENGTH,
+  parseMailedCode,
+} from '../../domain/credentials';
 import { i18n } from '../../i18n';
 
 // Each function returns the message to show beside its field, or null if the value is valid.

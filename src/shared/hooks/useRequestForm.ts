@@ -20,7 +20,12 @@ interface RequestForm<Name extends string> {
 }
 
 /** The state of a form that is sent to the server. Errors show from the first submission on. */
-export function useRequestForm<Name extends string>({ initialValues, validators, errorFields, request }: RequestFormOptions<Name>): RequestForm<Name> {
+export function useRequestForm<Name extends string>({
+  initialValues,
+  validators,
+  errorFields,
+  request,
+}: RequestFormOptions<Name>): RequestForm<Name> {
   const [values, setValues] = useState(initialValues);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const mutation = useMutation({ mutationFn: request });
@@ -34,7 +39,8 @@ export function useRequestForm<Name extends string>({ initialValues, validators,
     isSubmitting: mutation.isPending,
     getFieldProps: (name) => ({
       value: values[name],
-      error: (wasSubmitted ? validateField(name) : null) ?? (name === requestErrorField ? requestError : null),
+      error:
+        (wasSubmitted ? validateField(name) : null) ?? (name === requestErrorField ? requestError : null),
       onChangeText(text) {
         setValues((currentValues) => ({ ...currentValues, [name]: text }));
         if (mutation.isError) mutation.reset();

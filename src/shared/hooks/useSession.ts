@@ -5,7 +5,8 @@ import type { Session } from '../../sync/Session';
 import type { SessionManager, SessionState } from '../../sync/SessionManager';
 import { createRequiredContext } from '../utils/createRequiredContext';
 
-export const [SessionManagerContext, useSessionManager] = createRequiredContext<SessionManager>('SessionManagerContext');
+export const [SessionManagerContext, useSessionManager] =
+  createRequiredContext<SessionManager>('SessionManagerContext');
 
 /** Provided only while a user is signed in. */
 export const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');

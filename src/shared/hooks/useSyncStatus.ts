@@ -9,5 +9,10 @@ export function useSyncStatus<Selection>(select: (status: SyncStatus) => Selecti
 }
 
 export function useSyncSummary(productionId: string): SyncSummary | undefined {
-  return useLocalQuery({ key: ['syncSummary'], productionId, topics: SYNC_SUMMARY_TOPICS, read: (store) => getSyncSummary(store, productionId) });
+  return useLocalQuery({
+    key: ['syncSummary'],
+    productionId,
+    topics: SYNC_SUMMARY_TOPICS,
+    read: (store) => getSyncSummary(store, productionId),
+  });
 }

@@ -5,10 +5,19 @@ import { SessionContext } from '../hooks/useSession';
 import { createQueryClient, subscribeQueryInvalidation } from '../utils/queryClient';
 
 /** Provides one account's session and query cache. Key it by user, so that no data outlives a sign-out. */
-export function SessionScope({ session, children }: { session: Session | null; children: ReactNode }): ReactElement {
+export function SessionScope({
+  session,
+  children,
+}: {
+  session: Session | null;
+  children: ReactNode;
+}): ReactElement {
   const [queryClient] = useState(createQueryClient);
   // A layout effect runs before the children's queries start.
-  useLayoutEffect(() => (session ? subscribeQueryInvalidation(queryClient, session.store) : undefined), [queryClient, session]);
+  useLayoutEffect(
+    () => (session ? subscribeQueryInvalidation(queryClient, session.store) : undefined),
+    [queryClient, session],
+  );
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>

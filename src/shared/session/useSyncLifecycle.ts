@@ -7,14 +7,22 @@ import { showToast } from '../utils/toasts';
 
 function showSyncNotice(notice: SyncNotice): void {
   if (notice.type === 'actionRejected') {
-    const reason = notice.code === 'superseded' || notice.code === 'entity_deleted' ? notice.code : 'reverted';
+    const reason =
+      notice.code === 'superseded' || notice.code === 'entity_deleted' ? notice.code : 'reverted';
     showToast({ message: i18n.t(`syncStatus.notices.${reason}`), tone: 'warning' });
   } else if (notice.type === 'productionWiped') {
     const { code, title, unsavedActionCount: count } = notice;
     const unsavedMessage = count > 0 ? ` ${i18n.t('syncStatus.notices.unsaved', { count })}` : '';
-    showToast({ message: i18n.t(`syncStatus.notices.${code}`, { title }) + unsavedMessage, tone: 'warning', isPersistent: count > 0 });
+    showToast({
+      message: i18n.t(`syncStatus.notices.${code}`, { title }) + unsavedMessage,
+      tone: 'warning',
+      isPersistent: count > 0,
+    });
   } else if (notice.type === 'roleChanged') {
-    showToast({ message: i18n.t(`syncStatus.notices.role.${notice.role}`, { title: notice.title }), tone: 'neutral' });
+    showToast({
+      message: i18n.t(`syncStatus.notices.role.${notice.role}`, { title: notice.title }),
+      tone: 'neutral',
+    });
   }
 }
 
@@ -24,7 +32,9 @@ export function useSyncLifecycle(session: Session | null): void {
     if (!session) return;
     const { syncEngine } = session;
     const unsubscribeFromNotices = syncEngine.subscribeToNotices(showSyncNotice);
-    const appState = AppState.addEventListener('change', (state) => syncEngine.setIsForeground(state !== 'background'));
+    const appState = AppState.addEventListener('change', (state) =>
+      syncEngine.setIsForeground(state !== 'background'),
+    );
     syncEngine.start();
     return () => {
       unsubscribeFromNotices();

@@ -4,7 +4,9 @@ import { requestErrors } from '../../i18n/translations/requestErrors';
 
 export function getRequestErrorCode(error: unknown): keyof typeof requestErrors {
   if (isConnectionError(error)) return 'offline';
-  return error instanceof ApiError && error.code in requestErrors ? (error.code as keyof typeof requestErrors) : 'unknown';
+  return error instanceof ApiError && error.code in requestErrors
+    ? (error.code as keyof typeof requestErrors)
+    : 'unknown';
 }
 
 /** Returns what to tell the user about a failed request. */

@@ -26,7 +26,12 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
     validators: { password: validateCurrentPassword },
     errorFields: { wrong_password: 'password' },
     async request({ password }) {
-      const isConfirmed = await confirm({ title: t('account.deleteTitle'), message: t('account.deleteConfirmMessage'), confirmLabel: t('common.delete'), isDestructive: true });
+      const isConfirmed = await confirm({
+        title: t('account.deleteTitle'),
+        message: t('account.deleteConfirmMessage'),
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
       if (isConfirmed) await sessionManager.deleteAccount(password);
     },
   });
@@ -50,7 +55,18 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
     );
   }
   return (
-    <Sheet title={t('account.deleteAccount')} onClose={onClose} footer={<Button variant="danger" label={t('account.deleteMyAccount')} isBusy={form.isSubmitting} onPress={form.submit} />}>
+    <Sheet
+      title={t('account.deleteAccount')}
+      onClose={onClose}
+      footer={
+        <Button
+          variant="danger"
+          label={t('account.deleteMyAccount')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
       <AppText>{t('account.deleteMessage')}</AppText>
       <PasswordField {...form.getFieldProps('password')} onSubmitEditing={form.submit} />
       <FormError message={form.formError} />

@@ -18,7 +18,12 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
     request: (values) => sessionManager.updateDisplayName(values.displayName.trim()).then(onClose),
   });
   return (
-    <Sheet title={t('account.name')} hasUnsavedChanges={form.values.displayName !== displayName} onClose={onClose} footer={<Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />}>
+    <Sheet
+      title={t('account.name')}
+      hasUnsavedChanges={form.values.displayName !== displayName}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />}
+    >
       <DisplayNameField autoFocus {...form.getFieldProps('displayName')} onSubmitEditing={form.submit} />
       <FormError message={form.formError} />
     </Sheet>

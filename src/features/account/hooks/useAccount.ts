@@ -6,5 +6,10 @@ import { useSessionManager } from '../../../shared/hooks/useSession';
 /** The server's view of the account, fetched again whenever the screen gains focus. */
 export function useAccount(): UseQueryResult<Account> {
   const sessionManager = useSessionManager();
-  return useQuery({ queryKey: ['account'], queryFn: () => sessionManager.fetchAccount(), staleTime: 0, enabled: useIsFocused() });
+  return useQuery({
+    queryKey: ['account'],
+    queryFn: () => sessionManager.fetchAccount(),
+    staleTime: 0,
+    enabled: useIsFocused(),
+  });
 }

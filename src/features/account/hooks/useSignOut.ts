@@ -18,7 +18,12 @@ export function useSignOut(): () => void {
       const count = (await countPendingActions(store)) + (await countPendingUploads(store));
       const isConfirmed = await confirm(
         count > 0
-          ? { title: t('signOutPendingTitle', { count }), message: t('signOutPendingMessage'), confirmLabel: t('discardAndSignOut'), isDestructive: true }
+          ? {
+              title: t('signOutPendingTitle', { count }),
+              message: t('signOutPendingMessage'),
+              confirmLabel: t('discardAndSignOut'),
+              isDestructive: true,
+            }
           : { title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') },
       );
       if (isConfirmed) await sessionManager.signOut();

@@ -44,13 +44,36 @@ export function AccountScreen(): ReactElement {
           </AppText>
         </Card>
         <RowGroup title={t('account.profile')}>
-          <ListRow icon="person" title={t('account.name')} value={displayName} onPress={() => setOpenSheet('name')} />
-          <ListRow icon="mail" title={t('auth.email')} value={t(emailVerifiedAt === null ? 'account.notConfirmed' : 'account.confirmed')} />
-          {account && <ListRow icon="server" title={t('account.storage')} value={t('account.storageUsed', { used: formatMegabytes(account.storageUsedBytes), quota: formatMegabytes(account.storageQuotaBytes) })} />}
+          <ListRow
+            icon="person"
+            title={t('account.name')}
+            value={displayName}
+            onPress={() => setOpenSheet('name')}
+          />
+          <ListRow
+            icon="mail"
+            title={t('auth.email')}
+            value={t(emailVerifiedAt === null ? 'account.notConfirmed' : 'account.confirmed')}
+          />
+          {account && (
+            <ListRow
+              icon="server"
+              title={t('account.storage')}
+              value={t('account.storageUsed', {
+                used: formatMegabytes(account.storageUsedBytes),
+                quota: formatMegabytes(account.storageQuotaBytes),
+              })}
+            />
+          )}
         </RowGroup>
         <RowGroup>
           <ListRow icon="log-out" title={t('account.signOut')} hasChevron={false} onPress={signOut} />
-          <ListRow icon="trash" title={t('account.deleteAccount')} isDestructive onPress={() => setOpenSheet('delete')} />
+          <ListRow
+            icon="trash"
+            title={t('account.deleteAccount')}
+            isDestructive
+            onPress={() => setOpenSheet('delete')}
+          />
         </RowGroup>
         <AppText variant="secondary" isCentered>
           {t('account.version', { version: Constants.expoConfig?.version ?? '' })}

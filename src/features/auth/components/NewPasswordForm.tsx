@@ -12,7 +12,13 @@ import { useRequestForm } from '../../../shared/hooks/useRequestForm';
 import { useSessionManager } from '../../../shared/hooks/useSession';
 import { showToast } from '../../../shared/utils/toasts';
 
-export function NewPasswordForm({ email, onChangeEmail }: { email: string; onChangeEmail: () => void }): ReactElement {
+export function NewPasswordForm({
+  email,
+  onChangeEmail,
+}: {
+  email: string;
+  onChangeEmail: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
   const { runRequest, isRunning } = useRequest();
@@ -20,7 +26,8 @@ export function NewPasswordForm({ email, onChangeEmail }: { email: string; onCha
     initialValues: { code: '', password: '' },
     validators: { code: validateMailedCode, password: validateNewPassword },
     errorFields: { invalid_code: 'code' },
-    request: ({ code, password }) => sessionManager.confirmPasswordReset({ email, code: parseMailedCode(code)!, password }),
+    request: ({ code, password }) =>
+      sessionManager.confirmPasswordReset({ email, code: parseMailedCode(code)!, password }),
   });
 
   async function sendNewCode(): Promise<void> {
@@ -32,11 +39,21 @@ export function NewPasswordForm({ email, onChangeEmail }: { email: string; onCha
     <>
       <Notice icon="mail" tone="accent" message={t('auth.resetCodeSent', { email })} />
       <MailedCodeField autoFocus {...form.getFieldProps('code')} />
-      <PasswordField isNew label={t('auth.newPassword')} {...form.getFieldProps('password')} onSubmitEditing={form.submit} />
+      <PasswordField
+        isNew
+        label={t('auth.newPassword')}
+        {...form.getFieldProps('password')}
+        onSubmitEditing={form.submit}
+      />
       <FormError message={form.formError} />
       <Button label={t('auth.saveNewPassword')} isBusy={form.isSubmitting} onPress={form.submit} />
       <View>
-        <Button variant="plain" label={t('auth.sendNewCode')} isBusy={isRunning} onPress={() => runRequest(sendNewCode)} />
+        <Button
+          variant="plain"
+          label={t('auth.sendNewCode')}
+          isBusy={isRunning}
+          onPress={() => runRequest(sendNewCode)}
+        />
         <Button variant="plain" label={t('auth.useOtherEmail')} onPress={onChangeEmail} />
       </View>
     </>

@@ -8,7 +8,13 @@ import { validateEmail } from '../../../shared/credentials/validators';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
 import { useSessionManager } from '../../../shared/hooks/useSession';
 
-export function ResetCodeRequestForm({ initialEmail, onSent }: { initialEmail: string; onSent: (email: string) => void }): ReactElement {
+export function ResetCodeRequestForm({
+  initialEmail,
+  onSent,
+}: {
+  initialEmail: string;
+  onSent: (email: string) => void;
+}): ReactElement {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
   const form = useRequestForm({

@@ -15,7 +15,11 @@ export function ResetPasswordScreen({ route }: ScreenProps<'ResetPassword'>): Re
     <Screen>
       <ScreenHeader title={t('auth.resetTitle')} />
       <ScrollContent contentContainerStyle={styles.form}>
-        {codeRecipient === null ? <ResetCodeRequestForm initialEmail={route.params.email} onSent={setCodeRecipient} /> : <NewPasswordForm email={codeRecipient} onChangeEmail={() => setCodeRecipient(null)} />}
+        {codeRecipient === null ? (
+          <ResetCodeRequestForm initialEmail={route.params.email} onSent={setCodeRecipient} />
+        ) : (
+          <NewPasswordForm email={codeRecipient} onChangeEmail={() => setCodeRecipient(null)} />
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -34,7 +34,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       {expiredUser && <ScreenHeader title={t('auth.expiredTitle')} />}
       <ScrollContent contentContainerStyle={[styles.form, styles.centeredForm]}>
         <View style={styles.brand}>
-          <Image source={require('../../../../assets/splash-icon.png')} accessibilityLabel="" style={styles.logo} />
+          <Image
+            source={require('../../../../assets/splash-icon.png')}
+            accessibilityLabel=""
+            style={styles.logo}
+          />
           <AppText role="heading" variant="largeTitle">
             {t('common.appName')}
           </AppText>
@@ -42,15 +46,32 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             {t(expiredUser ? 'auth.expiredPrompt' : 'auth.tagline')}
           </AppText>
         </View>
-        <EmailField {...form.getFieldProps('email')} enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => passwordInput.current?.focus()} />
-        <PasswordField ref={passwordInput} {...form.getFieldProps('password')} onSubmitEditing={form.submit} />
+        <EmailField
+          {...form.getFieldProps('email')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordInput.current?.focus()}
+        />
+        <PasswordField
+          ref={passwordInput}
+          {...form.getFieldProps('password')}
+          onSubmitEditing={form.submit}
+        />
         <FormError message={form.formError} />
         <Button label={t('auth.signIn')} isBusy={form.isSubmitting} onPress={form.submit} />
         <View>
-          <Button variant="plain" label={t('auth.forgotPassword')} onPress={() => navigation.navigate('ResetPassword', { email: form.values.email })} />
+          <Button
+            variant="plain"
+            label={t('auth.forgotPassword')}
+            onPress={() => navigation.navigate('ResetPassword', { email: form.values.email })}
+          />
           <View style={styles.signUpPrompt}>
             <AppText color={colors.textSecondary}>{t('auth.newHere')}</AppText>
-            <Button variant="plain" label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
+            <Button
+              variant="plain"
+              label={t('auth.createAccount')}
+              onPress={() => navigation.navigate('SignUp')}
+            />
           </View>
         </View>
       </ScrollContent>

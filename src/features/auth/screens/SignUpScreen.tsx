@@ -7,7 +7,11 @@ import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { DisplayNameField, EmailField, PasswordField } from '../../../shared/credentials/CredentialFields';
-import { validateDisplayName, validateEmail, validateNewPassword } from '../../../shared/credentials/validators';
+import {
+  validateDisplayName,
+  validateEmail,
+  validateNewPassword,
+} from '../../../shared/credentials/validators';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
 import { useSessionManager } from '../../../shared/hooks/useSession';
 import { authStyles as styles } from '../styles/authStyles';
@@ -21,16 +25,33 @@ export function SignUpScreen(): ReactElement {
     initialValues: { displayName: '', email: '', password: '' },
     validators: { displayName: validateDisplayName, email: validateEmail, password: validateNewPassword },
     errorFields: { email_taken: 'email' },
-    request: ({ displayName, email, password }) => sessionManager.signUp({ displayName: displayName.trim(), email: email.trim(), password }),
+    request: ({ displayName, email, password }) =>
+      sessionManager.signUp({ displayName: displayName.trim(), email: email.trim(), password }),
   });
 
   return (
     <Screen>
       <ScreenHeader title={t('auth.createAccount')} />
       <ScrollContent contentContainerStyle={styles.form}>
-        <DisplayNameField {...form.getFieldProps('displayName')} enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => emailInput.current?.focus()} />
-        <EmailField ref={emailInput} {...form.getFieldProps('email')} enterKeyHint="next" submitBehavior="submit" onSubmitEditing={() => passwordInput.current?.focus()} />
-        <PasswordField isNew ref={passwordInput} {...form.getFieldProps('password')} onSubmitEditing={form.submit} />
+        <DisplayNameField
+          {...form.getFieldProps('displayName')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => emailInput.current?.focus()}
+        />
+        <EmailField
+          ref={emailInput}
+          {...form.getFieldProps('email')}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => passwordInput.current?.focus()}
+        />
+        <PasswordField
+          isNew
+          ref={passwordInput}
+          {...form.getFieldProps('password')}
+          onSubmitEditing={form.submit}
+        />
         <FormError message={form.formError} />
         <Button label={t('auth.createAccount')} isBusy={form.isSubmitting} onPress={form.submit} />
       </ScrollContent>

@@ -14,7 +14,13 @@ import { showInvitationResult } from '../hooks/useMemberActions';
 
 const ROLES = ['editor', 'viewer'] as const;
 
-export function InviteSheet({ productionId, onClose }: { productionId: string; onClose: () => void }): ReactElement {
+export function InviteSheet({
+  productionId,
+  onClose,
+}: {
+  productionId: string;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { api, syncEngine } = useSession();
   const [role, setRole] = useState<CollaboratorRole>('editor');
@@ -34,9 +40,32 @@ export function InviteSheet({ productionId, onClose }: { productionId: string; o
   });
 
   return (
-    <Sheet title={t('collaborators.invite')} hasUnsavedChanges={form.values.email !== ''} onClose={onClose} footer={<Button icon="paper-plane" label={t('collaborators.sendInvitation')} isBusy={form.isSubmitting} onPress={form.submit} />}>
-      <EmailField autoFocus autoComplete="off" textContentType="emailAddress" hint={t('collaborators.inviteHint')} {...form.getFieldProps('email')} />
-      <SegmentedControl label={t('collaborators.role')} options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))} value={role} onChange={setRole} />
+    <Sheet
+      title={t('collaborators.invite')}
+      hasUnsavedChanges={form.values.email !== ''}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="paper-plane"
+          label={t('collaborators.sendInvitation')}
+          isBusy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      <EmailField
+        autoFocus
+        autoComplete="off"
+        textContentType="emailAddress"
+        hint={t('collaborators.inviteHint')}
+        {...form.getFieldProps('email')}
+      />
+      <SegmentedControl
+        label={t('collaborators.role')}
+        options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+        value={role}
+        onChange={setRole}
+      />
       <AppText variant="secondary">{t(`collaborators.roleDescriptions.${role}`)}</AppText>
       <FormError message={form.formError} />
     </Sheet>

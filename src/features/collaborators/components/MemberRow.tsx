@@ -11,6 +11,15 @@ export function MemberRow({ member, onPress }: { member: Member; onPress?: () =>
   const isCurrentUser = useUser().id === member.userId;
   const { displayName, email, role } = member;
   const badge = <Badge label={t(`common.roles.${role}`)} tone={role === 'viewer' ? 'neutral' : 'accent'} />;
-  if (displayName === null) return <ListRow icon="mail" tone="neutral" title={email} trailing={badge} onPress={onPress} />;
-  return <ListRow leading={<UserAvatar name={displayName} />} title={isCurrentUser ? t('collaborators.you', { name: displayName }) : displayName} subtitle={email} trailing={badge} onPress={onPress} />;
+  if (displayName === null)
+    return <ListRow icon="mail" tone="neutral" title={email} trailing={badge} onPress={onPress} />;
+  return (
+    <ListRow
+      leading={<UserAvatar name={displayName} />}
+      title={isCurrentUser ? t('collaborators.you', { name: displayName }) : displayName}
+      subtitle={email}
+      trailing={badge}
+      onPress={onPress}
+    />
+  );
 }

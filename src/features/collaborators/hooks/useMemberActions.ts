@@ -8,7 +8,11 @@ import { useSession } from '../../../shared/hooks/useSession';
 import { showToast } from '../../../shared/utils/toasts';
 
 export function showInvitationResult(email: string, { isMailSent }: ApiSchemas['InvitationResult']): void {
-  showToast(isMailSent ? { message: i18n.t('collaborators.invitationSent', { email }) } : { message: i18n.t('collaborators.mailFailed'), tone: 'warning' });
+  showToast(
+    isMailSent
+      ? { message: i18n.t('collaborators.invitationSent', { email }) }
+      : { message: i18n.t('collaborators.mailFailed'), tone: 'warning' },
+  );
 }
 
 /** Returns a function that lists what the owner can do with a member. */
@@ -29,20 +33,44 @@ export function useMemberActions(productionId: string): (member: Member) => Menu
     const removeMember = (): void => changeMembers(() => api.removeMember(productionId, id));
 
     async function confirmTransfer(): Promise<void> {
-      const isConfirmed = await confirm({ title: t('transferTitle', { name }), message: t('transferMessage'), confirmLabel: t('transfer'), isDestructive: true });
+      const isConfirmed = await confirm({
+        title: t('transferTitle', { name }),
+        message: t('transferMessage'),
+        confirmLabel: t('transfer'),
+        isDestructive: true,
+      });
       if (isConfirmed) changeMembers(() => api.transferOwnership(productionId, id));
     }
 
     async function confirmRemoval(): Promise<void> {
-      const isConfirmed = await confirm({ title: t('removeTitle', { name }), message: t('removeMessage'), confirmLabel: t('remove'), isDestructive: true });
+      const isConfirmed = await confirm({
+        title: t('removeTitle', { name }),
+        message: t('removeMessage'),
+        confirmLabel: t('remove'),
+        isDestructive: true,
+      });
       if (isConfirmed) removeMember();
     }
 
-    const roleItem: MenuItem = { icon: otherRole === 'editor' ? 'create' : 'eye', label: t(`makeRole.${otherRole}`), description: t(`roleDescriptions.${otherRole}`), onPress: () => changeMembers(() => api.changeMemberRole(productionId, id, otherRole)) };
+    const roleItem: MenuItem = {
+      icon: otherRole === 'editor' ? 'create' : 'eye',
+      label: t(`makeRole.${otherRole}`),
+      description: t(`roleDescriptions.${otherRole}`),
+      onPress: () => changeMembers(() => api.changeMemberRole(productionId, id, otherRole)),
+    };
     if (status === 'invited') {
-      const resendInvitation = async (): Promise<void> => showInvitationResult(email, await api.resendInvitation(productionId, id));
-      return [roleItem, { icon: 'mail', label: t('resend'), onPress: () => changeMembers(resendInvitation) }, { icon: 'close-circle', label: t('revoke'), isDestructive: true, onPress: removeMember }];
+      const resendInvitation = async (): Promise<void> =>
+        showInvitationResult(email, await api.resendInvitation(productionId, id));
+      return [
+        roleItem,
+        { icon: 'mail', label: t('resend'), onPress: () => changeMembers(resendInvitation) },
+        { icon: 'close-circle', label: t('revoke'), isDestructive: true, onPress: removeMember },
+      ];
     }
-    return [roleItem, { icon: 'key', label: t('transfer'), onPress: confirmTransfer }, { icon: 'person-remove', label: t('remove'), isDestructive: true, onPress: confirmRemoval }];
+    return [
+      roleItem,
+      { icon: 'key', label: t('transfer'), onPress: confirmTransfer },
+      { icon: 'person-remove', label: t('remove'), isDestructive: true, onPress: confirmRemoval },
+    ];
   };
 }

@@ -32,12 +32,20 @@ export function CollaboratorsScreen({ route }: ScreenProps<'Collaborators'>): Re
   const [isInviting, setIsInviting] = useState(false);
 
   // A production that has not reached the server has only its creator.
-  const members: Member[] = syncedMembers?.length ? syncedMembers : [{ ...user, userId: user.id, role: 'owner', status: 'active' }];
+  const members: Member[] = syncedMembers?.length
+    ? syncedMembers
+    : [{ ...user, userId: user.id, role: 'owner', status: 'active' }];
   const invitedMembers = members.filter((member) => member.status === 'invited');
 
   function renderMember(member: Member): ReactElement {
     const canManage = isOwner && isOnline && member.role !== 'owner';
-    return <MemberRow key={member.id} member={member} onPress={canManage ? () => setSelectedMember(member) : undefined} />;
+    return (
+      <MemberRow
+        key={member.id}
+        member={member}
+        onPress={canManage ? () => setSelectedMember(member) : undefined}
+      />
+    );
   }
 
   return (
@@ -46,8 +54,12 @@ export function CollaboratorsScreen({ route }: ScreenProps<'Collaborators'>): Re
       {syncedMembers ? (
         <ScrollContent>
           {!isOnline && <Notice icon="cloud-offline" message={t('offline')} />}
-          <RowGroup title={t('members')}>{members.filter((member) => member.status === 'active').map(renderMember)}</RowGroup>
-          {invitedMembers.length > 0 && <RowGroup title={t('invited')}>{invitedMembers.map(renderMember)}</RowGroup>}
+          <RowGroup title={t('members')}>
+            {members.filter((member) => member.status === 'active').map(renderMember)}
+          </RowGroup>
+          {invitedMembers.length > 0 && (
+            <RowGroup title={t('invited')}>{invitedMembers.map(renderMember)}</RowGroup>
+          )}
           {members.length === 1 && <AppText variant="secondary">{t('aloneMessage')}</AppText>}
           {!isOwner && <AppText variant="secondary">{t('ownerOnly')}</AppText>}
         </ScrollContent>
@@ -55,10 +67,25 @@ export function CollaboratorsScreen({ route }: ScreenProps<'Collaborators'>): Re
         <LoadingState />
       )}
       <BottomBar>
-        {isOwner ? <Button icon="person-add" label={t('invite')} isDisabled={!isOnline} onPress={() => setIsInviting(true)} /> : <LeaveButton productionId={productionId} isDisabled={!isOnline} />}
+        {isOwner ? (
+          <Button
+            icon="person-add"
+            label={t('invite')}
+            isDisabled={!isOnline}
+            onPress={() => setIsInviting(true)}
+          />
+        ) : (
+          <LeaveButton productionId={productionId} isDisabled={!isOnline} />
+        )}
       </BottomBar>
       {isInviting && <InviteSheet productionId={productionId} onClose={() => setIsInviting(false)} />}
-      {selectedMember && <MenuSheet title={selectedMember.displayName ?? selectedMember.email} items={listMemberActions(selectedMember)} onClose={() => setSelectedMember(null)} />}
+      {selectedMember && (
+        <MenuSheet
+          title={selectedMember.displayName ?? selectedMember.email}
+          items={listMemberActions(selectedMember)}
+          onClose={() => setSelectedMember(null)}
+        />
+      )}
     </Screen>
   );
 }

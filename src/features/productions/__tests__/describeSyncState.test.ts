@@ -1,6 +1,20 @@
 import { describeLastSync, describeSyncState } from '../describeSyncState';
 
-const SYNCED_STATE = { role: 'owner', pendingActionCount: 0, pendingUploadCount: 0, rejectedActionCount: 0, hasUnseenRejection: false, lastSyncedAt: 0, hasAllRows: true, missingFileCount: 0, isReadyOffline: true, isOnline: true, failure: null, isAuthenticationExpired: false, firstPullProgress: 1 };
+const SYNCED_STATE = {
+  role: 'owner',
+  pendingActionCount: 0,
+  pendingUploadCount: 0,
+  rejectedActionCount: 0,
+  hasUnseenRejection: false,
+  lastSyncedAt: 0,
+  hasAllRows: true,
+  missingFileCount: 0,
+  isReadyOffline: true,
+  isOnline: true,
+  failure: null,
+  isAuthenticationExpired: false,
+  firstPullProgress: 1,
+};
 
 test.each([
   ['Synced', {}],

@@ -28,7 +28,10 @@ export function ContinueCard({ productionId }: { productionId: string }): ReactE
     ? {
         heading: t('productions.home.continue'),
         title: chart.title || t('productions.home.chartNumber', { number: chart.number }),
-        message: t('productions.home.chartPosition', { number: chart.number, total: chartCount ?? chart.number }),
+        message: t('productions.home.chartPosition', {
+          number: chart.number,
+          total: chartCount ?? chart.number,
+        }),
         onPress: () => navigation.navigate('ChartEditor', { productionId, chartId: chart.id }),
       }
     : {

@@ -33,7 +33,12 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
   }
 
   async function declineInvitation(): Promise<void> {
-    const isConfirmed = await confirm({ title: t('productions.invitation.declineTitle', { title: productionTitle }), message: t('productions.invitation.declineMessage'), confirmLabel: t('productions.invitation.decline'), isDestructive: true });
+    const isConfirmed = await confirm({
+      title: t('productions.invitation.declineTitle', { title: productionTitle }),
+      message: t('productions.invitation.declineMessage'),
+      confirmLabel: t('productions.invitation.decline'),
+      isDestructive: true,
+    });
     if (isConfirmed) sendAnswer(() => api.declineInvitation(id));
   }
 
@@ -43,12 +48,27 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         <IconTile icon="mail-unread" />
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{productionTitle}</AppText>
-          <AppText variant="secondary">{t(`productions.invitation.${role === 'viewer' ? 'viewer' : 'editor'}`, { name: ownerDisplayName })}</AppText>
+          <AppText variant="secondary">
+            {t(`productions.invitation.${role === 'viewer' ? 'viewer' : 'editor'}`, {
+              name: ownerDisplayName,
+            })}
+          </AppText>
         </View>
       </View>
       <View style={styles.invitationRow}>
-        <Button variant="secondary" label={t('productions.invitation.decline')} isDisabled={isRunning} onPress={declineInvitation} style={styles.invitationButton} />
-        <Button label={t('productions.invitation.accept')} isDisabled={isRunning} onPress={() => sendAnswer(() => api.acceptInvitation(id))} style={styles.invitationButton} />
+        <Button
+          variant="secondary"
+          label={t('productions.invitation.decline')}
+          isDisabled={isRunning}
+          onPress={declineInvitation}
+          style={styles.invitationButton}
+        />
+        <Button
+          label={t('productions.invitation.accept')}
+          isDisabled={isRunning}
+          onPress={() => sendAnswer(() => api.acceptInvitation(id))}
+          style={styles.invitationButton}
+        />
       </View>
     </Card>
   );

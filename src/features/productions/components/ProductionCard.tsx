@@ -36,7 +36,13 @@ function SyncLines({ state }: { state: SyncState }): ReactElement {
   );
 }
 
-export function ProductionCard({ production, onPress }: { production: Production; onPress: () => void }): ReactElement {
+export function ProductionCard({
+  production,
+  onPress,
+}: {
+  production: Production;
+  onPress: () => void;
+}): ReactElement {
   const syncState = useSyncState(production.id);
   const chart = useCurrentChart(production.id);
   return (

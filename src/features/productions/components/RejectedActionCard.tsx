@@ -9,7 +9,13 @@ import { IconTile } from '../../../shared/components/IconTile';
 import { colors } from '../../../shared/constants/theme';
 import { cardStyles as styles } from '../styles/cardStyles';
 
-export function RejectedActionCard({ action, onDismiss }: { action: RejectedAction; onDismiss: () => void }): ReactElement {
+export function RejectedActionCard({
+  action,
+  onDismiss,
+}: {
+  action: RejectedAction;
+  onDismiss: () => void;
+}): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'productions.rejected' });
   const { entity, code, rowName, texts, rejectedAt } = action;
   return (
@@ -17,11 +23,26 @@ export function RejectedActionCard({ action, onDismiss }: { action: RejectedActi
       <View style={styles.invitationRow}>
         <IconTile icon="alert-circle" tone="warning" />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong">{[t(`entities.${entity}`), rowName].filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="bodyStrong">
+            {[t(`entities.${entity}`), rowName].filter(Boolean).join(' · ')}
+          </AppText>
           <AppText variant="secondary">{t(`reasons.${code}`)}</AppText>
-          <AppText variant="caption">{new Date(rejectedAt).toLocaleString(undefined, { day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' })}</AppText>
+          <AppText variant="caption">
+            {new Date(rejectedAt).toLocaleString(undefined, {
+              day: 'numeric',
+              month: 'short',
+              hour: 'numeric',
+              minute: '2-digit',
+            })}
+          </AppText>
         </View>
-        <IconButton icon="close" size={20} color={colors.textSecondary} label={t('dismiss')} onPress={onDismiss} />
+        <IconButton
+          icon="close"
+          size={20}
+          color={colors.textSecondary}
+          label={t('dismiss')}
+          onPress={onDismiss}
+        />
       </View>
       {texts.length > 0 && (
         <AppText selectable style={styles.rejectedText}>

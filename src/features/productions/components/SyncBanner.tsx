@@ -26,7 +26,11 @@ export function SyncBanner({ productionId }: { productionId: string }): ReactEle
   }
 
   return (
-    <Touchable testID="sync-banner" onPress={handlePress} style={[styles.banner, { backgroundColor: TONES[tone].tintColor }]}>
+    <Touchable
+      testID="sync-banner"
+      onPress={handlePress}
+      style={[styles.banner, { backgroundColor: TONES[tone].tintColor }]}
+    >
       <Icon name={icon} size={18} color={TONES[tone].iconColor} />
       <AppText variant="secondaryStrong" style={styles.label}>
         {label}
@@ -34,13 +38,23 @@ export function SyncBanner({ productionId }: { productionId: string }): ReactEle
       <AppText variant="secondary" style={styles.detail}>
         {detail}
       </AppText>
-      {(hasUnseenRejection || isAuthenticationExpired) && <Icon name="chevron-forward" size={16} color={colors.textSecondary} />}
+      {(hasUnseenRejection || isAuthenticationExpired) && (
+        <Icon name="chevron-forward" size={16} color={colors.textSecondary} />
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.md },
+  banner: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
   label: { flexGrow: 1, flexShrink: 1 },
   detail: { flexShrink: 1, textAlign: 'right' },
 });

@@ -9,6 +9,11 @@ export function useCurrentChart(productionId: string): ChartSummary | null | und
     key: ['currentChart'],
     productionId,
     topics: ['chart', getSettingTopic(SETTING_KEYS.lastChartId)],
-    read: async (store) => getChartSummary(store, productionId, await readSetting<string>(store, productionId, SETTING_KEYS.lastChartId)),
+    read: async (store) =>
+      getChartSummary(
+        store,
+        productionId,
+        await readSetting<string>(store, productionId, SETTING_KEYS.lastChartId),
+      ),
   });
 }

@@ -29,7 +29,8 @@ export function useInvitations(): Invitation[] {
   useEffect(
     () =>
       syncEngine.subscribeToNotices((notice) => {
-        if (notice.type === 'invitationsChanged') void queryClient.invalidateQueries({ queryKey: INVITATIONS_QUERY_KEY });
+        if (notice.type === 'invitationsChanged')
+          void queryClient.invalidateQueries({ queryKey: INVITATIONS_QUERY_KEY });
       }),
     [queryClient, syncEngine],
   );

@@ -18,7 +18,10 @@ import { ProductionFormSheet } from '../components/ProductionFormSheet';
 import { ProductionSections } from '../components/ProductionSections';
 import { SyncBanner } from '../components/SyncBanner';
 
-export function ProductionHomeScreen({ route, navigation }: ScreenProps<'ProductionHome'>): ReactElement | null {
+export function ProductionHomeScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProductionHome'>): ReactElement | null {
   const { productionId } = route.params;
   const { t } = useTranslation();
   const confirm = useConfirm();
@@ -30,28 +33,66 @@ export function ProductionHomeScreen({ route, navigation }: ScreenProps<'Product
   const { title, venueNote } = production;
 
   async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({ title: t('productions.deleteTitle', { title }), message: t('productions.deleteMessage'), confirmLabel: t('common.delete'), isDestructive: true });
+    const isConfirmed = await confirm({
+      title: t('productions.deleteTitle', { title }),
+      message: t('productions.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
     if (isConfirmed) await save((store) => deleteProduction(store, productionId));
   }
 
   const menuItems: MenuItem[] = [
-    { icon: 'create', label: t('productions.editDetails'), isDisabled: role === 'viewer', onPress: () => setOpenSheet('form') },
-    { icon: 'file-tray-full', label: t('productions.rejected.title'), onPress: () => navigation.navigate('RejectedChanges', { productionId }) },
-    { icon: 'trash', label: t('productions.deleteProduction'), isDestructive: true, isDisabled: role !== 'owner', onPress: confirmDeletion },
+    {
+      icon: 'create',
+      label: t('productions.editDetails'),
+      isDisabled: role === 'viewer',
+      onPress: () => setOpenSheet('form'),
+    },
+    {
+      icon: 'file-tray-full',
+      label: t('productions.rejected.title'),
+      onPress: () => navigation.navigate('RejectedChanges', { productionId }),
+    },
+    {
+      icon: 'trash',
+      label: t('productions.deleteProduction'),
+      isDestructive: true,
+      isDisabled: role !== 'owner',
+      onPress: confirmDeletion,
+    },
   ];
 
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={venueNote} right={<IconButton icon="ellipsis-horizontal-circle-outline" label={t('common.more')} onPress={() => setOpenSheet('menu')} />} />
+      <ScreenHeader
+        title={title}
+        subtitle={venueNote}
+        right={
+          <IconButton
+            icon="ellipsis-horizontal-circle-outline"
+            label={t('common.more')}
+            onPress={() => setOpenSheet('menu')}
+          />
+        }
+      />
       <ScrollContent>
         <SyncBanner productionId={productionId} />
         {role === 'viewer' && <Notice icon="eye" message={t('productions.home.readOnly')} />}
         <ContinueCard productionId={productionId} />
-        <Button icon="headset" label={t('productions.home.callingScript')} onPress={() => navigation.navigate('CallingScript', { productionId })} />
+        <Button
+          icon="headset"
+          label={t('productions.home.callingScript')}
+          onPress={() => navigation.navigate('CallingScript', { productionId })}
+        />
         <ProductionSections production={production} />
       </ScrollContent>
-      {openSheet === 'menu' && <MenuSheet title={title} items={menuItems} onClose={() => setOpenSheet(null)} />}
-      {openSheet === 'form' && <ProductionFormSheet production={production} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'menu' && (
+        <MenuSheet title={title} items={menuItems} onClose={() => setOpenSheet(null)} />
+      )}
+      {openSheet === 'form' && (
+        <ProductionFormSheet production={production} onClose={() => setOpenSheet(null)} />
+      )}
     </Screen>
   );
 }

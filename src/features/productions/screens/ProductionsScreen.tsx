@@ -22,9 +22,16 @@ import { productionsScreenStyles as styles } from '../styles/productionsScreenSt
 export function ProductionsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const productions = useLocalQuery({ key: ['productions'], productionId: null, topics: ['production'], read: listProductions });
+  const productions = useLocalQuery({
+    key: ['productions'],
+    productionId: null,
+    topics: ['production'],
+    read: listProductions,
+  });
   const invitations = useInvitations();
-  const isAwaitingFirstPull = useSyncStatus((status) => !status.hasPulled && status.isOnline && !status.failure);
+  const isAwaitingFirstPull = useSyncStatus(
+    (status) => !status.hasPulled && status.isOnline && !status.failure,
+  );
   const [isCreating, setIsCreating] = useState(false);
   const items = [...invitations, ...(productions ?? [])];
 
@@ -46,7 +53,14 @@ export function ProductionsScreen(): ReactElement {
         contentContainerStyle={styles.list}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            {'productionTitle' in item ? <InvitationCard invitation={item} /> : <ProductionCard production={item} onPress={() => navigation.navigate('ProductionHome', { productionId: item.id })} />}
+            {'productionTitle' in item ? (
+              <InvitationCard invitation={item} />
+            ) : (
+              <ProductionCard
+                production={item}
+                onPress={() => navigation.navigate('ProductionHome', { productionId: item.id })}
+              />
+            )}
           </View>
         )}
       />
@@ -55,7 +69,17 @@ export function ProductionsScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader title={t('productions.title')} right={<IconButton icon="add-circle" size={32} label={t('productions.newProduction')} onPress={() => setIsCreating(true)} />} />
+      <TabHeader
+        title={t('productions.title')}
+        right={
+          <IconButton
+            icon="add-circle"
+            size={32}
+            label={t('productions.newProduction')}
+            onPress={() => setIsCreating(true)}
+          />
+        }
+      />
       <View style={styles.column}>
         <View style={styles.notices}>
           <AccountNotices />

@@ -2,7 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { dismissRejectedActions, listRejectedActions, markRejectedActionsSeen, type RejectedAction } from '../../../database/rejectedChanges';
+import {
+  dismissRejectedActions,
+  listRejectedActions,
+  markRejectedActionsSeen,
+  type RejectedAction,
+} from '../../../database/rejectedChanges';
 import { REJECTED_CHANGES_TOPIC } from '../../../database/topics';
 import { AppText } from '../../../shared/components/AppText';
 import { BottomBar } from '../../../shared/components/BottomBar';
@@ -23,7 +28,12 @@ export function RejectedChangesScreen({ route }: ScreenProps<'RejectedChanges'>)
   const { t } = useTranslation(undefined, { keyPrefix: 'productions.rejected' });
   const confirm = useConfirm();
   const save = useSave();
-  const actions = useLocalQuery({ key: ['rejectedActions'], productionId, topics: [REJECTED_CHANGES_TOPIC], read: (store) => listRejectedActions(store, productionId) });
+  const actions = useLocalQuery({
+    key: ['rejectedActions'],
+    productionId,
+    topics: [REJECTED_CHANGES_TOPIC],
+    read: (store) => listRejectedActions(store, productionId),
+  });
   const hasUnseenAction = actions?.some((action) => !action.isSeen);
 
   useEffect(() => {
@@ -36,7 +46,12 @@ export function RejectedChangesScreen({ route }: ScreenProps<'RejectedChanges'>)
   }
 
   async function confirmDismissAll(): Promise<void> {
-    const isConfirmed = await confirm({ title: t('dismissAllTitle'), message: t('dismissAllMessage'), confirmLabel: t('dismissAll'), isDestructive: true });
+    const isConfirmed = await confirm({
+      title: t('dismissAllTitle'),
+      message: t('dismissAllMessage'),
+      confirmLabel: t('dismissAll'),
+      isDestructive: true,
+    });
     if (isConfirmed) dismissActions(actions ?? []);
   }
 
@@ -44,7 +59,14 @@ export function RejectedChangesScreen({ route }: ScreenProps<'RejectedChanges'>)
     <Screen>
       <ScreenHeader title={t('title')} />
       {!actions && <LoadingState />}
-      {actions?.length === 0 && <EmptyState icon="checkmark-circle" tone="success" title={t('emptyTitle')} message={t('emptyMessage')} />}
+      {actions?.length === 0 && (
+        <EmptyState
+          icon="checkmark-circle"
+          tone="success"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        />
+      )}
       {actions && actions.length > 0 && (
         <>
           <View style={styles.column}>

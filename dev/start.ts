@@ -1,0 +1,4 @@
+import { startDevBackend } from './stack/devBackend';
+import { runDevelopment } from './stack/runDevelopment';
+
+void runDevelopment(startDevBackend);
