@@ -6,6 +6,7 @@ import { buildChartScene, createSceneStyle } from '../../domain/stage/chartScene
 import { fitStage, getSceneHeight } from '../../domain/stage/projection';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 import { MarkerParts } from './MarkerParts';
+import { markerStyles } from './markerStyles';
 import { PlanLayer } from './PlanLayer';
 import { getChartRowsQuery, getChartWindowQuery, useStageData } from './stageQueries';
 import { getChartCaption } from './stageText';
@@ -44,7 +45,7 @@ export const StaticChart = memo(function StaticChart({
     <View accessible role="img" aria-label={label} style={[styles.chart, size]}>
       <PlanLayer productionId={productionId} plan={stage.plan} projection={style.projection} />
       {scene.setItems.map(({ subjectId, x, y, parts }) => (
-        <View key={subjectId} style={[styles.marker, { left: x, top: y }]}>
+        <View key={subjectId} style={[markerStyles.origin, { left: x, top: y }]}>
           <MarkerParts productionId={productionId} parts={parts} />
         </View>
       ))}
@@ -64,5 +65,4 @@ export const StaticChart = memo(function StaticChart({
 
 const styles = StyleSheet.create({
   chart: { overflow: 'hidden', pointerEvents: 'none' },
-  marker: { position: 'absolute' },
 });
