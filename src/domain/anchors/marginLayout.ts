@@ -17,6 +17,10 @@ export interface MarginMetrics {
   standbyCaptionHeight: number;
   noteHeight: number;
   chartHeight: number;
+  /** Stacks notes and charts together, instead of in a column each. */
+  hasOneRightColumn?: boolean;
+  /** Gives each standby the height of one flag, however many cues it has. */
+  areStandbysCollapsed?: boolean;
 }
 
 export interface MarginBox<Item> {
@@ -31,7 +35,7 @@ export interface MarginLayout {
   /** The left margin: these two never overlap each other. */
   cues: MarginBox<PlacedCue>[];
   standbys: MarginBox<Standby>[];
-  /** A column each. */
+  /** The right margin. */
   notes: MarginBox<PlacedNote>[];
   chartLinks: MarginBox<PlacedChartLink>[];
   /** Greater than `metrics.bottom` if the boxes do not fit, so that the caller can grow or shrink. */
@@ -90,7 +94,8 @@ export function layOutMargins(page: PageAnnotations, metrics: MarginMetrics): Ma
   const getMiddleY = ({ rect }: AnchorLocation): number => getY(rect[1] + rect[3] / 2);
   const getBottomY = ({ rect }: AnchorLocation): number => getY(rect[1] + rect[3]);
   const getStandbyHeight = (standby: Standby): number =>
-    metrics.standbyCaptionHeight + standby.cues.length * (metrics.flagHeight + metrics.gap);
+    metrics.standbyCaptionHeight +
+    (metrics.areStandbysCollapsed ? 1 : standby.cues.length) * (metrics.flagHeight + metrics.gap);
 
   const cues = page.cues.map((cue) => createBox(cue, getBottomY(cue.location), metrics.flagHeight));
   const standbys = page.standbys.map((standby) =>
@@ -113,8 +118,12 @@ export function layOutMargins(page: PageAnnotations, metrics: MarginMetrics): Ma
     .sort((first, second) => first.pageFraction - second.pageFraction)
     .map(({ box }) => box);
 
+  const rightColumns = metrics.hasOneRightColumn
+    ? [[...notes, ...chartLinks].sort((first, second) => first.targetY - second.targetY)]
+    : [notes, chartLinks];
+
   let { bottom } = metrics;
-  for (const column of [flags, notes, chartLinks]) {
+  for (const column of [flags, ...rightColumns]) {
     stackBoxes(column, metrics);
     const lastBox = column.at(-1);
     if (lastBox) bottom = Math.max(bottom, lastBox.top + lastBox.height);

@@ -5,15 +5,20 @@ import {
 import type { ScriptAnnotations } from '../../domain/cues/scriptAnnotations';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 
-/** The cues, standbys, notes and chart links of one draft. Returns undefined while it loads. */
+/**
+ * The cues, standbys, notes and chart links of one draft, or of none if `scriptFileId` is null.
+ * Returns undefined while it loads, and while `scriptFileId` is undefined because the draft is loading.
+ */
 export function useScriptAnnotations(
   productionId: string,
-  scriptFileId: string | null,
+  scriptFileId: string | null | undefined,
 ): ScriptAnnotations | undefined {
-  return useLocalQuery({
-    key: ['scriptAnnotations', scriptFileId],
+  const annotations = useLocalQuery({
+    key: ['scriptAnnotations', scriptFileId === undefined ? 'loading' : scriptFileId],
     productionId,
     topics: SCRIPT_ANNOTATION_TOPICS,
-    read: (store) => readScriptAnnotations(store, productionId, scriptFileId),
+    read: async (store) =>
+      scriptFileId === undefined ? null : readScriptAnnotations(store, productionId, scriptFileId),
   });
+  return annotations ?? undefined;
 }

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Touchable } from '../components/Touchable';
+import { colors, spacing } from '../constants/theme';
+
+/** The width of the column of flags and badges. */
+export const CUE_ROW_FLAG_WIDTH = 84;
+
+interface CueRowProps {
+  /** A flag or badge. */
+  flag: ReactNode;
+  title: ReactNode;
+  subtitle?: string;
+  warnings?: string[];
+  onPress: () => void;
+}
+
+/** A list row for a cue, note or line of the script. */
+export function CueRow({ flag, title, subtitle, warnings = [], onPress }: CueRowProps): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <View style={styles.flag}>{flag}</View>
+      <View style={styles.texts}>
+        <AppText numberOfLines={2}>{title}</AppText>
+        {subtitle ? (
+          <AppText variant="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {warnings.length > 0 && (
+          <AppText variant="secondary" color={colors.warning}>
+            {warnings.join(' · ')}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  flag: { width: CUE_ROW_FLAG_WIDTH, flexDirection: 'row' },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { clamp } from '../../domain/numbers';
+import type { Point, Size } from '../../domain/stage/geometry';
+
+interface PinchPreviewProps {
+  size: Size;
+  minScale: number;
+  maxScale: number;
+  /** Lays the children out again at the new scale. */
+  onPinchEnd: (scale: number, focus: Point) => void;
+  children: ReactNode;
+}
+
+/** Scales its children on the UI thread for the duration of a pinch. */
+export function PinchPreview({
+  size,
+  minScale,
+  maxScale,
+  onPinchEnd,
+  children,
+}: PinchPreviewProps): ReactElement {
+  const scale = useSharedValue(1);
+  const focus = useSharedValue<Point>({ x: 0, y: 0 });
+
+  function finishPinch(finalScale: number, finalFocus: Point): void {
+    onPinchEnd(finalScale, finalFocus);
+    // The next frame has the new layout.
+    requestAnimationFrame(() => scale.set(1));
+  }
+
+  const pinch = Gesture.Pinch()
+    .onStart((event) => focus.set({ x: event.focalX, y: event.focalY }))
+    .onUpdate((event) => scale.set(clamp(event.scale, minScale, maxScale)))
+    .onEnd(() => scheduleOnRN(finishPinch, scale.get(), focus.get()));
+
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: (focus.get().x - size.width / 2) * (1 - scale.get()) },
+      { translateY: (focus.get().y - size.height / 2) * (1 - scale.get()) },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={pinch} touchAction="manipulation">
+      <View collapsable={false} style={styles.fill}>
+        <Animated.View style={[styles.fill, animatedStyle]}>{children}</Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

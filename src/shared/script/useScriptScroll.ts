@@ -1,0 +1,113 @@
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import { clamp } from '../../domain/numbers';
+import { findPageAtY, toContentY, toScriptOffset, type PageRow } from './pageRows';
+
+/** A point of the script, and how far down the view it is shown. */
+export interface ScrollPosition {
+  /** 12.5 is halfway down page 12. */
+  scriptOffset: number;
+  /** 0 is the top of the view and 1 is its bottom. */
+  viewFraction: number;
+}
+
+/** The height in the view of the line being read. It decides the current page. */
+export const READING_VIEW_FRACTION = 0.4;
+
+/** In view heights. */
+const OVERSCAN = 0.75;
+const END_PADDING = 0.6;
+
+interface ScriptScrollOptions {
+  rows: PageRow[];
+  viewHeight: number;
+  initialPosition: ScrollPosition;
+  onPositionChange: (position: ScrollPosition) => void;
+}
+
+interface ScriptScroll {
+  contentHeight: number;
+  /** The pages to mount. */
+  pages: number[];
+  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  /** Call when the content has its new size: a native scroll view clamps to the size that it knows. */
+  restorePosition: () => void;
+  scrollToPosition: (position: ScrollPosition) => void;
+  /** Keeps the point of the script at `viewY` there through the next change of layout. */
+  pinViewY: (viewY: number) => void;
+  toViewY: (scriptOffset: number) => number;
+}
+
+/**
+ * Scrolls rows whose heights are known in advance. FlashList estimates the rows that it has not
+ * measured, so it can neither reach a far line in one frame nor hold a line still through a zoom.
+ */
+export function useScriptScroll(
+  scrollRef: RefObject<ScrollView | null>,
+  { rows, viewHeight, initialPosition, onPositionChange }: ScriptScrollOptions,
+): ScriptScroll {
+  const lastRow = rows.at(-1)!;
+  const contentHeight = Math.round(lastRow.top + lastRow.height + viewHeight * END_PADDING);
+  const getScrollY = ({ scriptOffset, viewFraction }: ScrollPosition): number =>
+    clamp(
+      toContentY(rows, scriptOffset) - viewFraction * viewHeight,
+      0,
+      Math.max(0, contentHeight - viewHeight),
+    );
+  const getFirstPage = (scrollY: number): number => findPageAtY(rows, scrollY - viewHeight * OVERSCAN);
+  const getLastPage = (scrollY: number): number => findPageAtY(rows, scrollY + viewHeight * (1 + OVERSCAN));
+
+  const [firstPage, setFirstPage] = useState(() => getFirstPage(getScrollY(initialPosition)));
+  const [lastPage, setLastPage] = useState(() => getLastPage(getScrollY(initialPosition)));
+  const positionRef = useRef(initialPosition);
+  const positionViewHeightRef = useRef(viewHeight);
+  const scrollYRef = useRef(0);
+
+  function recordScrollY(scrollY: number): void {
+    scrollYRef.current = scrollY;
+    setFirstPage(getFirstPage(scrollY));
+    setLastPage(getLastPage(scrollY));
+  }
+
+  function pinViewY(viewY: number): void {
+    const scriptOffset = toScriptOffset(rows, scrollYRef.current + viewY);
+    positionRef.current = { scriptOffset, viewFraction: toViewY(scriptOffset) / viewHeight };
+    positionViewHeightRef.current = viewHeight;
+  }
+
+  function toViewY(scriptOffset: number): number {
+    return toContentY(rows, scriptOffset) - scrollYRef.current;
+  }
+
+  function restorePosition(): void {
+    // The distance from the top is kept, so that the text stays still when a bar below it changes height.
+    const { scriptOffset, viewFraction } = positionRef.current;
+    const viewY = Math.min(viewFraction * positionViewHeightRef.current, viewHeight);
+    const scrollY = getScrollY({ scriptOffset, viewFraction: viewY / viewHeight });
+    recordScrollY(scrollY);
+    scrollRef.current?.scrollTo({ y: scrollY, animated: false });
+  }
+
+  function scrollToPosition(position: ScrollPosition): void {
+    positionRef.current = position;
+    positionViewHeightRef.current = viewHeight;
+    restorePosition();
+    onPositionChange(position);
+  }
+
+  function handleScroll({
+    nativeEvent: { contentOffset, contentSize },
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const isOfOldLayout = Math.abs(contentSize.height - Math.max(contentHeight, viewHeight)) > 1;
+    if (isOfOldLayout || Math.abs(contentOffset.y - scrollYRef.current) < 1) return;
+    recordScrollY(contentOffset.y);
+    pinViewY(clamp(contentOffset.y, 0, viewHeight * READING_VIEW_FRACTION));
+    onPositionChange(positionRef.current);
+  }
+
+  const handleLayoutChange = useEffectEvent(restorePosition);
+  useLayoutEffect(() => handleLayoutChange(), [contentHeight]);
+
+  const pages = Array.from({ length: lastPage - firstPage + 1 }, (_, index) => firstPage + index);
+  return { contentHeight, pages, handleScroll, restorePosition, scrollToPosition, pinViewY, toViewY };
+}
