@@ -17,13 +17,20 @@ export function createNodeDatabase(directory: string): DatabaseAdapter {
     async open(name) {
       mkdirSync(directory, { recursive: true });
       const database = new Database(join(directory, name));
+      // Like the phone's adapter, it prepares each SQL text once.
+      const statements = new Map<string, Database.Statement>();
+      function getStatement(sql: string): Database.Statement {
+        const statement = statements.get(sql) ?? database.prepare(sql);
+        statements.set(sql, statement);
+        return statement;
+      }
       return {
         execute: (sql) => runStatement(() => void database.exec(sql)),
-        run: (sql, parameters) => runStatement(() => void database.prepare(sql).run(parameters)),
+        run: (sql, parameters) => runStatement(() => void getStatement(sql).run(parameters)),
         query: <Result>(sql: string, parameters: SqlValue[]) =>
           // The copies belong to the caller's realm, so that jest's strict equality accepts them.
           runStatement(() =>
-            Array.from(database.prepare(sql).all(parameters), (row) => ({ ...(row as Result) })),
+            Array.from(getStatement(sql).all(parameters), (row) => ({ ...(row as Result) })),
           ),
         close: () => runStatement(() => void database.close()),
       };

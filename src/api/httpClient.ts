@@ -21,6 +21,8 @@ export function createHttpClient({ serverUrl, timeoutMs }: ServerOptions): SendR
     baseURL: serverUrl,
     timeout: timeoutMs,
     validateStatus: null,
+    // The API never redirects; a captive portal does.
+    maxRedirects: 0,
     transitional: { clarifyTimeoutError: true },
   });
   return async <Body>(config: AxiosRequestConfig): Promise<Body> => {

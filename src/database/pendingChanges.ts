@@ -82,21 +82,28 @@ export function isRepairChange(change: PendingChange): boolean {
 }
 
 /** Reads the head of the queue. The first change is included whatever its size. */
-export function readPushBatch(
+export async function readPushBatch(
   reader: SqlReader,
   limits: { changeCount: number; byteCount: number },
   skippedProductionIds: string[],
 ): Promise<PendingChange[]> {
-  return queryChanges(
-    reader,
-    `pending_changes WHERE sequence IN (
-       SELECT sequence FROM (
-         SELECT sequence, bytes, sum(bytes) OVER (ORDER BY sequence) AS total_bytes FROM (
-           SELECT sequence, octet_length(fields) + ${CHANGE_OVERHEAD_BYTES} AS bytes FROM pending_changes
-           WHERE production_id NOT IN (SELECT value FROM json_each(?)) ORDER BY sequence LIMIT ?))
-       WHERE total_bytes <= ? OR total_bytes = bytes)`,
-    [JSON.stringify(skippedProductionIds), limits.changeCount, limits.byteCount],
+  const source = 'pending_changes WHERE production_id NOT IN (SELECT value FROM json_each(?))';
+  const skippedIdsJson = JSON.stringify(skippedProductionIds);
+  // The sizes come first, because 500 long strokes would take 50 MB to read.
+  const sizes = await reader.query<{ sequence: number; byteCount: number }>(
+    `SELECT sequence, octet_length(fields) AS byteCount FROM ${source}
+     ORDER BY sequence LIMIT CAST(? AS INTEGER)`,
+    [skippedIdsJson, limits.changeCount],
   );
+  if (sizes.length === 0) return [];
+  let lastSequence = sizes[0]!.sequence;
+  let totalBytes = 0;
+  for (const { sequence, byteCount } of sizes) {
+    totalBytes += byteCount + CHANGE_OVERHEAD_BYTES;
+    if (totalBytes > limits.byteCount) break;
+    lastSequence = sequence;
+  }
+  return queryChanges(reader, `${source} AND sequence <= ?`, [skippedIdsJson, lastSequence]);
 }
 
 /** Reads the queued changes to the rows with `entityIds`, of any entity. */

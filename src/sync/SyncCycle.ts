@@ -1,11 +1,13 @@
-import { pullPage, type PullOutcome } from './pullPage';
+import { Puller } from './Puller';
 import { Pusher } from './Pusher';
 import { repairProduction } from './repairProduction';
+import type { PullOutcome } from './storePulledPage';
 import type { SyncContext } from './types';
 
 /** Pushes and pulls in turn, never at once, so that server rows reach the store in the server's order. */
 export class SyncCycle {
   private readonly pusher: Pusher;
+  private readonly puller: Puller;
   private isPullNeeded = true;
 
   constructor(
@@ -14,6 +16,7 @@ export class SyncCycle {
     private readonly onPagePulled: (outcome: PullOutcome) => void,
   ) {
     this.pusher = new Pusher(context, deviceId);
+    this.puller = new Puller(context);
   }
 
   /** Makes the current run, or else the next, pull once more. */
@@ -38,11 +41,11 @@ export class SyncCycle {
   }
 
   private async pull(deferredIds: Set<string>, signal: AbortSignal): Promise<void> {
-    const outcome = await pullPage(this.context, signal);
+    const outcome = await this.puller.pullPage(signal);
     this.onPagePulled(outcome);
     if (outcome.hasMore) return this.requirePull();
     for (const productionId of outcome.resetProductionIds) {
-      if (!(await repairProduction(this.context, productionId, signal))) continue;
+      if (!(await repairProduction(this.context, this.puller, productionId, signal))) continue;
       deferredIds.delete(productionId);
       this.requirePull();
     }

@@ -12,7 +12,7 @@ import type { FileApi } from './files/FileApi';
 import { FileDownloader } from './files/FileDownloader';
 import type { FileStore } from './files/FileStore';
 import { FileUploader } from './files/FileUploader';
-import type { PullOutcome } from './pullPage';
+import type { PullOutcome } from './storePulledPage';
 import { RealtimeConnection } from './RealtimeConnection';
 import { SyncCycle } from './SyncCycle';
 import type { SyncContext, SyncNotice, SyncStatus } from './types';

@@ -1,4 +1,7 @@
-/** Builds the comma-separated list that the API takes. */
+/** Builds the comma-separated list that the API takes. Equal sets of cursors give equal lists. */
 export function joinCursors(cursors: Iterable<string | null>): string {
-  return [...cursors].filter((cursor) => cursor !== null).join(',');
+  return [...cursors]
+    .filter((cursor) => cursor !== null)
+    .sort()
+    .join(',');
 }

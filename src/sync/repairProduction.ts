@@ -9,6 +9,7 @@ import { listSyncStates, writeMembers, writeSyncState, type SyncState } from '..
 import type { EntityName } from '../domain/entities';
 import { joinCursors } from './cursors';
 import { orderRepairChanges, planRowRepair } from './planRepair';
+import type { Puller } from './Puller';
 import type { SyncContext } from './types';
 
 /** All that the server has of a production. `latestPage` is null if the user can read no such production. */
@@ -21,7 +22,7 @@ interface ServerSnapshot {
 
 /** Pulls from version 0 into memory, so that the stored rows stay as they are until the comparison. */
 async function pullSnapshot(
-  { api }: SyncContext,
+  puller: Puller,
   productionId: string,
   states: SyncState[],
   signal: AbortSignal,
@@ -34,7 +35,7 @@ async function pullSnapshot(
   cursors.delete(productionId);
   let response: ApiSchemas['PullResponse'];
   do {
-    response = await api.pullChanges({ since: joinCursors(cursors.values()) }, signal);
+    response = await puller.fetchPage({ since: joinCursors(cursors.values()) }, signal);
     if (response.resetProductions.some(({ id }) => id === productionId)) {
       throw new Error(`the server was restored again during the repair of production ${productionId}`);
     }
@@ -81,13 +82,14 @@ async function replaceProductionRows(
  */
 export async function repairProduction(
   context: SyncContext,
+  puller: Puller,
   productionId: string,
   signal: AbortSignal,
 ): Promise<boolean> {
   const states = await listSyncStates(context.store);
   const previous = states.find((state) => state.productionId === productionId);
   if (!previous) return false;
-  const snapshot = await pullSnapshot(context, productionId, states, signal);
+  const snapshot = await pullSnapshot(puller, productionId, states, signal);
   const { latestPage } = snapshot;
   if (!latestPage && previous.role !== 'owner') return false;
 

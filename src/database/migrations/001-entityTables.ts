@@ -157,7 +157,7 @@ CREATE TABLE score_cells (
   PRIMARY KEY (production_id, id)
 );
 
-CREATE INDEX charts_by_order ON charts (production_id, order_key, id);
+CREATE INDEX charts_by_order ON charts (production_id, order_key, id, is_deleted) WHERE NOT is_deleted;
 CREATE INDEX placements_by_chart ON placements (production_id, chart_id);
 CREATE INDEX strokes_by_chart ON strokes (production_id, chart_id);
 CREATE INDEX anchor_positions_by_page ON anchor_positions (production_id, script_file_id, page);

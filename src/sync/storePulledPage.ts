@@ -3,11 +3,9 @@ import { writeServerFiles } from '../database/fileRecords';
 import type { Transaction } from '../database/LocalStore';
 import { storePulledTable } from '../database/serverRows';
 import { listStoredProductionIds } from '../database/storedProductions';
-import { listSyncStates, writeMembers, writeSyncState, type SyncState } from '../database/syncStates';
+import { writeMembers, writeSyncState, type SyncState } from '../database/syncStates';
 import { MEMBERS_TOPIC } from '../database/topics';
 import { getRow } from '../database/visibleRows';
-import { joinCursors } from './cursors';
-import { updateClockOffset } from './serverClock';
 import type { SyncContext } from './types';
 import { wipeProduction } from './wipeProduction';
 
@@ -24,7 +22,11 @@ export interface PullOutcome {
   firstPullProgress: Record<string, number>;
 }
 
-function buildSyncState(pulled: PulledProduction, previous: SyncState | undefined, now: number): SyncState {
+export function buildSyncState(
+  pulled: PulledProduction,
+  previous: SyncState | undefined,
+  now: number,
+): SyncState {
   const isUpToDate = pulled.version >= pulled.latestVersion;
   return {
     productionId: pulled.id,
@@ -68,14 +70,13 @@ async function wipeRemovedProductions(
   }
 }
 
-/** Pulls and stores one page. No push may run at the same time. */
-export async function pullPage(context: SyncContext, signal: AbortSignal): Promise<PullOutcome> {
-  const { store, api, emitNotice } = context;
-  const states = await listSyncStates(store);
-  const since = joinCursors(states.map((state) => state.cursor));
-  const acknowledged = joinCursors(states.map((state) => state.acknowledgedCursor));
-  const response = await api.pullChanges({ since, acknowledged }, signal);
-  await updateClockOffset(store, response.serverTime);
+/** `states` are the sync states from which the page was requested. */
+export async function storePulledPage(
+  context: SyncContext,
+  states: SyncState[],
+  response: ApiSchemas['PullResponse'],
+): Promise<PullOutcome> {
+  const { store, emitNotice } = context;
   await wipeRemovedProductions(context, response.removedProductions);
 
   const firstPullProgress: Record<string, number> = {};
