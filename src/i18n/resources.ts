@@ -7,6 +7,7 @@ import { collaborators } from './translations/collaborators';
 import { common } from './translations/common';
 import { cueList } from './translations/cueList';
 import { groundPlan } from './translations/groundPlan';
+import { images } from './translations/images';
 import { pdfExport } from './translations/pdfExport';
 import { productions } from './translations/productions';
 import { requestErrors } from './translations/requestErrors';
@@ -27,6 +28,7 @@ export const english = {
   common,
   cueList,
   groundPlan,
+  images,
   pdfExport,
   productions,
   requestErrors,

@@ -1,12 +1,16 @@
 import type { ComponentType } from 'react';
+import { CastScreen } from '../features/cast/screens/CastScreen';
 import { CollaboratorsScreen } from '../features/collaborators/screens/CollaboratorsScreen';
+import { GroundPlanScreen } from '../features/ground-plan/screens/GroundPlanScreen';
 import { ProductionHomeScreen } from '../features/productions/screens/ProductionHomeScreen';
 import { RejectedChangesScreen } from '../features/productions/screens/RejectedChangesScreen';
 import type { RootStackParams, ScreenProps } from '../shared/navigation/routes';
 
 /** The screens that show one production, by route name. */
 export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentType<ScreenProps<Name>> } = {
+  Cast: CastScreen,
   Collaborators: CollaboratorsScreen,
+  GroundPlan: GroundPlanScreen,
   ProductionHome: ProductionHomeScreen,
   RejectedChanges: RejectedChangesScreen,
 };

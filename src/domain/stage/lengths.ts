@@ -1,5 +1,10 @@
 import type { LengthUnit } from '../entities';
 
+export interface LengthRange {
+  minMeters: number;
+  maxMeters: number;
+}
+
 export const METERS_PER_INCH = 0.0254;
 export const METERS_PER_FOOT = 0.3048;
 const INCHES_PER_FOOT = 12;

@@ -108,7 +108,7 @@ function buildShapes(shapes: readonly PlanShape[], projection: Projection, palet
   return [{ type: 'path', path, stroke: palette.shape, strokeWidth: isFull ? 1.5 : 0.75 }, ...texts];
 }
 
-function buildNumberLine(
+export function buildNumberLine(
   { groundPlan, stageWidth }: StagePlan,
   projection: Projection,
   palette: Palette,

@@ -1,0 +1,91 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isPerformer, type Subject } from '../../../domain/stage/stageData';
+import { AppText } from '../../../shared/components/AppText';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { TextField } from '../../../shared/components/TextField';
+import { spacing } from '../../../shared/constants/theme';
+import type { CastData } from '../hooks/useCastData';
+import { getSubjectKind, KIND_ICONS, type SubjectKind } from '../subjectKinds';
+import { SubjectRow } from './SubjectRow';
+
+const MIN_SEARCHABLE_COUNT = 12;
+
+interface SubjectListProps {
+  cast: CastData;
+  kind: SubjectKind;
+  /** Omitted for a viewer. */
+  onEdit?: (subject: Subject) => void;
+}
+
+function isSearchMatch(subject: Subject, query: string): boolean {
+  const text = isPerformer(subject) ? `${subject.name} ${subject.label}` : subject.name;
+  return text.toLowerCase().includes(query.trim().toLowerCase());
+}
+
+export function SubjectList({ cast, kind, onEdit }: SubjectListProps): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const [query, setQuery] = useState('');
+  const subjects = [...cast.performers, ...cast.setItems].filter(
+    (subject) => getSubjectKind(subject) === kind,
+  );
+
+  if (subjects.length === 0) {
+    return (
+      <EmptyState
+        icon={KIND_ICONS[kind]}
+        title={t(`cast.kinds.${kind}.emptyTitle`)}
+        message={t(onEdit ? `cast.kinds.${kind}.emptyMessage` : 'cast.emptyReadOnly')}
+      />
+    );
+  }
+
+  const searchField = (
+    <TextField
+      label={t('common.search')}
+      isLabelHidden
+      icon="search"
+      placeholder={t('common.search')}
+      value={query}
+      onChangeText={setQuery}
+      autoCorrect={false}
+      clearButtonMode="while-editing"
+      returnKeyType="search"
+      containerStyle={styles.search}
+    />
+  );
+
+  return (
+    <FlashList
+      data={subjects.filter((subject) => isSearchMatch(subject, query))}
+      keyExtractor={(subject) => subject.id}
+      renderItem={({ item }) => (
+        <SubjectRow
+          production={cast.production}
+          subject={item}
+          chartCount={cast.chartCounts[item.id] ?? 0}
+          onEdit={onEdit}
+        />
+      )}
+      ListHeaderComponent={subjects.length >= MIN_SEARCHABLE_COUNT || query !== '' ? searchField : null}
+      ListEmptyComponent={
+        <AppText variant="secondary" isCentered style={styles.noMatches}>
+          {t('cast.noMatches', { query: query.trim() })}
+        </AppText>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom: onEdit ? spacing.sm : bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginBottom: spacing.md },
+  noMatches: { padding: spacing.xxl },
+});

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDimensions } from '../../../domain/stage/lengths';
+import { IconButton } from '../../../shared/components/IconButton';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { useUndo } from '../../../shared/hooks/useUndo';
+import type { PlanEditor } from '../hooks/usePlanEditor';
+
+export function PlanHeader({ editor, onZoomIn }: { editor: PlanEditor; onZoomIn: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { productionId, plan, canEdit } = editor;
+  const { canUndo, canRedo, undo, redo } = useUndo(productionId, 'groundPlan');
+  return (
+    <ScreenHeader
+      title={t('groundPlan.title')}
+      subtitle={formatDimensions(plan.stageWidth, plan.stageDepth, plan.unit)}
+      right={
+        <>
+          {canEdit && (
+            <IconButton
+              icon="arrow-undo-outline"
+              label={t('common.undo')}
+              isDisabled={!canUndo}
+              onPress={undo}
+            />
+          )}
+          {canEdit && (
+            <IconButton
+              icon="arrow-redo-outline"
+              label={t('common.redo')}
+              isDisabled={!canRedo}
+              onPress={redo}
+            />
+          )}
+          <IconButton icon="expand-outline" size={22} label={t('groundPlan.zoomIn')} onPress={onZoomIn} />
+        </>
+      }
+    />
+  );
+}

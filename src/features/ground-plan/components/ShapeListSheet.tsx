@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getEndPoints } from '../../../domain/ground-plan/shapes';
+import { interpolatePoint } from '../../../domain/stage/geometry';
+import { sortNaturally } from '../../../domain/stage/subjectSorting';
+import { RowGroup } from '../../../shared/components/Card';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Sheet } from '../../../shared/components/Sheet';
+import { describePosition } from '../../../shared/stage/describePosition';
+import { describeShape } from '../describeShape';
+import type { PlanEditor } from '../hooks/usePlanEditor';
+import { TOOL_ICONS } from '../toolIcons';
+
+/** Selects a shape without touching the canvas, including one that a smaller stage has left out of view. */
+export function ShapeListSheet({
+  editor,
+  onClose,
+}: {
+  editor: PlanEditor;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { shapes, groundPlan, unit } = editor.plan;
+  return (
+    <Sheet title={t('groundPlan.shape.list')} onClose={onClose}>
+      <RowGroup>
+        {sortNaturally(shapes, (shape) => describeShape(shape, unit)).map((shape) => (
+          <ListRow
+            key={shape.id}
+            icon={TOOL_ICONS[shape.type]}
+            title={describeShape(shape, unit)}
+            subtitle={describePosition(
+              interpolatePoint(...getEndPoints(shape), 0.5),
+              groundPlan.numberLine,
+              unit,
+            )}
+            hasChevron={false}
+            onPress={() => {
+              editor.selectShape(shape.id);
+              onClose();
+            }}
+          />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LoadingState } from '../../../shared/components/LoadingState';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useStageData } from '../../../shared/stage/stageQueries';
+import { PlanWorkspace } from '../components/PlanWorkspace';
+
+export function GroundPlanScreen({ route }: ScreenProps<'GroundPlan'>): ReactElement {
+  const { productionId } = route.params;
+  const { t } = useTranslation();
+  const stage = useStageData(productionId);
+  if (!stage) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('groundPlan.title')} />
+        <LoadingState />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <PlanWorkspace productionId={productionId} plan={stage.plan} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+export const images = {
+  choosePhoto: 'Choose photo',
+  chooseFile: 'Choose file',
+  fileTypes: 'JPEG, PNG or a page of a PDF',
+  preparing: 'Preparing the picture…',
+  openSettings: 'Open Settings',
+  dismiss: 'Dismiss',
+  choosePage: 'Choose a page',
+  page: 'Page {{page}}',
+  uploadQueued: 'Picture saved on this device, not uploaded yet',
+  uploading: 'Uploading picture, {{percent}}%',
+  downloadQueued: 'Picture not downloaded yet',
+  downloading: 'Downloading picture, {{percent}}%',
+  refusals: {
+    file_too_large: 'Not uploaded: the picture is too large. Choose a smaller one.',
+    unsupported_file_type: 'Not uploaded: this kind of picture is not accepted. Choose a JPEG or PNG.',
+    storage_quota_exceeded: 'Not uploaded: the owner’s storage is full.',
+  },
+  failures: {
+    permissionDenied: 'Spikebook is not allowed to open your photos or files. You can allow it in Settings.',
+    tooManyBytes: 'That file is larger than {{maxMegabytes}} MB. Choose a smaller copy.',
+    tooManyPixels: 'That picture has more than {{maxMegapixels}} megapixels. Choose a smaller copy.',
+    unsupportedFormat: '{{formatName}} pictures cannot be opened here. Save it as a JPEG or PNG first.',
+    unknownFormat: 'That file is not a JPEG, PNG or PDF.',
+    damaged: 'That {{formatName}} is damaged or incomplete. Download or export it again.',
+    pdfPassword: 'That PDF needs a password. Save a copy without one first.',
+    pdfTooManyPages: 'That PDF has more than {{maxPageCount, number}} pages. Save the page on its own first.',
+    unavailable:
+      'That file could not be opened. Check that it has downloaded and that this device has free space.',
+  },
+} as const;
