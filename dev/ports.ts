@@ -7,3 +7,6 @@ export const DEV_PORTS = {
   metro: 8081,
   preview: 8082,
 } as const;
+
+/** All interfaces by default, because a phone connects over the local network. */
+export const DEV_HOST = process.env.HOST ?? '0.0.0.0';

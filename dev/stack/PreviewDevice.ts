@@ -83,6 +83,10 @@ export class PreviewDevice {
     await this.page.getByRole('alertdialog').getByRole('button', { name: buttonLabel, exact: true }).tap();
   }
 
+  openTab(name: 'Productions' | 'Account'): Promise<void> {
+    return this.page.getByRole('tab', { name }).tap();
+  }
+
   /** From the Productions list. */
   async openProduction(title: string): Promise<void> {
     await this.page.getByRole('button', { name: title }).tap();

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { DEV_PORTS } from '../ports';
+import { DEV_HOST, DEV_PORTS } from '../ports';
 import { startApiServer } from './apiServer';
 import { REPOSITORY_ROOT } from './expoCli';
 import type { Service } from './listen';
@@ -28,8 +28,7 @@ export async function startDevBackend(smtpUrl: string): Promise<Service> {
   });
   return startApiServer({
     DATABASE_URL: getDatabaseUrl(),
-    // A phone connects over the local network.
-    HOST: process.env.HOST ?? '0.0.0.0',
+    HOST: DEV_HOST,
     PORT: String(DEV_PORTS.server),
     JWT_SECRET: loadJwtSecret(),
     SMTP_URL: smtpUrl,
