@@ -15,6 +15,7 @@ interface FakeServerOptions {
   port: number;
   smtpUrl: string;
   host?: string;
+  logLevel?: string;
   settings?: Partial<Settings>;
 }
 
@@ -38,10 +39,10 @@ const DEFAULT_SETTINGS: Omit<Settings, 'jwtSecret'> = {
 
 /** Runs the server's own routes, rules and socket events, with its database and files in memory. */
 export async function startFakeServer(options: FakeServerOptions): Promise<FakeServer> {
-  const { port, smtpUrl, host = '127.0.0.1' } = options;
+  const { port, smtpUrl, host = '127.0.0.1', logLevel = 'error' } = options;
   const settings = { ...DEFAULT_SETTINGS, jwtSecret: randomBytes(32).toString('hex'), ...options.settings };
   const faults = { ...NO_FAULTS };
-  const logger = createLogger(process.env.LOG_LEVEL ?? 'error');
+  const logger = createLogger(logLevel);
   const socketServer = createSocketServer(settings);
   const context: ServiceContext = {
     settings,

@@ -19,7 +19,7 @@ import { memberOperations } from './memberOperations.js';
 import type { Operation } from './operation.js';
 import { syncOperations } from './syncOperations.js';
 
-const operations: Record<string, Operation> = {
+export const operations: Record<string, Operation> = {
   ...accountOperations,
   ...memberOperations,
   ...syncOperations,

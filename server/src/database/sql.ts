@@ -1,8 +1,11 @@
 import pg from 'pg';
 import { ServiceError } from '../serviceError.js';
 
-/** SQLSTATE classes: connection exception, rollback, insufficient resources, operator intervention. */
-const TRANSIENT_STATE_PATTERN = /^(08|40|53|57)/;
+/**
+ * SQLSTATE classes: 08 connection, 25006 read-only standby, 3D missing database, 40 rollback, 53 resources,
+ * 55 not accepting connections, 57 shutdown or cancel.
+ */
+const TRANSIENT_STATE_PATTERN = /^(08|25006|3D|40|53|55|57)/;
 
 /** Runs parameterised statements on the pool or on one transaction's connection. */
 export interface Sql {

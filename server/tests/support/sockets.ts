@@ -1,7 +1,16 @@
 import { io, type Socket } from 'socket.io-client';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import type { ChangeEvent, JoinResult, MembershipEvent } from '../../src/schemas/socketEvents.js';
-import type { Requester } from './client.js';
+import { buildCreate } from './changes.js';
+import {
+  applyChanges,
+  invite,
+  readBody,
+  sendRequest,
+  type Collaborator,
+  type Company,
+  type Requester,
+} from './client.js';
 
 export interface Listener {
   socket: Socket;
@@ -36,4 +45,18 @@ export async function listenToProduction(requester: Requester, productionId: str
   const outcome = await joinRoom(listener, productionId);
   if (outcome !== 'ok') throw new Error(outcome);
   return listener;
+}
+
+/** Removes `member`, edits the production, and checks that the member's socket received only the removal. */
+export async function expectOnlyRemovalEvent(company: Company, member: Collaborator): Promise<void> {
+  const { changeEvents, membershipEvents } = await listenToProduction(member, company.productionId);
+  await readBody(sendRequest(company.owner, 'delete', member.memberPath));
+  await expect.poll(() => membershipEvents.at(-1)?.status).toBe('removed');
+
+  const chart = buildCreate(company.productionId, 'chart');
+  await applyChanges(company.owner, [chart]);
+  // Events arrive in order, so the change would have come before this invitation.
+  await invite(company, member.user.email, 'viewer');
+  await expect.poll(() => membershipEvents.at(-1)?.status).toBe('invited');
+  expect(changeEvents.flatMap((event) => event.entityIds)).not.toContain(chart.entityId);
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
+import { expect } from 'vitest';
 
 const ADMIN_URL = process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/postgres';
 
@@ -34,4 +35,39 @@ export async function createTestDatabase(template?: TestDatabase): Promise<TestD
       await runQuery(ADMIN_URL, `DROP DATABASE ${name} WITH (FORCE)`);
     },
   };
+}
+
+/** Ends every connection to the database, as a restart of PostgreSQL does. */
+export async function terminateConnections({ name }: TestDatabase): Promise<void> {
+  await runQuery(
+    ADMIN_URL,
+    'SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity WHERE datname = $1',
+    [name],
+  );
+}
+
+export async function setConnectionsAllowed({ name }: TestDatabase, isAllowed: boolean): Promise<void> {
+  await runQuery(ADMIN_URL, `ALTER DATABASE ${name} ALLOW_CONNECTIONS ${isAllowed}`);
+}
+
+interface BlockedRequest<Result> {
+  result: Promise<Result>;
+  unblock(): Promise<void>;
+}
+
+/** Starts a push, and resolves once it has written its rows and waits to record its commit. */
+export async function blockMidPush<Result>(
+  database: TestDatabase,
+  startPush: () => Promise<Result>,
+): Promise<BlockedRequest<Result>> {
+  const client = new pg.Client(database.url).on('error', () => undefined);
+  await client.connect();
+  await client.query('BEGIN; LOCK commits IN SHARE MODE');
+  const result = startPush();
+  const listWaiters = (): Promise<unknown[]> =>
+    database.query(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+    );
+  await expect.poll(listWaiters).toHaveLength(1);
+  return { result, unblock: () => client.end() };
 }

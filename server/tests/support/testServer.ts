@@ -11,6 +11,19 @@ import { createTestDatabase, type TestDatabase } from './testDatabase.js';
 
 export type Environment = Record<string, string>;
 
+/** A valid configuration. Whatever starts a server replaces the database, SMTP and directory in it. */
+export const BASE_ENVIRONMENT: Environment = {
+  DATABASE_URL: 'postgres://127.0.0.1/unused',
+  SMTP_URL: 'smtp://127.0.0.1',
+  FILE_STORAGE_DIRECTORY: 'unused',
+  JWT_SECRET: 'a-secret-that-only-these-tests-use',
+  MAIL_FROM: 'spikebook@example.test',
+  PORT: '0',
+  DATABASE_POOL_SIZE: '4',
+  BCRYPT_COST: '4',
+  RATE_LIMIT_PER_IP: '100000',
+};
+
 export interface TestServer {
   url: string;
   mailbox: Mailbox;
@@ -32,14 +45,10 @@ export async function createInfrastructure(): Promise<Infrastructure> {
   const mailbox = await startMailbox();
   const fileDirectory = await mkdtemp(join(tmpdir(), 'spikebook-test-'));
   const environment = {
+    ...BASE_ENVIRONMENT,
     DATABASE_URL: database.url,
-    DATABASE_POOL_SIZE: '4',
-    PORT: '0',
-    JWT_SECRET: 'a-secret-that-only-these-tests-use',
     SMTP_URL: mailbox.smtpUrl,
-    MAIL_FROM: 'spikebook@example.test',
     FILE_STORAGE_DIRECTORY: fileDirectory,
-    BCRYPT_COST: '4',
   };
   return {
     database,
