@@ -8,6 +8,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
+import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useRowCount } from '../../../shared/hooks/useRows';
 import { ChartThumbnail } from '../../../shared/stage/ChartThumbnail';
 import { useCurrentChart } from '../hooks/useCurrentChart';
@@ -17,6 +18,7 @@ import { cardStyles as styles } from '../styles/cardStyles';
 export function ContinueCard({ productionId }: { productionId: string }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
   const canEdit = useCanEdit(productionId);
   const chart = useCurrentChart(productionId);
   const chartCount = useRowCount('chart', productionId);
@@ -44,7 +46,7 @@ export function ContinueCard({ productionId }: { productionId: string }): ReactE
   return (
     <Touchable onPress={content.onPress}>
       <Card style={styles.card}>
-        <ChartThumbnail productionId={productionId} chartId={chart?.id ?? null} width={116} />
+        <ChartThumbnail productionId={productionId} chartId={chart?.id ?? null} width={isTablet ? 260 : 116} />
         <View style={styles.texts}>
           <AppText variant="overline">{content.heading}</AppText>
           <AppText variant="header" numberOfLines={2}>

@@ -17,6 +17,7 @@ import { ContinueCard } from '../components/ContinueCard';
 import { ProductionFormSheet } from '../components/ProductionFormSheet';
 import { ProductionSections } from '../components/ProductionSections';
 import { SyncBanner } from '../components/SyncBanner';
+import { productionHomeScreenStyles as styles } from '../styles/productionHomeScreenStyles';
 
 export function ProductionHomeScreen({
   route,
@@ -76,7 +77,7 @@ export function ProductionHomeScreen({
           />
         }
       />
-      <ScrollContent>
+      <ScrollContent contentContainerStyle={styles.content}>
         <SyncBanner productionId={productionId} />
         {role === 'viewer' && <Notice icon="eye" message={t('productions.home.readOnly')} />}
         <ContinueCard productionId={productionId} />
