@@ -6,5 +6,8 @@ const GENERATED_PATHS = ['server/openapi.json', 'src/domain/apiTypes.d.ts'];
 
 const previousContents = GENERATED_PATHS.map((path) => readFileSync(path, 'utf8'));
 execSync('npm run --silent generate:api');
-const stalePaths = GENERATED_PATHS.filter((path, index) => readFileSync(path, 'utf8') !== previousContents[index]);
-if (stalePaths.length > 0) throw new Error(`${stalePaths.join(' and ')} did not match the schemas; commit the regenerated files`);
+const stalePaths = GENERATED_PATHS.filter(
+  (path, index) => readFileSync(path, 'utf8') !== previousContents[index],
+);
+if (stalePaths.length > 0)
+  throw new Error(`${stalePaths.join(' and ')} did not match the schemas; commit the regenerated files`);

@@ -67,6 +67,7 @@ function createTestProduction(
 }
 
 export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern
   urls: ({}, provide) => provide(JSON.parse(process.env.PREVIEW_STACK_URLS!)),
   async createAccount({ urls }, provide) {
     const accounts: HeadlessAccount[] = [];
