@@ -4,6 +4,8 @@ import { CollaboratorsScreen } from '../features/collaborators/screens/Collabora
 import { GroundPlanScreen } from '../features/ground-plan/screens/GroundPlanScreen';
 import { ProductionHomeScreen } from '../features/productions/screens/ProductionHomeScreen';
 import { RejectedChangesScreen } from '../features/productions/screens/RejectedChangesScreen';
+import { ScoreScreen } from '../features/score/screens/ScoreScreen';
+import { ScoreSectionsScreen } from '../features/score/screens/ScoreSectionsScreen';
 import type { RootStackParams, ScreenProps } from '../shared/navigation/routes';
 
 /** The screens that show one production, by route name. */
@@ -13,4 +15,6 @@ export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentTy
   GroundPlan: GroundPlanScreen,
   ProductionHome: ProductionHomeScreen,
   RejectedChanges: RejectedChangesScreen,
+  Score: ScoreScreen,
+  ScoreSections: ScoreSectionsScreen,
 };

@@ -163,5 +163,5 @@ CREATE INDEX strokes_by_chart ON strokes (production_id, chart_id);
 CREATE INDEX anchor_positions_by_page ON anchor_positions (production_id, script_file_id, page);
 CREATE INDEX chart_links_by_chart ON chart_links (production_id, chart_id);
 CREATE INDEX score_bars_by_section ON score_bars (production_id, section_id);
-CREATE INDEX score_cells_by_bar ON score_cells (production_id, bar_id);
+CREATE INDEX score_cells_by_bar ON score_cells (production_id, bar_id, count + count_span);
 `;

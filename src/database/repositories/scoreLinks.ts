@@ -2,7 +2,9 @@ import { groupBy } from '../../domain/collections';
 import { resolveCellRange } from '../../domain/counts/cellRanges';
 import { getBarPosition, type BarPosition, type CountRange } from '../../domain/counts/timeline';
 import type { Chart, ScoreCellRange } from '../../domain/entities';
-import type { SqlReader } from '../LocalStore';
+import { createId } from '../../domain/ids';
+import { commitAction } from '../commitAction';
+import type { LocalStore, SqlReader } from '../LocalStore';
 import { getEntityTopics } from '../topics';
 import { listRows } from '../visibleRows';
 import { readTimelines } from './scoreTimelines';
@@ -70,4 +72,39 @@ export function getChartCounts(
   return scoreLink
     ? { countStart: scoreLink.start, countEnd: scoreLink.end, scoreLink }
     : { countStart: chart.countStart, countEnd: chart.countEnd, scoreLink: null };
+}
+
+export function linkChartToScore(
+  store: LocalStore,
+  productionId: string,
+  chartId: string,
+  scoreCellRange: ScoreCellRange,
+): Promise<void> {
+  const fields = { chartId, anchorId: null, scoreCellRange };
+  return commitAction(store, {
+    productionId,
+    undoScope: 'score',
+    changes: [{ entity: 'chartLink', id: createId(), op: 'create', fields }],
+  });
+}
+
+export function moveScoreLink(
+  store: LocalStore,
+  productionId: string,
+  linkId: string,
+  scoreCellRange: ScoreCellRange,
+): Promise<void> {
+  return commitAction(store, {
+    productionId,
+    undoScope: 'score',
+    changes: [{ entity: 'chartLink', id: linkId, op: 'update', fields: { scoreCellRange } }],
+  });
+}
+
+export function deleteScoreLink(store: LocalStore, productionId: string, linkId: string): Promise<void> {
+  return commitAction(store, {
+    productionId,
+    undoScope: 'score',
+    changes: [{ entity: 'chartLink', id: linkId, op: 'delete' }],
+  });
 }

@@ -52,3 +52,7 @@ export function resolveScoreRows(timeline: Timeline, cells: readonly ScoreCell[]
   }
   return rows;
 }
+
+export function findSpan(rows: ScoreRows, rowKey: string, globalCount: number): ScoreSpan | undefined {
+  return rows[rowKey]?.find(({ start, end }) => start <= globalCount && globalCount <= end);
+}

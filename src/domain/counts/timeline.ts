@@ -68,3 +68,11 @@ export function areRangesOverlapping(first: CountRange, second: CountRange): boo
 export function listBarsInRange(timeline: Timeline, range: CountRange): TimelineBar[] {
   return timeline.bars.filter((bar) => areRangesOverlapping(bar, range));
 }
+
+/** Returns the smallest range that contains all of `ranges`, which must not be empty. */
+export function getEnclosingRange(ranges: readonly CountRange[]): CountRange {
+  return ranges.reduce(
+    (total, { start, end }) => ({ start: Math.min(total.start, start), end: Math.max(total.end, end) }),
+    { start: Infinity, end: -Infinity },
+  );
+}

@@ -1,0 +1,113 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  createSection,
+  updateSection,
+  type SectionDetails,
+} from '../../../database/repositories/scoreSections';
+import type { ScoreSection } from '../../../domain/entities';
+import { pickChangedFields } from '../../../domain/fields';
+import { LIMITS, TEXT_LIMITS } from '../../../domain/limits';
+import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
+import { Sheet } from '../../../shared/components/Sheet';
+import { Stepper } from '../../../shared/components/Stepper';
+import { TextField } from '../../../shared/components/TextField';
+import { useSave } from '../../../shared/hooks/useSave';
+import { useTextRemovalConfirm } from '../hooks/useTextRemovalConfirm';
+
+const NEW_SECTION: SectionDetails = { title: '', barCount: 8, countsPerBar: 8 };
+
+interface SectionFormSheetProps {
+  productionId: string;
+  /** Omitted for a new section. */
+  section?: ScoreSection & SectionDetails;
+  onCreated?: (sectionId: string) => void;
+  onClose: () => void;
+}
+
+export function SectionFormSheet({
+  productionId,
+  section,
+  onCreated,
+  onClose,
+}: SectionFormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const save = useSave();
+  const confirmTextRemoval = useTextRemovalConfirm();
+  const [initialDetails] = useState<SectionDetails>(section ?? NEW_SECTION);
+  const [title, setTitle] = useState(initialDetails.title);
+  const [barCountText, setBarCountText] = useState(String(initialDetails.barCount));
+  const [countsPerBar, setCountsPerBar] = useState(initialDetails.countsPerBar);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+
+  const details = { title: title.trim(), barCount: Number(barCountText), countsPerBar };
+  const changedDetails = pickChangedFields(initialDetails, details);
+  const isTitleValid = details.title !== '';
+  const isBarCountValid =
+    Number.isInteger(details.barCount) && details.barCount >= 1 && details.barCount <= LIMITS.sectionBarCount;
+
+  async function submitForm(): Promise<void> {
+    setHasSubmitted(true);
+    if (!isTitleValid || !isBarCountValid || isSaving) return;
+    setIsSaving(true);
+    await save(async (store) => {
+      if (section) {
+        if (await updateSection(store, productionId, section, changedDetails, confirmTextRemoval)) onClose();
+      } else {
+        const sectionId = await createSection(store, productionId, details);
+        onClose();
+        onCreated?.(sectionId);
+      }
+    });
+    setIsSaving(false);
+  }
+
+  return (
+    <Sheet
+      title={t(section ? 'score.sections.edit' : 'score.sectionForm.newTitle')}
+      onClose={onClose}
+      hasUnsavedChanges={Object.keys(changedDetails).length > 0}
+      footer={
+        <Button
+          label={t(section ? 'common.save' : 'score.sectionForm.create')}
+          isBusy={isSaving}
+          onPress={submitForm}
+        />
+      }
+    >
+      <TextField
+        label={t('score.sectionForm.title')}
+        value={title}
+        onChangeText={setTitle}
+        placeholder={t('score.sectionForm.titlePlaceholder')}
+        maxCodePoints={TEXT_LIMITS.scoreSection.title}
+        error={hasSubmitted && !isTitleValid ? t('score.sectionForm.titleError') : null}
+        autoFocus={!section}
+        returnKeyType="done"
+      />
+      <TextField
+        label={t('score.sectionForm.barCount')}
+        value={barCountText}
+        onChangeText={setBarCountText}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        hint={section && t('score.sectionForm.barCountHint')}
+        error={
+          hasSubmitted && !isBarCountValid
+            ? t('score.sectionForm.barCountError', { maximum: LIMITS.sectionBarCount })
+            : null
+        }
+      />
+      <Stepper
+        label={t('score.sectionForm.countsPerBar')}
+        value={countsPerBar}
+        minimum={1}
+        maximum={LIMITS.countsPerBar}
+        onChange={setCountsPerBar}
+      />
+      <AppText variant="secondary">{t('score.sectionForm.countsPerBarHint')}</AppText>
+    </Sheet>
+  );
+}

@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { ScoreLink } from '../../../../database/repositories/scoreLinks';
+import { separateRanges } from '../../../../domain/counts/chartTiming';
+import { areRangesOverlapping, type CountRange } from '../../../../domain/counts/timeline';
+import { AppText } from '../../../../shared/components/AppText';
+import { Touchable } from '../../../../shared/components/Touchable';
+import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../../shared/constants/theme';
+import { useLocalQuery } from '../../../../shared/hooks/useLocalQuery';
+import { ChartThumbnail } from '../../../../shared/stage/ChartThumbnail';
+import { getChartWindowQuery } from '../../../../shared/stage/stageQueries';
+import { getChartCaption } from '../../../../shared/stage/stageText';
+import { useGridGeometry } from '../../state/gridContext';
+import { useOpenScore } from '../../state/scoreContext';
+import { getRangeFrame } from '../../utils/scoreLayout';
+import { BLOCK_INSET } from './MoveBlock';
+import { PinnedLane } from './PinnedLane';
+import { StickyLabel } from './StickyLabel';
+
+const PHONE_SIZES = { laneHeight: 52, thumbnailWidth: 50 };
+const TABLET_SIZES = { laneHeight: 72, thumbnailWidth: 78 };
+
+const LinkedChart = memo(function LinkedChart({
+  link,
+  thumbnailWidth,
+}: {
+  link: ScoreLink;
+  thumbnailWidth: number;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { productionId } = useOpenScore();
+  const frame = getRangeFrame(link, useGridGeometry().columnWidth);
+  const { chartId } = link;
+  const chart = useLocalQuery(getChartWindowQuery(productionId, chartId))?.chart;
+  if (!chart) return null;
+
+  const caption = getChartCaption(t, chart);
+  return (
+    <Touchable
+      aria-label={t('score.grid.openChart', { caption })}
+      onPress={() => navigation.navigate('ChartEditor', { productionId, chartId })}
+      style={[styles.chart, { left: frame.left + BLOCK_INSET, width: frame.width - 2 * BLOCK_INSET }]}
+    >
+      <StickyLabel {...frame} style={styles.label}>
+        <ChartThumbnail productionId={productionId} chartId={chartId} width={thumbnailWidth} />
+        <AppText
+          variant="secondaryStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.caption}
+        >
+          {caption}
+        </AppText>
+      </StickyLabel>
+    </Touchable>
+  );
+});
+
+/** The linked charts, each above its counts. */
+export function ChartLane({
+  links,
+  mountedCounts,
+}: {
+  links: ScoreLink[];
+  mountedCounts: CountRange;
+}): ReactElement {
+  const { laneHeight, thumbnailWidth } = useGridGeometry().hasNames ? TABLET_SIZES : PHONE_SIZES;
+  const separatedLinks = useMemo(() => separateRanges(links), [links]);
+  return (
+    <PinnedLane height={laneHeight}>
+      {separatedLinks
+        .filter((link) => areRangesOverlapping(link, mountedCounts))
+        .map((link) => (
+          <LinkedChart key={link.id} link={link} thumbnailWidth={thumbnailWidth} />
+        ))}
+    </PinnedLane>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: {
+    position: 'absolute',
+    top: BLOCK_INSET,
+    bottom: BLOCK_INSET,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.accentTint,
+    borderLeftWidth: 3,
+    borderLeftColor: colors.accent,
+    borderRadius: radii.sm,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: 6 },
+  caption: { flexShrink: 1 },
+});

@@ -1,0 +1,91 @@
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ScoreLink } from '../../../../database/repositories/scoreLinks';
+import { getBarPosition, type TimelineBar } from '../../../../domain/counts/timeline';
+import type { Size } from '../../../../domain/stage/geometry';
+import { useIsTablet } from '../../../../shared/hooks/useIsTablet';
+import { useGridViewport } from '../../hooks/useGridViewport';
+import { GridContext } from '../../state/gridContext';
+import { useEditorState, useOpenScore } from '../../state/scoreContext';
+import { getGridMetrics } from '../../utils/scoreLayout';
+import { BarChips } from './BarChips';
+import { ChartLane } from './ChartLane';
+import { CountHeader } from './CountHeader';
+import { GridBody } from './GridBody';
+
+interface ScoreGridProps {
+  links: ScoreLink[];
+  hasNavigation: boolean;
+  onOpenBarMenu: (bar: TimelineBar) => void;
+}
+
+/** The section must have a bar. Only the cells in and next to the viewport are mounted. */
+export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProps): ReactElement {
+  const { editor, canEdit } = useOpenScore();
+  const timeline = useEditorState((state) => state.timeline);
+  const scrollTarget = useEditorState((state) => state.scrollTarget);
+  const windowSize = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const [bodySize, setBodySize] = useState<Size | null>(null);
+
+  const metrics = useMemo(
+    () => getGridMetrics(isTablet, windowSize.fontScale),
+    [isTablet, windowSize.fontScale],
+  );
+  const viewportWidth = (bodySize ?? windowSize).width - metrics.rowHeaderWidth;
+  const viewport = useGridViewport(metrics, {
+    width: viewportWidth,
+    height: (bodySize ?? windowSize).height,
+  });
+  const { scrollX, mountedCounts, scrollToCount, revealCell, pageToCount } = viewport;
+  const geometry = useMemo(() => ({ ...metrics, viewportWidth, scrollX }), [metrics, viewportWidth, scrollX]);
+  const currentBar = getBarPosition(timeline, Math.min(viewport.firstCount, timeline.countTotal)).bar;
+
+  useEffect(() => {
+    if (scrollTarget) scrollToCount(scrollTarget.globalCount);
+  }, [scrollTarget, scrollToCount]);
+
+  // Runs again when the viewport is resized, which keeps the cell in view as the keyboard opens.
+  useEffect(() => {
+    function revealCurrentCell(): void {
+      const { selection, rowKeys, playingCount } = editor.state.getState();
+      if (playingCount !== null) pageToCount(playingCount);
+      else if (selection) revealCell(selection.focus.globalCount, rowKeys.indexOf(selection.focus.rowKey));
+    }
+    revealCurrentCell();
+    return editor.state.subscribe((state, previousState) => {
+      const hasMoved =
+        state.selection !== previousState.selection || state.playingCount !== previousState.playingCount;
+      if (hasMoved) revealCurrentCell();
+    });
+  }, [editor, revealCell, pageToCount]);
+
+  const pressBarChip = useCallback(
+    (bar: TimelineBar, isCurrent: boolean) => {
+      scrollToCount(bar.start);
+      if (isCurrent && canEdit) onOpenBarMenu(bar);
+    },
+    [scrollToCount, canEdit, onOpenBarMenu],
+  );
+
+  return (
+    <GridContext value={geometry}>
+      <View style={styles.fill}>
+        {hasNavigation && <BarChips currentBar={currentBar} onPressBar={pressBarChip} />}
+        <CountHeader mountedCounts={mountedCounts} currentBar={currentBar} onOpenBarMenu={onOpenBarMenu} />
+        {hasNavigation && links.length > 0 && <ChartLane links={links} mountedCounts={mountedCounts} />}
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent: { layout } }) => {
+            // A screen that is covered by another can be laid out with no size.
+            if (layout.width > 0) setBodySize({ width: layout.width, height: layout.height });
+          }}
+        >
+          <GridBody viewport={viewport} currentBar={currentBar} />
+        </View>
+      </View>
+    </GridContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1, overflow: 'hidden' } });
