@@ -12,21 +12,28 @@ export async function getFileSize(path: string): Promise<number> {
 }
 
 /** `end` is exclusive. */
-export async function readRange(path: string, start: number, end: number): Promise<Uint8Array<ArrayBuffer>> {
+export async function readRange(
+  path: string,
+  start: number,
+  end: number,
+  signal?: AbortSignal,
+): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = new Uint8Array(end - start);
   for (let offset = start; offset < end; offset += CHUNK_BYTES) {
+    signal?.throwIfAborted();
     const length = Math.min(CHUNK_BYTES, end - offset);
     bytes.set(decodeBase64(await callApp('read', { path, offset, length })), offset - start);
   }
   return bytes;
 }
 
-export async function readFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
-  return readRange(path, 0, await getFileSize(path));
+export async function readFile(path: string, signal?: AbortSignal): Promise<Uint8Array<ArrayBuffer>> {
+  return readRange(path, 0, await getFileSize(path), signal);
 }
 
-export async function writeFile(path: string, bytes: Uint8Array): Promise<void> {
+export async function writeFile(path: string, bytes: Uint8Array, signal?: AbortSignal): Promise<void> {
   for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+    signal?.throwIfAborted();
     const base64 = encodeBase64(bytes.subarray(offset, offset + CHUNK_BYTES));
     await callApp('write', { path, base64, isAppend: offset > 0 });
   }

@@ -1,4 +1,5 @@
 import { serveAppRequests } from './app';
+import { compositionHandlers } from './compose/handlers';
 import { getContentBounds } from './contentBounds';
 import { closeDocument } from './documents';
 import { inspect } from './inspect';
@@ -11,4 +12,5 @@ serveAppRequests({
   getContentBounds,
   getWords,
   closeDocument,
+  ...compositionHandlers,
 });

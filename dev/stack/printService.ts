@@ -1,4 +1,4 @@
-import { chromium, type Browser } from '@playwright/test';
+import { chromium, type Browser, type Page } from '@playwright/test';
 import cors from 'cors';
 import express from 'express';
 import { getChromiumLaunchOptions } from './chromium';
@@ -7,35 +7,33 @@ import { startHttpService, type Service } from './listen';
 const POINTS_PER_INCH = 72;
 
 async function printHtml(
-  browser: Browser,
+  page: Page,
   html: string,
   widthPoints: number,
   heightPoints: number,
 ): Promise<Buffer> {
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-  try {
-    await page.setContent(html);
-    return await page.pdf({
-      width: `${widthPoints / POINTS_PER_INCH}in`,
-      height: `${heightPoints / POINTS_PER_INCH}in`,
-      printBackground: true,
-    });
-  } finally {
-    await page.close();
-  }
+  await page.setContent(html);
+  return page.pdf({
+    width: `${widthPoints / POINTS_PER_INCH}in`,
+    height: `${heightPoints / POINTS_PER_INCH}in`,
+    printBackground: true,
+  });
 }
 
 /** Stands in for expo-print in the preview: prints the HTML of `POST /print` with Chromium. */
 export async function startPrintService(port = 0): Promise<Service> {
   let browserPromise: Promise<Browser> | undefined;
+  const idlePages: Page[] = [];
   const app = express()
     .use(cors({ origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/ }))
     .post('/print', express.text({ limit: '200mb' }), async (request, response) => {
       browserPromise ??= chromium.launch(getChromiumLaunchOptions());
       const { width, height } = request.query;
-      response
-        .type('pdf')
-        .send(await printHtml(await browserPromise, request.body, Number(width), Number(height)));
+      const page =
+        idlePages.pop() ??
+        (await (await browserPromise).newPage({ javaScriptEnabled: false, offline: true }));
+      response.type('pdf').send(await printHtml(page, request.body, Number(width), Number(height)));
+      idlePages.push(page);
     });
   const service = await startHttpService(app, port);
   return {

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { CastScreen } from '../features/cast/screens/CastScreen';
 import { CollaboratorsScreen } from '../features/collaborators/screens/CollaboratorsScreen';
 import { GroundPlanScreen } from '../features/ground-plan/screens/GroundPlanScreen';
+import { ExportScreen } from '../features/export/screens/ExportScreen';
 import { ProductionHomeScreen } from '../features/productions/screens/ProductionHomeScreen';
 import { RejectedChangesScreen } from '../features/productions/screens/RejectedChangesScreen';
 import { ScoreScreen } from '../features/score/screens/ScoreScreen';
@@ -13,6 +14,7 @@ export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentTy
   Cast: CastScreen,
   Collaborators: CollaboratorsScreen,
   GroundPlan: GroundPlanScreen,
+  Export: ExportScreen,
   ProductionHome: ProductionHomeScreen,
   RejectedChanges: RejectedChangesScreen,
   Score: ScoreScreen,

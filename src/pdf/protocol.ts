@@ -1,5 +1,6 @@
 import type { PageRect } from '../domain/anchors/anchorLocations';
 import type { PageWord, PdfInfo } from '../domain/pdfPages';
+import type { CompositionMethods } from './compositionTypes';
 
 /** `paper` tints the page for reading, and `dark` inverts it for show mode. */
 export type PageVariant = 'white' | 'paper' | 'dark';
@@ -13,7 +14,7 @@ export interface PageImageRequest {
 }
 
 /** What the app asks of the WebView. Every path is a `FileStorageAdapter` path. */
-export type PdfMethods = {
+export type PdfMethods = CompositionMethods & {
   inspect: { params: { path: string }; result: PdfInfo };
   renderPage: { params: PageImageRequest & { outputPath: string }; result: null };
   getContentBounds: { params: { path: string; page: number }; result: PageRect };

@@ -1,0 +1,29 @@
+import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
+import { readPdf, type PrintedPdf } from './readPdf';
+
+export interface SharedPdf extends PrintedPdf {
+  fileName: string;
+  path: string;
+}
+
+/** Taps the radio buttons with these labels, in order. */
+export async function chooseOptions({ page }: PreviewDevice, ...labels: string[]): Promise<void> {
+  for (const name of labels) {
+    const radio = page.getByRole('radio', { name, exact: true });
+    await radio.tap();
+    await radio.and(page.locator('[aria-checked=true]')).waitFor();
+  }
+}
+
+/** Reads the PDF that `startJob` sends to the share sheet, and closes the job's sheet. */
+export async function receivePdf(device: PreviewDevice, startJob: () => Promise<void>): Promise<SharedPdf> {
+  const file = await device.receiveSharedFile(startJob);
+  await device.tapButton('Done');
+  return { ...file, ...(await readPdf(file.path)) };
+}
+
+/** On the Export screen: chooses the options with these labels, and exports. */
+export async function exportPdf(device: PreviewDevice, ...optionLabels: string[]): Promise<SharedPdf> {
+  await chooseOptions(device, ...optionLabels);
+  return receivePdf(device, () => device.tapButton('Export PDF'));
+}

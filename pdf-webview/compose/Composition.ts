@@ -1,0 +1,126 @@
+import { PDFDocument, PDFName, type PDFRef } from '@cantoo/pdf-lib';
+import type {
+  Box,
+  ComposedDrawing,
+  CompositionBatch,
+  CompositionOptions,
+  ImageMark,
+  SourcePageMark,
+} from '../../src/pdf/compositionTypes';
+import { readFile } from '../files';
+import { addBookmarks, type PageBookmark } from './bookmarks';
+import { getPlacementMatrix, type Matrix } from './contentOperators';
+import { ContentStream } from './ContentStream';
+import { embedImage, IMAGE_MATRIX } from './images';
+import { copyPrintedPages, type PrintedForm } from './printedPages';
+import { SOURCE_FORM_SIDE, SourcePages } from './SourcePages';
+
+const CREATOR = 'Spikebook';
+
+function getTranslationMatrix({ x, y }: Box): Matrix {
+  return [1, 0, 0, 1, x, y];
+}
+
+/** One PDF, assembled from printed pages and the marks above them. */
+export class Composition {
+  private readonly stampRefs: PDFRef[] = [];
+  private readonly imageRefs = new Map<string, PDFRef>();
+  private readonly bookmarks: PageBookmark[] = [];
+
+  private constructor(
+    private readonly output: PDFDocument,
+    private sourcePages: SourcePages | null,
+  ) {}
+
+  static async create(
+    { title, source, isPreview }: CompositionOptions,
+    signal: AbortSignal,
+  ): Promise<Composition> {
+    const output = await PDFDocument.create();
+    output.setTitle(title);
+    output.setCreator(CREATOR);
+    return new Composition(output, source ? await SourcePages.open(source, output, isPreview, signal) : null);
+  }
+
+  async addBatch(
+    { printedPath, printedWidth, stamps, sheets }: CompositionBatch,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const { context } = this.output;
+    const pageCount = [...stamps, ...sheets].filter((drawing) => drawing.hasPrintedPage).length;
+    const printedForms = await copyPrintedPages(
+      await readFile(printedPath, signal),
+      printedWidth,
+      pageCount,
+      context,
+    );
+    for (const stamp of stamps) {
+      const content = new ContentStream(context);
+      await this.draw(stamp, printedForms, content, signal);
+      const { x, y, width, height } = stamp.box;
+      this.stampRefs.push(content.registerAsForm([x, y, x + width, y + height]));
+    }
+    for (const sheet of sheets) {
+      const content = new ContentStream(context);
+      content.transform([1, 0, 0, -1, 0, sheet.box.height]);
+      await this.draw(sheet, printedForms, content, signal);
+      const pageRef = this.addPage(sheet.box, content);
+      this.bookmarks.push(...sheet.bookmarks.map((bookmark) => ({ ...bookmark, pageRef })));
+    }
+  }
+
+  save(): Promise<Uint8Array> {
+    // Frees the source before the output doubles in memory.
+    this.sourcePages = null;
+    addBookmarks(this.output, this.bookmarks);
+    // A hidden WebView throttles the timers with which pdf-lib would yield.
+    return this.output.save({ objectsPerTick: Infinity, updateFieldAppearances: false });
+  }
+
+  private addPage({ width, height }: Box, content: ContentStream): PDFRef {
+    const page = this.output.addPage([width, height]);
+    page.node.set(PDFName.Contents, content.registerAsPageContent());
+    page.node.set(PDFName.Resources, content.getResources());
+    return page.ref;
+  }
+
+  /** Takes the drawing's printed page from the start of `printedForms`. */
+  private async draw(
+    { box, outline, isTransparent, hasPrintedPage, overlay }: ComposedDrawing,
+    printedForms: PrintedForm[],
+    content: ContentStream,
+    signal: AbortSignal,
+  ): Promise<void> {
+    signal.throwIfAborted();
+    if (outline) content.clip(outline);
+    if (hasPrintedPage) {
+      const { ref, matrix } = printedForms.shift()!;
+      content.drawXObject(ref, [getTranslationMatrix(box), matrix], { isMultiplied: isTransparent });
+    }
+    for (const mark of overlay) {
+      if (mark.kind === 'stamp')
+        content.drawXObject(this.stampRefs[mark.stampIndex]!, [getPlacementMatrix(mark)]);
+      else if (mark.kind === 'overlayPath') content.drawPath(mark.path, mark);
+      else if (mark.kind === 'image') await this.drawImage(mark, content, signal);
+      else await this.drawSourcePage(mark, content);
+    }
+  }
+
+  private async drawImage(mark: ImageMark, content: ContentStream, signal: AbortSignal): Promise<void> {
+    const ref = this.imageRefs.get(mark.filePath) ?? (await embedImage(this.output, mark, signal));
+    this.imageRefs.set(mark.filePath, ref);
+    const { width, height } = mark;
+    const matrices: Matrix[] = [
+      getPlacementMatrix(mark),
+      [width, 0, 0, height, -width / 2, -height / 2],
+      IMAGE_MATRIX,
+    ];
+    content.drawXObject(ref, matrices, { fillAlpha: mark.opacity });
+  }
+
+  private async drawSourcePage({ page, box }: SourcePageMark, content: ContentStream): Promise<void> {
+    if (!this.sourcePages) throw new Error(`cannot draw page ${page} in a composition with no source`);
+    const matrix: Matrix = [box.width / SOURCE_FORM_SIDE, 0, 0, box.height / SOURCE_FORM_SIDE, box.x, box.y];
+    content.drawXObject(await this.sourcePages.getForm(page), [matrix]);
+  }
+}

@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { splitIntoChunks } from '../../../domain/collections';
+import type { Size } from '../../../domain/stage/geometry';
+import { AppText } from '../../../shared/components/AppText';
+import { Card } from '../../../shared/components/Card';
+import { IconButton } from '../../../shared/components/IconButton';
+import { spacing } from '../../../shared/constants/theme';
+import { getSheetGeometry, type PrintDocument } from '../../../shared/print/sheets';
+import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
+import { getOrientation, type ExportOptions } from '../document/exportOptions';
+import { PREVIEW_SHEET_COUNT, usePreviewFile } from '../hooks/usePreviewFile';
+import { PreviewSheet } from './PreviewSheet';
+
+const SHEET_GAP = spacing.xs;
+
+interface ExportPreviewProps {
+  productionId: string;
+  document: PrintDocument | null | undefined;
+  options: ExportOptions;
+  /** Shown in place of the sheets. */
+  message?: string;
+  style: StyleProp<ViewStyle>;
+}
+
+/** The sheet numbers that are shown together: the title page alone, then the rest in groups. */
+function listSpreads(sheetCount: number, sheetsPerSpread: number): number[][] {
+  const laterSheetNumbers = Array.from(
+    { length: Math.min(sheetCount, PREVIEW_SHEET_COUNT) - 1 },
+    (_, index) => index + 2,
+  );
+  return [[1], ...splitIntoChunks(laterSheetNumbers, sheetsPerSpread)];
+}
+
+function fitSheet(sheet: Size, area: Size, sheetsPerSpread: number): Size {
+  const width = (area.width + SHEET_GAP) / sheetsPerSpread - SHEET_GAP;
+  const scale = Math.min(width / sheet.width, area.height / sheet.height);
+  return { width: Math.floor(sheet.width * scale), height: Math.floor(sheet.height * scale) };
+}
+
+export function ExportPreview({
+  productionId,
+  document,
+  options,
+  message,
+  style,
+}: ExportPreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const file = usePreviewFile(productionId, document);
+  // Opens after the title page, where the choices show.
+  const [chosenIndex, setChosenIndex] = useState(1);
+
+  const orientation = getOrientation(options);
+  const sheetsPerSpread = orientation === 'portrait' ? 2 : 1;
+  const spreads = listSpreads(document?.sheetCount ?? PREVIEW_SHEET_COUNT, sheetsPerSpread);
+  const spreadIndex = Math.min(chosenIndex, spreads.length - 1);
+  const spread = spreads[spreadIndex]!;
+  const shownMessage = message ?? (file.status === 'failed' ? t('pdfExport.preview.failed') : undefined);
+  const position = { first: spread[0]!, last: spread.at(-1)!, sheetCount: document?.sheetCount ?? 0 };
+
+  if (shownMessage) {
+    return (
+      <Card style={[styles.card, styles.messageCard, style]}>
+        <AppText variant="secondary" isCentered>
+          {shownMessage}
+        </AppText>
+      </Card>
+    );
+  }
+  return (
+    <Card style={[styles.card, style]}>
+      <MeasuredArea>
+        {(area) => (
+          <View style={[styles.spread, area]}>
+            {spread.map((sheetNumber) => (
+              <PreviewSheet
+                key={sheetNumber}
+                path={file.path}
+                sheetNumber={sheetNumber}
+                size={fitSheet(getSheetGeometry(options.paperSize, orientation), area, sheetsPerSpread)}
+              />
+            ))}
+          </View>
+        )}
+      </MeasuredArea>
+      <View style={styles.pager}>
+        <IconButton
+          icon="chevron-back"
+          label={t('pdfExport.preview.previous')}
+          isDisabled={spreadIndex === 0}
+          onPress={() => setChosenIndex(spreadIndex - 1)}
+        />
+        <AppText variant="secondary" isTabular isCentered style={styles.position}>
+          {document
+            ? t(spread.length > 1 ? 'pdfExport.preview.sheets' : 'pdfExport.preview.sheet', position)
+            : ''}
+        </AppText>
+        <IconButton
+          icon="chevron-forward"
+          label={t('pdfExport.preview.next')}
+          isDisabled={spreadIndex === spreads.length - 1}
+          onPress={() => setChosenIndex(spreadIndex + 1)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.md, paddingHorizontal: spacing.md },
+  messageCard: { justifyContent: 'center', paddingBottom: spacing.md, paddingHorizontal: spacing.xxl },
+  spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SHEET_GAP },
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  position: { flex: 1 },
+});

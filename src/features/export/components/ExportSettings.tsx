@@ -1,0 +1,118 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BottomBar } from '../../../shared/components/BottomBar';
+import { Button } from '../../../shared/components/Button';
+import { Notice } from '../../../shared/components/Notice';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { ScrollContent } from '../../../shared/components/ScrollContent';
+import { useIsTablet } from '../../../shared/hooks/useIsTablet';
+import type { DisplayedScript } from '../../../shared/pdf/useDisplayedScript';
+import { PrintJobSheet } from '../../../shared/print/PrintJobSheet';
+import { usePrintJob } from '../../../shared/print/usePrintJob';
+import { getOrientation } from '../document/exportOptions';
+import type { LabelledPages } from '../document/pageRanges';
+import { useExportDocument } from '../hooks/useExportDocument';
+import type { ExportForm } from '../hooks/useExportOptions';
+import { useExportRequest } from '../hooks/useExportRequest';
+import { useStartExport } from '../hooks/useStartExport';
+import { styles } from '../styles/exportStyles';
+import { ContentPicker } from './ContentPicker';
+import { ExportPreview } from './ExportPreview';
+import { OptionFields } from './OptionFields';
+import { RangeField } from './RangeField';
+
+interface ExportSettingsProps {
+  productionId: string;
+  form: ExportForm;
+  script: DisplayedScript | null;
+  /** The pages, charts or sections that the range chooses from. There is at least one. */
+  labelledPages: LabelledPages;
+}
+
+/** The options with their preview: beneath it on a phone, and beside it on a tablet. */
+export function ExportSettings({
+  productionId,
+  form,
+  script,
+  labelledPages,
+}: ExportSettingsProps): ReactElement {
+  const { t } = useTranslation();
+  const isTablet = useIsTablet();
+  const { options, updateOptions, rangeText, setRangeText } = form;
+  const { request, rangeError, blockingMessage } = useExportRequest(
+    productionId,
+    form,
+    script,
+    labelledPages,
+  );
+  const document = useExportDocument(productionId, request);
+  const job = usePrintJob(productionId);
+  const startExport = useStartExport(job);
+
+  const { content } = options;
+  const summary =
+    document &&
+    t('pdfExport.summary', {
+      sheets: t('pdfExport.sheetCount', { count: document.sheetCount }),
+      paper: t(`pdfExport.paper.${document.options.paperSize}`),
+      orientation: t(`pdfExport.orientations.${getOrientation(document.options)}`),
+    });
+  const preview = (
+    <ExportPreview
+      productionId={productionId}
+      document={document}
+      options={document?.options ?? options}
+      message={blockingMessage}
+      style={isTablet ? styles.tabletPreview : styles.phonePreview}
+    />
+  );
+
+  return (
+    <>
+      <ScreenHeader title={t('pdfExport.title')} subtitle={summary ?? undefined} />
+      <View style={styles.panes}>
+        <View style={isTablet ? styles.tabletOptions : styles.phoneOptions}>
+          <ScrollContent contentContainerStyle={styles.fields}>
+            <ContentPicker value={content} onChange={(value) => updateOptions({ content: value })} />
+            {document?.missingImageNames.length ? (
+              <Notice
+                icon="cloud-upload"
+                tone="warning"
+                message={t('pdfExport.missingImages.message', {
+                  names: document.missingImageNames.join(', '),
+                })}
+              />
+            ) : null}
+            {!isTablet && preview}
+            <RangeField
+              content={content}
+              labelledPages={labelledPages}
+              text={rangeText}
+              error={rangeError}
+              onChangeText={setRangeText}
+            />
+            <OptionFields options={options} updateOptions={updateOptions} />
+            {content !== 'charts' && document?.unlinkedChartCount ? (
+              <Notice
+                icon="link"
+                message={t(`pdfExport.unlinkedCharts.${content}`, { count: document.unlinkedChartCount })}
+              />
+            ) : null}
+          </ScrollContent>
+          <BottomBar>
+            <Button
+              label={t('pdfExport.start')}
+              icon="share-outline"
+              isDisabled={!request}
+              isBusy={job.state?.status === 'preparing'}
+              onPress={() => request && startExport(request)}
+            />
+          </BottomBar>
+        </View>
+        {isTablet && preview}
+      </View>
+      <PrintJobSheet job={job} />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { getPageLabel } from '../../../domain/anchors/pageLabels';
+import type { Placement, ScriptFile } from '../../../domain/entities';
+import { indexBySubjectId, isPerformer, type StageData } from '../../../domain/stage/stageData';
+import { i18n } from '../../../i18n';
+import type { ExportChart } from './exportSource';
+
+const SEPARATOR = ' · ';
+
+export function joinCaptionParts(parts: (string | undefined)[]): string {
+  return parts.filter((part) => part).join(SEPARATOR);
+}
+
+export function formatCounts(start: number | null, end: number | null): string {
+  const [first, last] = [start ?? end, end ?? start];
+  if (first === null || last === null) return '';
+  return first === last
+    ? i18n.t('pdfExport.print.count', { start: first })
+    : i18n.t('pdfExport.print.counts', { start: first, end: last });
+}
+
+/** Such as "Act 1 · Light the Lamp · Counts 9–16". */
+export function describeChart({ sceneTitle, scoreLink, countStart, countEnd }: ExportChart): string {
+  const sectionTitle = scoreLink?.sectionTitle === sceneTitle ? undefined : scoreLink?.sectionTitle;
+  return joinCaptionParts([sceneTitle, sectionTitle, formatCounts(countStart, countEnd)]);
+}
+
+export function describeScriptPages({ scriptPages }: ExportChart, scriptFile: ScriptFile | null): string {
+  if (!scriptFile || scriptPages.length === 0) return '';
+  const label = scriptPages.map((page) => getPageLabel(scriptFile, page)).join(', ');
+  return i18n.t('pdfExport.print.page', { label });
+}
+
+/** Such as "Off right: FI, Bench · Off left: KE". */
+export function describeWings({ performers, setItems }: StageData, placements: readonly Placement[]): string {
+  const placementsBySubjectId = indexBySubjectId(placements);
+  return joinCaptionParts(
+    (['offstageRight', 'offstageLeft'] as const).map((side) => {
+      const names = [...performers, ...setItems]
+        .filter((subject) => placementsBySubjectId.get(subject.id)?.stagePresence === side)
+        .map((subject) => (isPerformer(subject) ? subject.label : subject.name));
+      return names.length === 0 ? '' : i18n.t(`pdfExport.print.${side}`, { names: names.join(', ') });
+    }),
+  );
+}

@@ -1,0 +1,109 @@
+import type { AnchorLocation } from '../../../domain/anchors/anchorLocations';
+import type { PlacedCue } from '../../../domain/cues/callingOrder';
+import type { PageAnnotations, PlacedNote } from '../../../domain/cues/scriptAnnotations';
+import { i18n } from '../../../i18n';
+import {
+  createParagraph,
+  createSpacer,
+  keepWithNext,
+  type Block,
+  type Content,
+} from '../../../shared/print/blocks';
+import { createCueFlag } from '../../../shared/print/cueFlags';
+import { printTextStyles } from '../../../shared/print/printTheme';
+import { truncateToWidth } from '../../../shared/print/textLayout';
+import { BADGE_HEIGHT, drawNoteBadge } from './scriptBadges';
+import { getFlagOptions } from './scriptMargins';
+
+const ENTRY_GAP = 6;
+const HEADING_GAP = 3;
+const NOTE_INDENT = BADGE_HEIGHT + 4;
+/** In points at the secondary size. The words are on the script page in full. */
+const MAX_QUOTE_WIDTH = 150;
+
+export function shortenQuote({ quoteText }: AnchorLocation): string {
+  return truncateToWidth(quoteText.replace(/\s+/g, ' '), printTextStyles.secondary, MAX_QUOTE_WIDTH);
+}
+
+export function createWarning(isShown: boolean, key: 'duplicate' | 'needsReview'): Content {
+  return createParagraph(isShown ? i18n.t(`pdfExport.print.${key}`) : '', printTextStyles.warning);
+}
+
+function layOutEntry(contents: Content[], width: number): Block[] {
+  const blocks = contents.flatMap((content) => content(width));
+  const lastBlock = blocks.pop()!;
+  // The gap belongs to the last line, so that no column starts with it.
+  return [...blocks, { ...lastBlock, height: lastBlock.height + ENTRY_GAP, keepsWithNext: false }];
+}
+
+function layOutCue(cue: PlacedCue, width: number): Block[] {
+  const quote = shortenQuote(cue.location);
+  const timing = cue.isAutoFollow
+    ? i18n.t('pdfExport.print.autoFollow')
+    : quote && i18n.t('pdfExport.print.onQuote', { text: quote });
+  return layOutEntry(
+    [
+      createCueFlag(cue, getFlagOptions(cue)),
+      createParagraph(cue.text, printTextStyles.body),
+      createParagraph(timing, printTextStyles.secondary),
+      createWarning(cue.isDuplicate, 'duplicate'),
+      createWarning(cue.location.needsReview, 'needsReview'),
+    ],
+    width,
+  );
+}
+
+function layOutStandbyCue(cue: PlacedCue, width: number): Block[] {
+  return layOutEntry(
+    [createCueFlag(cue, { call: 'standby' }), createParagraph(cue.standbyText, printTextStyles.body)],
+    width,
+  );
+}
+
+function layOutNote(note: PlacedNote, width: number): Block[] {
+  const contents = [
+    createParagraph(note.text, printTextStyles.body),
+    createWarning(note.location.needsReview, 'needsReview'),
+  ];
+  return layOutEntry(contents, width - NOTE_INDENT).map((line, index) => ({
+    height: line.height,
+    draw: (x, y) => [
+      ...line.draw(x + NOTE_INDENT, y),
+      ...(index === 0 ? [drawNoteBadge(note.number, x + BADGE_HEIGHT / 2, y + BADGE_HEIGHT / 2)] : []),
+    ],
+  }));
+}
+
+function layOutGroup(titleKey: 'standby' | 'cues' | 'blocking', entries: Block[], width: number): Block[] {
+  if (entries.length === 0) return [];
+  const title = createParagraph(
+    i18n.t(`pdfExport.print.${titleKey}`).toUpperCase(),
+    printTextStyles.overline,
+  );
+  return [
+    ...keepWithNext([createSpacer(HEADING_GAP), ...title(width), createSpacer(HEADING_GAP)]),
+    ...entries,
+  ];
+}
+
+/** The text of a page's standbys, cues and notes, for a column of `width`. */
+export function layOutDetails({ standbys, cues, notes }: PageAnnotations, width: number): Block[] {
+  const standbyCues = standbys.flatMap((standby) => standby.cues).filter((cue) => cue.standbyText !== '');
+  return [
+    ...layOutGroup(
+      'standby',
+      standbyCues.flatMap((cue) => layOutStandbyCue(cue, width)),
+      width,
+    ),
+    ...layOutGroup(
+      'cues',
+      cues.flatMap((cue) => layOutCue(cue, width)),
+      width,
+    ),
+    ...layOutGroup(
+      'blocking',
+      notes.flatMap((note) => layOutNote(note, width)),
+      width,
+    ),
+  ];
+}

@@ -1,0 +1,144 @@
+import { getPageLabel } from '../../../domain/anchors/pageLabels';
+import {
+  filterPageAnnotations,
+  getPageAnnotations,
+  type PageAnnotations,
+} from '../../../domain/cues/scriptAnnotations';
+import type { ScriptFile } from '../../../domain/entities';
+import type { PageSize } from '../../../domain/pdfPages';
+import { i18n } from '../../../i18n';
+import type { Bookmark, Box } from '../../../pdf/compositionTypes';
+import { drawOverlayPath, getLinePath, type Mark } from '../../../shared/print/marks';
+import { THIN_RULE } from '../../../shared/print/printTheme';
+import { getSheetGeometry, type PaperSize, type SheetGeometry } from '../../../shared/print/sheets';
+import { getChartCaption } from '../../../shared/stage/stageText';
+import type { ChartPanels, PlannedSheet } from './ChartPanels';
+import type { ExportOptions } from './exportOptions';
+import type { ExportSource } from './exportSource';
+import { FLAG_COLUMN_WIDTH, getMarginMetrics, splitCrowdedPage } from './scriptMargins';
+import { CHART_BADGE_COLUMN_WIDTH, drawScriptPage, FLAG_GAP } from './scriptPage';
+import { SidePanel } from './SidePanel';
+
+/** On a landscape sheet, the least room for charts and texts beside the script. */
+const MIN_SIDE_WIDTH = 310;
+const SIDE_GAP = 8;
+const WRITING_LINE_PITCH = 24;
+
+/** A stored draft that can be printed. */
+export interface ExportScript {
+  scriptFile: ScriptFile;
+  path: string;
+  pageSizes: PageSize[];
+}
+
+interface ScriptPage {
+  page: number;
+  size: PageSize;
+  annotations: PageAnnotations;
+}
+
+type SheetContent = Omit<PlannedSheet, 'label' | 'bookmarks'>;
+
+type ChartSource = Pick<ExportSource, 'charts'> & { panels: ChartPanels };
+
+/** The sheet after the title page is a left-hand page, bound at its right. */
+export function getFacingGeometries(paperSize: PaperSize): [left: SheetGeometry, right: SheetGeometry] {
+  return [getSheetGeometry(paperSize, 'portrait', 'right'), getSheetGeometry(paperSize, 'portrait', 'left')];
+}
+
+/** Fits the page between the flags and `reservedWidth` at the right of `body`. */
+function getPageBox({ width, height }: PageSize, body: Box, reservedWidth: number): Box {
+  const offset = FLAG_COLUMN_WIDTH + FLAG_GAP;
+  const scale = Math.min(
+    (body.width - offset - CHART_BADGE_COLUMN_WIDTH - reservedWidth) / width,
+    body.height / height,
+  );
+  return { x: body.x + offset, y: body.y, width: width * scale, height: height * scale };
+}
+
+function drawWritingLines({ x, y, width, height }: Box): Mark {
+  let path = '';
+  for (let offset = WRITING_LINE_PITCH; offset <= height; offset += WRITING_LINE_PITCH) {
+    path += getLinePath(x, y + offset, x + width, y + offset);
+  }
+  return drawOverlayPath(path, THIN_RULE);
+}
+
+function planLandscapeSheets(
+  { page, size, annotations }: ScriptPage,
+  paperSize: PaperSize,
+  chartSource: ChartSource,
+): SheetContent[] {
+  const geometry = getSheetGeometry(paperSize, 'landscape');
+  const { body } = geometry;
+  const pageBox = getPageBox(size, body, SIDE_GAP + MIN_SIDE_WIDTH);
+  const metrics = getMarginMetrics(annotations, pageBox, body);
+  const sideWidth = Math.floor(
+    body.x + body.width - (pageBox.x + pageBox.width + CHART_BADGE_COLUMN_WIDTH + SIDE_GAP),
+  );
+  const sideArea = { ...body, x: body.x + body.width - sideWidth, width: sideWidth };
+  const sidePanel = new SidePanel({ annotations, metrics, width: sideWidth, ...chartSource });
+
+  const sheets = splitCrowdedPage(annotations, metrics).map((copy): SheetContent => {
+    const side = sidePanel.fill(sideArea);
+    return { geometry, ...side, marks: [...drawScriptPage(page, copy, pageBox, metrics), ...side.marks] };
+  });
+  while (!sidePanel.isEmpty) sheets.push({ geometry, ...sidePanel.fill(body) });
+  return sheets;
+}
+
+/** Always returns pairs of sheets, so that every script page is a left-hand page. */
+function planFacingSheets(
+  { page, size, annotations }: ScriptPage,
+  paperSize: PaperSize,
+  chartSource: ChartSource,
+): SheetContent[] {
+  const [left, right] = getFacingGeometries(paperSize);
+  const pageBox = getPageBox(size, left.body, 0);
+  const metrics = getMarginMetrics(annotations, pageBox, left.body);
+  const sidePanel = new SidePanel({ annotations, metrics, width: right.body.width, ...chartSource });
+  const fillSheet = (geometry: SheetGeometry): SheetContent =>
+    sidePanel.isEmpty
+      ? { geometry, marks: [drawWritingLines(geometry.body)] }
+      : { geometry, ...sidePanel.fill(geometry.body) };
+
+  const sheets = splitCrowdedPage(annotations, metrics).flatMap((copy) => [
+    { geometry: left, marks: drawScriptPage(page, copy, pageBox, metrics) },
+    fillSheet(right),
+  ]);
+  while (!sidePanel.isEmpty) sheets.push(fillSheet(left), fillSheet(right));
+  return sheets;
+}
+
+function getBookmarks(label: string, { cues, chartLinks }: PageAnnotations): Bookmark[] {
+  const titles = [
+    ...cues.map((cue) => cue.number),
+    ...chartLinks.map((link) =>
+      getChartCaption(i18n.t, { number: link.chartNumber, title: link.chartTitle }),
+    ),
+  ];
+  return [{ title: label }, ...titles.map((title) => ({ title, isNested: true }))];
+}
+
+export function planScriptSheets(
+  { annotations: scriptAnnotations, charts }: ExportSource,
+  { scriptFile, pageSizes }: ExportScript,
+  pages: readonly number[],
+  { paperSize, scriptLayout, cueTypes, includesNotes }: ExportOptions,
+  panels: ChartPanels,
+): PlannedSheet[] {
+  const planSheets = scriptLayout === 'facing' ? planFacingSheets : planLandscapeSheets;
+  const sheetsPerPage = scriptLayout === 'facing' ? 2 : 1;
+  return pages.flatMap((page) => {
+    const filtered = filterPageAnnotations(getPageAnnotations(scriptAnnotations, page), cueTypes);
+    const annotations = includesNotes ? filtered : { ...filtered, notes: [] };
+    const label = i18n.t('pdfExport.print.page', { label: getPageLabel(scriptFile, page) });
+    return planSheets({ page, size: pageSizes[page - 1]!, annotations }, paperSize, { charts, panels }).map(
+      (sheet, index) => ({
+        ...sheet,
+        label: index < sheetsPerPage ? label : i18n.t('pdfExport.print.continued', { label }),
+        bookmarks: index === 0 ? getBookmarks(label, annotations) : [],
+      }),
+    );
+  });
+}

@@ -1,0 +1,119 @@
+import { i18n } from '../../i18n';
+import {
+  createParagraph,
+  createSpacer,
+  drawBlocks,
+  getTotalHeight,
+  keepWithNext,
+  takeColumn,
+  type Block,
+  type Content,
+} from './blocks';
+import { drawPath, getLinePath, getRectanglePath, type Mark } from './marks';
+import { printColors, printTextStyles, STRONG_RULE, THIN_RULE } from './printTheme';
+import type { PrintDocument, Sheet, SheetGeometry } from './sheets';
+import { layOutRow, type RowCell } from './tableRows';
+
+const CELL_PADDING = 4;
+const TITLE_GAP = 8;
+/** The tallest that a row grows before it is divided, as a fraction of a sheet's body. */
+const MAX_ROW_HEIGHT_FRACTION = 0.5;
+
+/** Body text, or contents stacked from the top. */
+export type TableCell = string | Content[];
+
+export type TableRow = { cells: TableCell[] } | { heading: string };
+
+export interface PrintTable {
+  title: string;
+  subtitle?: string;
+  /** The columns share the sheet's width in proportion to `weight`. */
+  columns: { title: string; weight: number }[];
+  rows: TableRow[];
+}
+
+function layOutCells({ columns }: PrintTable, cells: TableCell[], tableWidth: number): RowCell[] {
+  const totalWeight = columns.reduce((sum, column) => sum + column.weight, 0);
+  let left = 0;
+  return columns.map((column, index) => {
+    const cell = cells[index] ?? '';
+    const contents = typeof cell === 'string' ? [createParagraph(cell, printTextStyles.body)] : cell;
+    const width = (tableWidth * column.weight) / totalWeight;
+    const offsetX = left + CELL_PADDING;
+    left += width;
+    return { offsetX, blocks: contents.flatMap((content) => content(width - 2 * CELL_PADDING)) };
+  });
+}
+
+function layOutTableRow(table: PrintTable, row: TableRow, { body }: SheetGeometry): Block[] {
+  const maxHeight = body.height * MAX_ROW_HEIGHT_FRACTION;
+  if ('cells' in row) {
+    return layOutRow(layOutCells(table, row.cells, body.width), maxHeight, (x, y, height) => [
+      drawPath(getLinePath(x, y + height, x + body.width, y + height), THIN_RULE),
+    ]);
+  }
+  const blocks = createParagraph(row.heading, printTextStyles.bodyStrong)(body.width - 2 * CELL_PADDING);
+  const drawTint = (x: number, y: number, height: number): Mark[] => [
+    drawPath(getRectanglePath({ x, y: y + 0.5, width: body.width, height: height - 0.5 }), {
+      fill: printColors.tint,
+    }),
+  ];
+  return keepWithNext(layOutRow([{ offsetX: CELL_PADDING, blocks }], maxHeight, drawTint));
+}
+
+function layOutColumnTitles(table: PrintTable, { body }: SheetGeometry): Block[] {
+  const cells = table.columns.map(({ title }) => [
+    createParagraph(title.toUpperCase(), printTextStyles.overline),
+  ]);
+  return layOutRow(layOutCells(table, cells, body.width), body.height, (x, y, height) => [
+    drawPath(getLinePath(x, y + height, x + body.width, y + height), STRONG_RULE),
+  ]);
+}
+
+/**
+ * Starts a new sheet with the table's title and a bookmark, and repeats the column titles on each further
+ * sheet. Every second sheet has `alternateGeometry`, whose body must be of the same size.
+ */
+export function layOutTable(
+  table: PrintTable,
+  geometry: SheetGeometry,
+  alternateGeometry = geometry,
+): Sheet[] {
+  const { body } = geometry;
+  const columnTitles = layOutColumnTitles(table, geometry);
+  const titleBlocks = [
+    createSpacer(TITLE_GAP),
+    ...createParagraph(table.title, printTextStyles.title)(body.width),
+    ...createParagraph(table.subtitle ?? '', printTextStyles.secondary)(body.width),
+    createSpacer(TITLE_GAP),
+  ];
+  const queue = table.rows.flatMap((row) => layOutTableRow(table, row, geometry));
+  const sheets: Sheet[] = [];
+  do {
+    const isFirst = sheets.length === 0;
+    const head = isFirst ? [...titleBlocks, ...columnTitles] : columnTitles;
+    const rows = takeColumn(queue, body.height - getTotalHeight(head));
+    const sheetGeometry = sheets.length % 2 === 0 ? geometry : alternateGeometry;
+    sheets.push({
+      geometry: sheetGeometry,
+      label: isFirst ? table.title : i18n.t('pdfExport.print.continued', { label: table.title }),
+      bookmarks: isFirst ? [{ title: table.title }] : [],
+      marks: drawBlocks([...head, ...rows], sheetGeometry.body.x, body.y),
+    });
+  } while (queue.length > 0);
+  return sheets;
+}
+
+/** A document of one or more tables, each starting a new sheet. */
+export function buildTableDocument(
+  titles: Pick<PrintDocument, 'productionTitle' | 'title'>,
+  tables: readonly PrintTable[],
+  geometry: SheetGeometry,
+): PrintDocument {
+  const sheets = tables.flatMap((table) => layOutTable(table, geometry));
+  return {
+    ...titles,
+    sheetCount: sheets.length,
+    drawSheets: async (startIndex, endIndex) => sheets.slice(startIndex, endIndex),
+  };
+}
