@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import { CallingScriptScreen } from '../features/calling-script/screens/CallingScriptScreen';
+import { ShowModeScreen } from '../features/calling-script/screens/ShowModeScreen';
 import { CastScreen } from '../features/cast/screens/CastScreen';
 import { CollaboratorsScreen } from '../features/collaborators/screens/CollaboratorsScreen';
 import { GroundPlanScreen } from '../features/ground-plan/screens/GroundPlanScreen';
@@ -7,10 +9,12 @@ import { ProductionHomeScreen } from '../features/productions/screens/Production
 import { RejectedChangesScreen } from '../features/productions/screens/RejectedChangesScreen';
 import { ScoreScreen } from '../features/score/screens/ScoreScreen';
 import { ScoreSectionsScreen } from '../features/score/screens/ScoreSectionsScreen';
+import { ScriptScreen } from '../features/script/screens/ScriptScreen';
 import type { RootStackParams, ScreenProps } from '../shared/navigation/routes';
 
 /** The screens that show one production, by route name. */
 export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentType<ScreenProps<Name>> } = {
+  CallingScript: CallingScriptScreen,
   Cast: CastScreen,
   Collaborators: CollaboratorsScreen,
   GroundPlan: GroundPlanScreen,
@@ -19,4 +23,6 @@ export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentTy
   RejectedChanges: RejectedChangesScreen,
   Score: ScoreScreen,
   ScoreSections: ScoreSectionsScreen,
+  Script: ScriptScreen,
+  ShowMode: ShowModeScreen,
 };

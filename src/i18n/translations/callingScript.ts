@@ -21,6 +21,7 @@ export const callingScript = {
     onOtherPage: 'On page {{label}}',
     then: 'Then',
     follows: 'Auto',
+    standbyText: 'S/B: {{text}}',
     lastCue: 'Last cue of the show',
     endTitle: 'End of show',
     endMessage: 'Every cue has been called.',

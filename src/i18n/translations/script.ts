@@ -65,7 +65,6 @@ export const script = {
     autoFollow: 'Follows the cue before it by itself, and is not called.',
     needsReview: 'The words may have changed in this draft. Check where this belongs.',
     duplicate: 'Another cue has this number. Renumber one of them.',
-    editInScript: 'Edit in the script',
   },
   selection: {
     hint: 'Tap or drag across words to add a cue or note',

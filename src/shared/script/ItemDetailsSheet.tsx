@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PlacedCue } from '../../domain/cues/callingOrder';
 import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { Sheet } from '../components/Sheet';
 import { CUE_COLORS } from '../constants/cueTypes';
@@ -19,8 +17,6 @@ export type DetailedItem = Exclude<MarginItem, { kind: 'chartLink' }>;
 interface ItemDetailsSheetProps {
   script: OpenScript;
   item: DetailedItem;
-  /** Offered on a cue. */
-  onEditCue?: (cue: PlacedCue) => void;
   onClose: () => void;
 }
 
@@ -34,7 +30,7 @@ function LabelledText({ label, text }: { label: string; text: string }): ReactEl
 }
 
 /** A cue, standby or note in full, read-only. */
-export function ItemDetailsSheet({ script, item, onEditCue, onClose }: ItemDetailsSheetProps): ReactElement {
+export function ItemDetailsSheet({ script, item, onClose }: ItemDetailsSheetProps): ReactElement {
   const { t } = useTranslation();
   const reviewNotice = (
     <Notice icon="alert-circle" tone="warning" message={t('script.details.needsReview')} />
@@ -84,14 +80,6 @@ export function ItemDetailsSheet({ script, item, onEditCue, onClose }: ItemDetai
       <LabelledText label={t('script.details.go')} text={cue.text || t('script.details.noText')} />
       {cue.standbyText !== '' && !cue.isAutoFollow && (
         <LabelledText label={t('script.details.standby')} text={cue.standbyText} />
-      )}
-      {onEditCue && (
-        <Button
-          variant="secondary"
-          icon="create-outline"
-          label={t('script.details.editInScript')}
-          onPress={() => onEditCue(cue)}
-        />
       )}
     </Sheet>
   );

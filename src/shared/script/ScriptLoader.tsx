@@ -19,12 +19,20 @@ interface ScriptLoaderProps {
   title: string;
   /** Keeps the open draft when another arrives. */
   isPinned?: boolean;
+  /** Set while the screen's own data loads. */
+  isWaiting: boolean;
   /** Renders the whole screen. It is mounted afresh for each draft. */
   children: (script: OpenScript, annotations: ScriptAnnotations) => ReactNode;
 }
 
 /** Shows the loading, empty, waiting and error states of a screen that needs the script. */
-export function ScriptLoader({ productionId, title, isPinned, children }: ScriptLoaderProps): ReactElement {
+export function ScriptLoader({
+  productionId,
+  title,
+  isPinned,
+  isWaiting,
+  children,
+}: ScriptLoaderProps): ReactElement {
   const { t } = useTranslation();
   const draft = useDisplayedScript(productionId, { isPinned });
   const { scriptFile = null, path = null, isPreviousDraft = false } = draft ?? {};
@@ -43,7 +51,7 @@ export function ScriptLoader({ productionId, title, isPinned, children }: Script
         : null,
     [productionId, scriptFile, path, pageSizes, crop, isPreviousDraft],
   );
-  if (script && annotations)
+  if (script && annotations && !isWaiting)
     return <Fragment key={script.scriptFile.id}>{children(script, annotations)}</Fragment>;
 
   function renderState(): ReactElement {

@@ -134,7 +134,6 @@ function MeasuredScriptPages({
         <ScrollView
           ref={verticalRef}
           testID="script-pages"
-          tabIndex={0}
           nestedScrollEnabled
           scrollsToTop={false}
           showsVerticalScrollIndicator={false}

@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
+import { listCallingEntries, type CallingEntry } from '../../../domain/cues/callingEntries';
+import type { PageAnnotations } from '../../../domain/cues/scriptAnnotations';
+import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
+import { spacing } from '../../../shared/constants/theme';
+import { useCanEdit } from '../../../shared/hooks/useCanEdit';
+import { useStableCallback } from '../../../shared/hooks/useStableCallback';
+import type { OpenScript } from '../../../shared/script/openScript';
+import { CallingEntryRow } from './CallingEntryRow';
+
+/** The list follows the script once it rests on a page, so that it costs nothing during a fling. */
+const FOLLOW_DELAY_MS = 200;
+
+interface CallingListProps {
+  script: OpenScript;
+  pages: Record<number, PageAnnotations>;
+  isFiltered: boolean;
+  currentPage: number;
+  onShowLocation: (location: ScriptSelection) => void;
+  onOpenChart: (chartId: string) => void;
+}
+
+/** The heading of `page`, of the next page that has entries, or else of the last. */
+function findHeadingIndex(entries: CallingEntry[], page: number): number {
+  const listedPage = Math.min(page, entries.at(-1)?.page ?? 1);
+  return Math.max(
+    0,
+    entries.findIndex((entry) => entry.page >= listedPage),
+  );
+}
+
+function EmptyList({
+  productionId,
+  isFiltered,
+}: {
+  productionId: string;
+  isFiltered: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = useCanEdit(productionId);
+  return (
+    <View style={styles.empty}>
+      <AppText variant="bodyStrong" isCentered>
+        {t(isFiltered ? 'callingScript.list.emptyFilter' : 'callingScript.list.emptyTitle')}
+      </AppText>
+      {canEdit ? (
+        <Button
+          variant="plain"
+          label={t('callingScript.list.addCues')}
+          onPress={() => navigation.navigate('Script', { productionId })}
+        />
+      ) : (
+        <AppText variant="secondary" isCentered>
+          {t('callingScript.list.emptyMessage')}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Cues, notes and charts in order. It follows the page that the script is on. */
+export function CallingList({
+  script,
+  pages,
+  isFiltered,
+  currentPage,
+  onShowLocation,
+  onOpenChart,
+}: CallingListProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<CallingEntry>>(null);
+  const entries = useMemo(() => listCallingEntries(pages), [pages]);
+  const [followedPage, setFollowedPage] = useState(currentPage);
+  const [initialIndex] = useState(() => findHeadingIndex(entries, currentPage));
+
+  const followPage = useEffectEvent(() => {
+    if (currentPage === followedPage) return;
+    setFollowedPage(currentPage);
+    if (entries.length > 0)
+      void listRef.current?.scrollToIndex({ index: findHeadingIndex(entries, currentPage) });
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => followPage(), FOLLOW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [currentPage]);
+
+  const showLocation = useStableCallback((location: ScriptSelection) => {
+    // The row stays under the finger.
+    setFollowedPage(location.page);
+    onShowLocation(location);
+  });
+
+  if (entries.length === 0) return <EmptyList productionId={script.productionId} isFiltered={isFiltered} />;
+  return (
+    <FlashList
+      ref={listRef}
+      testID="calling-list"
+      data={entries}
+      initialScrollIndex={initialIndex}
+      keyExtractor={(entry) => entry.id}
+      getItemType={(entry) => entry.kind}
+      contentContainerStyle={{ paddingBottom: bottom + spacing.sm }}
+      renderItem={({ item }) => (
+        <CallingEntryRow
+          script={script}
+          entry={item}
+          isOnCurrentPage={item.page === followedPage}
+          onPress={showLocation}
+          onOpenChart={onOpenChart}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ empty: { gap: spacing.xs, padding: spacing.lg } });

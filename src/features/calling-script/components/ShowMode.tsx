@@ -1,0 +1,158 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getScriptOffset, type ScriptSelection } from '../../../domain/anchors/anchorLocations';
+import type { PlacedCue } from '../../../domain/cues/callingOrder';
+import { findCallIndex, type ShowPosition } from '../../../domain/cues/calls';
+import type { ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
+import { AppText } from '../../../shared/components/AppText';
+import { HeaderBar } from '../../../shared/components/HeaderBar';
+import { Icon } from '../../../shared/components/Icon';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Screen } from '../../../shared/components/Screen';
+import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../shared/constants/theme';
+import { useSettingWriter } from '../../../shared/hooks/useSetting';
+import type { OpenScript } from '../../../shared/script/openScript';
+import { ScriptPages, type ScriptPagesHandle } from '../../../shared/script/ScriptPages';
+import { getPageName } from '../../../shared/script/scriptText';
+import { START_POSITION } from '../../../shared/script/useScriptNavigation';
+import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
+import { useHasSidePane } from '../hooks/useHasSidePane';
+import { useShowRun } from '../hooks/useShowRun';
+import { JumpSheet } from './JumpSheet';
+import { SHOW_COLORS } from './showColors';
+import { ShowPanel } from './ShowPanel';
+
+export const SHOW_BRIGHTNESS_KEY = 'showBrightness';
+
+const BRIGHTNESS_LEVELS = [1, 0.75, 0.5, 0.3];
+/** The go word sits low in the view, because the caller follows the lines that lead up to it. */
+const CUE_VIEW_FRACTION = 0.62;
+const PREFETCHED_CALL_COUNT = 4;
+
+interface ShowModeProps {
+  script: OpenScript;
+  annotations: ScriptAnnotations;
+  initialPosition: ShowPosition | null;
+  initialBrightness: number;
+}
+
+function getCuePosition(location: ScriptSelection): ScrollPosition {
+  return { scriptOffset: getScriptOffset(location), viewFraction: CUE_VIEW_FRACTION };
+}
+
+export function ShowMode({
+  script,
+  annotations,
+  initialPosition,
+  initialBrightness,
+}: ShowModeProps): ReactElement {
+  const { t } = useTranslation();
+  const { productionId, scriptFile } = script;
+  const navigation = useNavigation();
+  const hasSidePane = useHasSidePane();
+  const pagesRef = useRef<ScriptPagesHandle>(null);
+  const run = useShowRun(productionId, annotations.cues, initialPosition, (location) =>
+    pagesRef.current?.scrollToPosition(getCuePosition(location)),
+  );
+  const { calls, callIndex } = run;
+  const [initialScrollPosition] = useState(() => {
+    const call = calls[callIndex] ?? calls.at(-1);
+    return call ? getCuePosition(call.location) : START_POSITION;
+  });
+  const [currentPage, setCurrentPage] = useState(Math.floor(initialScrollPosition.scriptOffset));
+  const [isJumping, setIsJumping] = useState(false);
+  const [brightness, setBrightness] = useState(initialBrightness);
+  const writeBrightness = useSettingWriter<number>(productionId, SHOW_BRIGHTNESS_KEY);
+
+  function cycleBrightness(): void {
+    const nextBrightness = BRIGHTNESS_LEVELS.find((level) => level < brightness) ?? 1;
+    setBrightness(nextBrightness);
+    writeBrightness(nextBrightness);
+  }
+
+  function jumpToCall(index: number): void {
+    setIsJumping(false);
+    run.goToCall(index);
+  }
+
+  const jumpToCue = (cue: PlacedCue): void =>
+    jumpToCall(findCallIndex(calls, { cueId: cue.id, location: cue.location }));
+  const upcomingPages = calls
+    .slice(callIndex + 1, callIndex + 1 + PREFETCHED_CALL_COUNT)
+    .flatMap(({ location: { page } }) => [page, page - 1, page + 1]);
+  const progress = t('callingScript.show.progress', { position: callIndex + 1, total: calls.length });
+  return (
+    <View style={styles.fill}>
+      <Screen backgroundColor={SHOW_COLORS.background}>
+        <HeaderBar
+          title={getPageName(t, scriptFile, currentPage)}
+          subtitle={callIndex < calls.length ? progress : undefined}
+          left={
+            <View style={styles.lock}>
+              <Icon name="lock-closed" size={14} color={colors.textSecondary} />
+              <AppText variant="secondary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+                {t('callingScript.show.locked')}
+              </AppText>
+            </View>
+          }
+          right={
+            <>
+              <IconButton
+                icon={brightness === 1 ? 'sunny' : 'sunny-outline'}
+                size={21}
+                color={colors.textSecondary}
+                label={t('callingScript.show.dim', { percentage: brightness * 100 })}
+                onPress={cycleBrightness}
+              />
+              <IconButton
+                icon="search"
+                size={21}
+                color={colors.textSecondary}
+                label={t('callingScript.jump.open')}
+                onPress={() => setIsJumping(true)}
+              />
+              <IconButton
+                icon="close"
+                color={colors.textSecondary}
+                label={t('callingScript.show.exit')}
+                onPress={navigation.goBack}
+              />
+            </>
+          }
+        />
+        <View style={[styles.fill, hasSidePane && styles.row]}>
+          <ScriptPages
+            ref={pagesRef}
+            script={script}
+            pages={annotations.pages}
+            isShowMode
+            initialPosition={initialScrollPosition}
+            onPositionChange={({ scriptOffset }) => setCurrentPage(Math.floor(scriptOffset))}
+            upcomingPages={upcomingPages}
+            emphasizedCueId={calls[callIndex]?.cues[0].id}
+          />
+          <ShowPanel scriptFile={scriptFile} run={run} currentPage={currentPage} isSidePane={hasSidePane} />
+        </View>
+        {isJumping && (
+          <JumpSheet
+            scriptFile={scriptFile}
+            annotations={annotations}
+            onJump={jumpToCue}
+            onRestart={() => jumpToCall(0)}
+            onClose={() => setIsJumping(false)}
+          />
+        )}
+      </Screen>
+      <View testID="show-dimmer" style={[styles.dimmer, { opacity: 1 - brightness }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  lock: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.sm },
+  dimmer: { position: 'absolute', inset: 0, pointerEvents: 'none', backgroundColor: SHOW_COLORS.background },
+});

@@ -1,0 +1,134 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getPageLabel } from '../../../domain/anchors/pageLabels';
+import type { ScriptFile } from '../../../domain/entities';
+import { AppText } from '../../../shared/components/AppText';
+import { Button } from '../../../shared/components/Button';
+import { Icon } from '../../../shared/components/Icon';
+import { Touchable } from '../../../shared/components/Touchable';
+import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
+import type { ShowRun } from '../hooks/useShowRun';
+import { NextCall } from './NextCall';
+import { SHOW_COLORS } from './showColors';
+
+const BUTTON_HEIGHT = 60;
+/** The panel keeps this height for most calls, so that the page above it stays still. */
+const CALL_MIN_HEIGHT = 112;
+
+interface ShowPanelProps {
+  scriptFile: ScriptFile;
+  run: ShowRun;
+  currentPage: number;
+  isSidePane: boolean;
+}
+
+/** The next call, above Back and Next. The buttons never move, whatever the call's size. */
+export function ShowPanel({
+  scriptFile,
+  run: { calls, callIndex, goToCall },
+  currentPage,
+  isSidePane,
+}: ShowPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const call = calls[callIndex];
+
+  function renderCall(): ReactElement {
+    if (call) {
+      const { page } = call.location;
+      const pageHint =
+        page === currentPage
+          ? null
+          : t('callingScript.show.onOtherPage', { label: getPageLabel(scriptFile, page) });
+      return (
+        <NextCall
+          call={call}
+          followingCall={calls[callIndex + 1]}
+          pageHint={pageHint}
+          onPress={() => goToCall(callIndex)}
+        />
+      );
+    }
+    return (
+      <View>
+        <AppText variant="title" aria-live="polite">
+          {t(calls.length > 0 ? 'callingScript.show.endTitle' : 'callingScript.show.emptyTitle')}
+        </AppText>
+        <AppText variant="secondary">
+          {t(calls.length > 0 ? 'callingScript.show.endMessage' : 'callingScript.show.emptyMessage')}
+        </AppText>
+        {calls.length > 0 && (
+          <Button
+            variant="plain"
+            icon="refresh"
+            label={t('callingScript.show.restart')}
+            onPress={() => goToCall(0)}
+            style={styles.restartButton}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View
+      style={[
+        styles.panel,
+        isSidePane ? styles.sidePanel : styles.bottomPanel,
+        { paddingBottom: bottom + spacing.md },
+      ]}
+    >
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.call}>
+        {renderCall()}
+      </ScrollView>
+      <View style={styles.buttons}>
+        <Touchable
+          aria-label={t('callingScript.show.back')}
+          disabled={callIndex === 0}
+          onPress={() => goToCall(callIndex - 1)}
+          style={[styles.button, styles.backButton]}
+        >
+          <Icon name="chevron-up" size={20} color={colors.textSecondary} />
+          <AppText
+            variant="secondaryStrong"
+            color={colors.textSecondary}
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          >
+            {t('common.back')}
+          </AppText>
+        </Touchable>
+        <Touchable
+          disabled={!call}
+          onPress={() => goToCall(callIndex + 1)}
+          style={[styles.button, styles.nextButton]}
+        >
+          <AppText variant="header" color={SHOW_COLORS.nextLabel} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            {t('callingScript.show.next')}
+          </AppText>
+          <Icon name="chevron-down" size={22} color={SHOW_COLORS.nextLabel} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.md, borderColor: colors.border, backgroundColor: SHOW_COLORS.panel },
+  bottomPanel: { maxHeight: '50%', borderTopWidth: 1 },
+  sidePanel: { width: '38%', maxWidth: 380, borderLeftWidth: 1 },
+  call: { flexGrow: 1, minHeight: CALL_MIN_HEIGHT, justifyContent: 'flex-end', paddingVertical: spacing.md },
+  restartButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: {
+    height: BUTTON_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.md,
+  },
+  backButton: { width: 88, backgroundColor: colors.surface },
+  nextButton: { flex: 1, backgroundColor: SHOW_COLORS.nextButton },
+});

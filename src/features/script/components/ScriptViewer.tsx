@@ -1,0 +1,123 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import type { RootStackParams } from '../../../shared/navigation/routes';
+import type { OpenScript } from '../../../shared/script/openScript';
+import { PageScrubber } from '../../../shared/script/PageScrubber';
+import { ScriptNotice } from '../../../shared/script/ScriptNotice';
+import { ScriptPages, type ScriptPagesHandle } from '../../../shared/script/ScriptPages';
+import { describePagePosition } from '../../../shared/script/scriptText';
+import { useScriptNavigation } from '../../../shared/script/useScriptNavigation';
+import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
+import { useScriptEditor } from '../hooks/useScriptEditor';
+import { CueQueueBar, PlacementBar } from './PlacementBar';
+import { ReadingBar } from './ReadingBar';
+import { ScriptSheets } from './ScriptSheets';
+import { SelectionBar } from './SelectionBar';
+
+interface ScriptViewerProps {
+  script: OpenScript;
+  annotations: ScriptAnnotations;
+  params: RootStackParams['Script'];
+  initialPosition: ScrollPosition;
+}
+
+export function ScriptViewer({
+  script,
+  annotations,
+  params,
+  initialPosition,
+}: ScriptViewerProps): ReactElement {
+  const { t } = useTranslation();
+  const pagesRef = useRef<ScriptPagesHandle>(null);
+  const navigation = useScriptNavigation(pagesRef, script, initialPosition);
+  const editor = useScriptEditor(script, annotations, params, navigation);
+  const { canEdit, selection, sheet, isPlacing } = editor;
+  const canEditItems = canEdit && !isPlacing;
+
+  function renderBar(): ReactElement {
+    const scrubber = (
+      <PageScrubber
+        scriptFile={script.scriptFile}
+        currentPage={navigation.currentPage}
+        onChangePage={navigation.goToPage}
+      />
+    );
+    if (editor.placement)
+      return <PlacementBar request={editor.placement} scrubber={scrubber} onCancel={editor.endPlacement} />;
+    if (editor.queue)
+      return <CueQueueBar queue={editor.queue} scrubber={scrubber} onDone={editor.endQueue} />;
+    if (canEdit && selection)
+      return (
+        <SelectionBar
+          path={script.path}
+          selection={selection}
+          onChange={editor.setSelection}
+          onOpenSheet={editor.setSheet}
+        />
+      );
+    return (
+      <ReadingBar
+        script={script}
+        navigation={navigation}
+        canEdit={canEdit}
+        hasHint={annotations.cues.length === 0}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('script.title')}
+        subtitle={describePagePosition(t, script.scriptFile, navigation.currentPage)}
+        right={
+          <>
+            <IconButton
+              icon="search"
+              label={t('common.search')}
+              onPress={() => editor.setSheet({ kind: 'search' })}
+            />
+            {!isPlacing && (
+              <IconButton
+                icon="ellipsis-horizontal-circle"
+                label={t('common.more')}
+                onPress={() => editor.setSheet({ kind: 'menu' })}
+              />
+            )}
+          </>
+        }
+      />
+      {!isPlacing && (
+        <ScriptNotice script={script} annotations={annotations} onPlaceCues={editor.startQueue} />
+      )}
+      <ScriptPages
+        ref={pagesRef}
+        script={script}
+        pages={annotations.pages}
+        initialPosition={initialPosition}
+        onPositionChange={navigation.handlePositionChange}
+        selection={selection}
+        onSelect={canEdit ? editor.handleSelect : undefined}
+        isDoubleTapDisabled={isPlacing}
+        onPressItem={isPlacing ? undefined : editor.handlePressItem}
+        onLongPressItem={canEditItems ? editor.setSheet : undefined}
+        onDropStandby={canEditItems ? editor.handleDropStandby : undefined}
+      />
+      {renderBar()}
+      {sheet && (
+        <ScriptSheets
+          sheet={sheet}
+          script={script}
+          annotations={annotations}
+          editor={editor}
+          navigation={navigation}
+          zoomBy={(factor) => pagesRef.current?.zoomBy(factor)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import type { AnchorTarget } from '../../../database/repositories/anchors';
+import { placeCue } from '../../../database/repositories/cues';
+import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
+import { indexById } from '../../../domain/collections';
+import type { ScriptCue } from '../../../domain/cues/callingOrder';
+import { useSave } from '../../../shared/hooks/useSave';
+import { useUndo } from '../../../shared/hooks/useUndo';
+
+interface QueueStep {
+  cueId: string;
+  isPlaced: boolean;
+}
+
+export interface CueQueue {
+  /** Null once every cue has been placed or skipped. */
+  currentCue: ScriptCue | null;
+  cueCount: number;
+  placedCount: number;
+  skippedCount: number;
+  place: (target: AnchorTarget) => void;
+  skip: () => void;
+  undo: () => void;
+}
+
+interface CueQueueOptions {
+  productionId: string;
+  allCues: ScriptCue[];
+  initialCueIds: string[] | undefined;
+  /** Called with the location of a cue that comes up, if it already has one. */
+  showLocation: (location: ScriptSelection) => void;
+}
+
+/** The "place next cue" flow. `queue` is null while it is not running. */
+export function useCueQueue({ productionId, allCues, initialCueIds, showLocation }: CueQueueOptions): {
+  queue: CueQueue | null;
+  startQueue: (cueIds: string[]) => void;
+  stopQueue: () => void;
+} {
+  const save = useSave();
+  const history = useUndo(productionId, 'script');
+  const [cueIds, setCueIds] = useState(initialCueIds ?? null);
+  const [steps, setSteps] = useState<QueueStep[]>([]);
+
+  function startQueue(nextCueIds: string[] | null): void {
+    setCueIds(nextCueIds);
+    setSteps([]);
+  }
+  const stopQueue = (): void => startQueue(null);
+  if (!cueIds) return { queue: null, startQueue, stopQueue };
+
+  // A collaborator may delete a cue while it waits.
+  const cuesById = indexById(allCues);
+  const finishedIds = new Set(steps.map((step) => step.cueId));
+  const waitingCues = cueIds.flatMap((id) => (finishedIds.has(id) ? [] : (cuesById.get(id) ?? [])));
+  const [currentCue = null, followingCue] = waitingCues;
+
+  function advance(step: QueueStep): void {
+    setSteps([...steps, step]);
+    if (followingCue?.location) showLocation(followingCue.location);
+  }
+
+  async function place(target: AnchorTarget): Promise<void> {
+    if (!currentCue) return;
+    const step = { cueId: currentCue.id, isPlaced: true };
+    // The queue advances first, so that a quick second tap places the next cue.
+    advance(step);
+    const isSaved = await save((store) => placeCue(store, productionId, step.cueId, target));
+    if (!isSaved) setSteps((latestSteps) => latestSteps.filter((other) => other !== step));
+  }
+
+  function undo(): void {
+    const lastStep = steps.at(-1);
+    if (lastStep?.isPlaced) history.undo();
+    const location = cuesById.get(lastStep?.cueId ?? '')?.location;
+    if (location) showLocation(location);
+    setSteps(steps.slice(0, -1));
+  }
+
+  const placedCount = steps.filter((step) => step.isPlaced).length;
+  const queue: CueQueue = {
+    currentCue,
+    cueCount: steps.length + waitingCues.length,
+    placedCount,
+    skippedCount: steps.length - placedCount,
+    place,
+    skip: () => currentCue && advance({ cueId: currentCue.id, isPlaced: false }),
+    undo,
+  };
+  return { queue, startQueue, stopQueue };
+}
