@@ -9,6 +9,7 @@ import { browserImageProcessor } from './browserImageProcessor';
 import { createBrowserPrinter } from './browserPrinter';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserShareSheet } from './browserShareSheet';
+import { browserViewCapture } from './browserViewCapture';
 import { IframePdfHost } from './IframePdfHost';
 import { fetchFileTransfer } from './fetchFileTransfer';
 
@@ -27,5 +28,6 @@ export function createBrowserAdapters({ printServiceUrl }: { printServiceUrl: st
     printer: createBrowserPrinter(printServiceUrl),
     secureStorage: browserSecureStorage,
     shareSheet: browserShareSheet,
+    viewCapture: browserViewCapture,
   };
 }

@@ -43,6 +43,7 @@ function createTestAdapters(): Adapters {
     printer: { printToFile: jest.fn() },
     secureStorage: { get: async () => JSON.stringify(credentials), set: jest.fn(), delete: jest.fn() },
     shareSheet: { share: jest.fn() },
+    viewCapture: { capturePng: jest.fn() },
   };
 }
 

@@ -10,6 +10,7 @@ import { nativePrinter } from './printer';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeShareSheet } from './shareSheet';
 import type { Adapters } from './types';
+import { nativeViewCapture } from './viewCapture';
 import { WebViewPdfHost } from './WebViewPdfHost';
 
 export function createNativeAdapters(): Adapters {
@@ -26,5 +27,6 @@ export function createNativeAdapters(): Adapters {
     printer: nativePrinter,
     secureStorage: nativeSecureStorage,
     shareSheet: nativeShareSheet,
+    viewCapture: nativeViewCapture,
   };
 }

@@ -10,6 +10,7 @@ import type { PdfHostAdapter } from './pdfHost';
 import type { PrinterAdapter } from './printer';
 import type { SecureStorageAdapter } from './secureStorage';
 import type { ShareSheetAdapter } from './shareSheet';
+import type { ViewCaptureAdapter } from './viewCapture';
 
 /** The device capabilities that an entry point passes to `App`. */
 export interface Adapters {
@@ -25,4 +26,5 @@ export interface Adapters {
   printer: PrinterAdapter;
   secureStorage: SecureStorageAdapter;
   shareSheet: ShareSheetAdapter;
+  viewCapture: ViewCaptureAdapter;
 }

@@ -2,6 +2,8 @@ import type { ComponentType } from 'react';
 import { CallingScriptScreen } from '../features/calling-script/screens/CallingScriptScreen';
 import { ShowModeScreen } from '../features/calling-script/screens/ShowModeScreen';
 import { CastScreen } from '../features/cast/screens/CastScreen';
+import { ChartEditorScreen } from '../features/charts/screens/ChartEditorScreen';
+import { ChartsScreen } from '../features/charts/screens/ChartsScreen';
 import { CollaboratorsScreen } from '../features/collaborators/screens/CollaboratorsScreen';
 import { GroundPlanScreen } from '../features/ground-plan/screens/GroundPlanScreen';
 import { ExportScreen } from '../features/export/screens/ExportScreen';
@@ -16,6 +18,8 @@ import type { RootStackParams, ScreenProps } from '../shared/navigation/routes';
 export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentType<ScreenProps<Name>> } = {
   CallingScript: CallingScriptScreen,
   Cast: CastScreen,
+  ChartEditor: ChartEditorScreen,
+  Charts: ChartsScreen,
   Collaborators: CollaboratorsScreen,
   GroundPlan: GroundPlanScreen,
   Export: ExportScreen,

@@ -3,8 +3,7 @@ import type { Chart } from '../entities';
 export type ChartCountRange = Pick<Chart, 'countStart' | 'countEnd'>;
 
 export type CountRangeResult =
-  | { range: ChartCountRange }
-  | { field: keyof ChartCountRange; error: 'invalidCount' | 'missingStart' | 'reversedCounts' };
+  { range: ChartCountRange } | { error: 'invalidCount' | 'missingStart' | 'reversedCounts' };
 
 /** 1 to 99,999, or nothing. */
 const COUNT_PATTERN = /^(0*[1-9]\d{0,4})?$/;
@@ -12,13 +11,12 @@ const COUNT_PATTERN = /^(0*[1-9]\d{0,4})?$/;
 /** Both fields may be empty. A start without an end is a single count. */
 export function parseCountRange(startText: string, endText: string): CountRangeResult {
   const [start, end] = [startText.trim(), endText.trim()];
-  if (!COUNT_PATTERN.test(start)) return { field: 'countStart', error: 'invalidCount' };
-  if (!COUNT_PATTERN.test(end)) return { field: 'countEnd', error: 'invalidCount' };
+  if (!COUNT_PATTERN.test(start) || !COUNT_PATTERN.test(end)) return { error: 'invalidCount' };
   if (start === '') {
-    return end === '' ? { range: { countStart: null, countEnd: null } } : { field: 'countStart', error: 'missingStart' };
+    return end === '' ? { range: { countStart: null, countEnd: null } } : { error: 'missingStart' };
   }
   const range = { countStart: Number(start), countEnd: Number(end || start) };
-  return range.countStart <= range.countEnd ? { range } : { field: 'countEnd', error: 'reversedCounts' };
+  return range.countStart <= range.countEnd ? { range } : { error: 'reversedCounts' };
 }
 
 /** Groups consecutive charts that have the same scene title. */

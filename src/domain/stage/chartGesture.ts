@@ -47,7 +47,11 @@ export function acceptsFinger(context: GestureContext, point: Point, projection:
   return context.handleTarget !== null && isOnHandle(context.handleTarget, point, projection);
 }
 
-export function startGesture(context: GestureContext, event: ToolEvent, projection: Projection): ChartGesture | null {
+export function startGesture(
+  context: GestureContext,
+  event: ToolEvent,
+  projection: Projection,
+): ChartGesture | null {
   'worklet';
   const { chartId, tool, targets, selectedIds, handleTarget } = context;
   const start = toStagePoint(event.point, projection);
@@ -55,20 +59,37 @@ export function startGesture(context: GestureContext, event: ToolEvent, projecti
   const points = [start.x, start.y, event.isPen ? event.pressure : DEFAULT_PRESSURE];
   if (tool === 'view') return null;
   if (tool === 'erase') {
-    return { ...base, type: 'erase', end: start, strokeIds: findErasedStrokes(context.strokes, start, start, projection) };
+    return {
+      ...base,
+      type: 'erase',
+      end: start,
+      strokeIds: findErasedStrokes(context.strokes, start, start, projection),
+    };
   }
-  if (tool !== 'move') return { ...base, type: 'stroke', kind: tool === 'arrow' ? 'arrow' : 'freehand', points };
+  if (tool !== 'move')
+    return { ...base, type: 'stroke', kind: tool === 'arrow' ? 'arrow' : 'freehand', points };
   if (handleTarget && isOnHandle(handleTarget, event.point, projection)) {
     return { ...base, type: 'turn', target: handleTarget, angle: handleTarget.angle };
   }
   const anchor = findTarget(targets, event.point, projection);
   if (!anchor) {
-    return event.isPen ? { ...base, type: 'stroke', kind: 'freehand', points } : { ...base, type: 'marquee', end: start };
+    return event.isPen
+      ? { ...base, type: 'stroke', kind: 'freehand', points }
+      : { ...base, type: 'marquee', end: start };
   }
   const draggedIds = selectedIds.includes(anchor.subjectId) ? selectedIds : [anchor.subjectId];
   const origins: Record<string, Point> = {};
-  for (const { subjectId, x, y } of targets) if (draggedIds.includes(subjectId)) origins[subjectId] = { x, y };
-  return { ...base, type: 'drag', anchorId: anchor.subjectId, origins, positions: origins, snapX: null, snapY: null };
+  for (const { subjectId, x, y } of targets)
+    if (draggedIds.includes(subjectId)) origins[subjectId] = { x, y };
+  return {
+    ...base,
+    type: 'drag',
+    anchorId: anchor.subjectId,
+    origins,
+    positions: origins,
+    snapX: null,
+    snapY: null,
+  };
 }
 
 function getTurnAngle(target: HitTarget, point: Point, projection: Projection): number {
@@ -109,7 +130,9 @@ export function updateGesture(
     }
     case 'erase': {
       const remaining = context.strokes.filter(({ id }) => !gesture.strokeIds.includes(id));
-      const strokeIds = gesture.strokeIds.concat(findErasedStrokes(remaining, gesture.end, point, projection));
+      const strokeIds = gesture.strokeIds.concat(
+        findErasedStrokes(remaining, gesture.end, point, projection),
+      );
       return { ...gesture, hasMoved: true, end: point, strokeIds };
     }
   }
@@ -120,5 +143,8 @@ export function hasSnapped(previous: ChartGesture, next: ChartGesture): boolean 
   'worklet';
   if (previous.type === 'turn' && next.type === 'turn') return previous.angle !== next.angle;
   if (previous.type !== 'drag' || next.type !== 'drag') return false;
-  return (next.snapX !== null && next.snapX !== previous.snapX) || (next.snapY !== null && next.snapY !== previous.snapY);
+  return (
+    (next.snapX !== null && next.snapX !== previous.snapX) ||
+    (next.snapY !== null && next.snapY !== previous.snapY)
+  );
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '../collections';
 import type { Performer, Placement } from '../entities';
 import { clamp } from '../numbers';
-import { clampToStage, getDistance, rotatePoint, type Point } from './geometry';
+import { clampToStage, getDistance, getRectCorners, type Point } from './geometry';
 import {
   buildFacingShape,
   buildPerformerShape,
@@ -19,6 +19,7 @@ import {
   indexBySubjectId,
   isOnstage,
   isPerformer,
+  listOnstage,
   type ChartContent,
   type StageData,
   type Subject,
@@ -89,17 +90,6 @@ export function buildMarkerParts(
   return [{ shape: tip, rotation: toScreenAngle(facing, projection) }, disc];
 }
 
-function listOnstage<Item extends Subject>(
-  subjects: readonly Item[],
-  placements: readonly Placement[],
-): { subject: Item; placement: Placement }[] {
-  const placementsBySubjectId = indexBySubjectId(placements);
-  return subjects.flatMap((subject) => {
-    const placement = placementsBySubjectId.get(subject.id);
-    return isOnstage(placement) ? [{ subject, placement }] : [];
-  });
-}
-
 /** Returns one path of circles per colour. */
 function buildCirclePathsByColor(
   entries: { subject: Performer; placement: Placement }[],
@@ -166,16 +156,7 @@ export function buildThumbnailPrimitives(
 ): PathPrimitive[] {
   const setItems = listOnstage(stage.setItems, placements).map(({ subject, placement }): PathPrimitive => {
     const center = getMarkerPoint(placement, projection);
-    const { width, height } = getSetItemSize(subject, projection);
-    const corners = [
-      [-1, -1],
-      [1, -1],
-      [1, 1],
-      [-1, 1],
-    ].map(([xSign, ySign]) => {
-      const offset = rotatePoint({ x: (xSign! * width) / 2, y: (ySign! * height) / 2 }, placement.rotation);
-      return { x: center.x + offset.x, y: center.y + offset.y };
-    });
+    const corners = getRectCorners(center, getSetItemSize(subject, projection), placement.rotation);
     const { fill, stroke } = palette[subject.kind];
     return { type: 'path', path: buildPolygonPath(corners), fill, stroke, strokeWidth: 0.75 };
   });

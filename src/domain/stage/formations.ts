@@ -22,18 +22,29 @@ export function getBounds(points: readonly Point[]): Bounds {
   const yValues = points.map(({ y }) => y);
   const minimum = { x: Math.min(...xValues), y: Math.min(...yValues) };
   const maximum = { x: Math.max(...xValues), y: Math.max(...yValues) };
-  return { center: interpolatePoint(minimum, maximum, 0.5), width: maximum.x - minimum.x, depth: maximum.y - minimum.y };
+  return {
+    center: interpolatePoint(minimum, maximum, 0.5),
+    width: maximum.x - minimum.x,
+    depth: maximum.y - minimum.y,
+  };
 }
 
 /** Shrinks `slots` if they are too large, and centres them as near to `center` as the stage allows. */
 function fitSlots(slots: readonly Point[], center: Point, { stageWidth, stageDepth }: StageSize): Point[] {
   const bounds = getBounds(slots);
-  const scale = Math.min(1, (stageWidth * MAX_STAGE_FRACTION) / bounds.width, (stageDepth * MAX_STAGE_FRACTION) / bounds.depth);
+  const scale = Math.min(
+    1,
+    (stageWidth * MAX_STAGE_FRACTION) / bounds.width,
+    (stageDepth * MAX_STAGE_FRACTION) / bounds.depth,
+  );
   const xRange = (stageWidth * MAX_STAGE_FRACTION - bounds.width * scale) / 2;
   const yRange = (stageDepth * MAX_STAGE_FRACTION - bounds.depth * scale) / 2;
   const x = clamp(center.x, -xRange, xRange);
   const y = clamp(center.y, stageDepth / 2 - yRange, stageDepth / 2 + yRange);
-  return slots.map((slot) => ({ x: x + (slot.x - bounds.center.x) * scale, y: y + (slot.y - bounds.center.y) * scale }));
+  return slots.map((slot) => ({
+    x: x + (slot.x - bounds.center.x) * scale,
+    y: y + (slot.y - bounds.center.y) * scale,
+  }));
 }
 
 /** Centred rows in the proportions of the stage, from the downstage row and from stage right. */
@@ -66,7 +77,11 @@ function buildSlots(formation: Formation, count: number, bounds: Bounds, stage: 
       }));
     }
     case 'circle': {
-      const radius = Math.max(Math.min(bounds.width, bounds.depth) / 2, (count * PREFERRED_GAP) / (2 * Math.PI), PREFERRED_GAP);
+      const radius = Math.max(
+        Math.min(bounds.width, bounds.depth) / 2,
+        (count * PREFERRED_GAP) / (2 * Math.PI),
+        PREFERRED_GAP,
+      );
       return offsets.map((_, index) => ({
         x: radius * Math.sin((2 * Math.PI * index) / count),
         y: -radius * Math.cos((2 * Math.PI * index) / count),
@@ -82,11 +97,12 @@ function assignSlots(points: readonly Point[], slots: readonly Point[]): Point[]
   const assigned = [...slots];
   const getCost = (pointIndex: number, slotIndex: number): number =>
     getDistance(points[pointIndex]!, assigned[slotIndex]!) ** 2;
-  for (let hasImproved = true; hasImproved; ) {
+  for (let hasImproved = true; hasImproved;) {
     hasImproved = false;
     for (let first = 0; first < points.length; first++) {
       for (let second = first + 1; second < points.length; second++) {
-        const saving = getCost(first, first) + getCost(second, second) - getCost(first, second) - getCost(second, first);
+        const saving =
+          getCost(first, first) + getCost(second, second) - getCost(first, second) - getCost(second, first);
         if (saving < 1e-9) continue;
         [assigned[first], assigned[second]] = [assigned[second]!, assigned[first]!];
         hasImproved = true;
@@ -98,7 +114,8 @@ function assignSlots(points: readonly Point[], slots: readonly Point[]): Point[]
 
 /** Evens the gaps along the group's longer axis. The outermost two stay, and the other axis is kept. */
 function spaceEvenly(points: readonly Point[], bounds: Bounds): Point[] {
-  const [axis, length] = bounds.width >= bounds.depth ? (['x', bounds.width] as const) : (['y', bounds.depth] as const);
+  const [axis, length] =
+    bounds.width >= bounds.depth ? (['x', bounds.width] as const) : (['y', bounds.depth] as const);
   const sorted = [...points].sort((first, second) => first[axis] - second[axis]);
   return points.map((point) => ({
     x: point.x,
@@ -120,14 +137,21 @@ export function arrangePoints(arrangement: Arrangement, points: readonly Point[]
     case 'swap':
       return points.map(({ x, y }) => ({ x, y })).reverse();
     default:
-      return assignSlots(points, fitSlots(buildSlots(arrangement, points.length, bounds, stage), bounds.center, stage));
+      return assignSlots(
+        points,
+        fitSlots(buildSlots(arrangement, points.length, bounds, stage), bounds.center, stage),
+      );
   }
 }
 
 /** Returns `count` positions in rows about centre stage, leaving out the one nearest to each of `occupied`. */
 export function findFreePositions(count: number, occupied: readonly Point[], stage: StageSize): Point[] {
   if (count === 0) return [];
-  const slots = fitSlots(buildRowSlots(count + occupied.length, stage), { x: 0, y: stage.stageDepth / 2 }, stage);
+  const slots = fitSlots(
+    buildRowSlots(count + occupied.length, stage),
+    { x: 0, y: stage.stageDepth / 2 },
+    stage,
+  );
   for (const point of occupied) {
     const distances = slots.map((slot) => getDistance(slot, point));
     slots.splice(distances.indexOf(Math.min(...distances)), 1);

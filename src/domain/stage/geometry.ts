@@ -44,6 +44,21 @@ export function rotatePoint({ x, y }: Point, degrees: number): Point {
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
+/** Returns the corners of a rectangle that is turned by `degrees` about its centre. */
+export function getRectCorners(center: Point, { width, height }: Size, degrees: number): Point[] {
+  'worklet';
+  const corners = [
+    { x: -width, y: -height },
+    { x: width, y: -height },
+    { x: width, y: height },
+    { x: -width, y: height },
+  ];
+  return corners.map((corner) => {
+    const { x, y } = rotatePoint(corner, degrees);
+    return { x: center.x + x / 2, y: center.y + y / 2 };
+  });
+}
+
 /** Returns the equal angle from 0 up to, but excluding, 360. */
 export function normalizeDegrees(degrees: number): number {
   'worklet';

@@ -1,10 +1,18 @@
-import type { Stroke } from '../entities';
+import type { Placement, Stroke } from '../entities';
 import { getMarkerPoint, type SceneStyle } from './chartScene';
-import { clampToStage, decodePoints, getDistance, getDistanceToSegment, interpolatePoint, rotatePoint, type Point } from './geometry';
+import {
+  clampToStage,
+  decodePoints,
+  getDistance,
+  getDistanceToSegment,
+  interpolatePoint,
+  rotatePoint,
+  type Point,
+} from './geometry';
 import { getSetItemSize } from './markerShapes';
-import { getAngle, type SubjectPlacement } from './placementEdits';
+import { getAngle } from './placementEdits';
 import { toScreenAngle, type Projection } from './projection';
-import { isPerformer, type Subject } from './stageData';
+import { isPerformer, listOnstage, type Subject } from './stageData';
 import { STROKE_STRIDE } from './strokeShapes';
 
 /** A marker, as a gesture needs it. `x` and `y` are in stage metres, and the half sizes in points. */
@@ -19,21 +27,27 @@ export interface HitTarget extends Point {
 
 /** Points. Half of a thumb-sized target. */
 const TOUCH_RADIUS = 22;
-const ERASER_RADIUS = 10;
+export const ERASER_RADIUS = 10;
 const HANDLE_GAP = 26;
 
-export function buildHitTarget(subject: Subject, placement: SubjectPlacement, { projection, markerRadius }: SceneStyle): HitTarget {
-  const { width, height } = isPerformer(subject)
-    ? { width: 2 * markerRadius, height: 2 * markerRadius }
-    : getSetItemSize(subject, projection);
-  return {
-    subjectId: subject.id,
-    ...clampToStage(placement, projection),
-    isPerformer: isPerformer(subject),
-    halfWidth: width / 2,
-    halfHeight: height / 2,
-    angle: getAngle(placement),
-  };
+export function buildHitTargets(
+  subjects: readonly Subject[],
+  placements: readonly Placement[],
+  { projection, markerRadius }: SceneStyle,
+): HitTarget[] {
+  return listOnstage(subjects, placements).map(({ subject, placement }) => {
+    const { width, height } = isPerformer(subject)
+      ? { width: 2 * markerRadius, height: 2 * markerRadius }
+      : getSetItemSize(subject, projection);
+    return {
+      subjectId: subject.id,
+      ...clampToStage(placement, projection),
+      isPerformer: isPerformer(subject),
+      halfWidth: width / 2,
+      halfHeight: height / 2,
+      angle: getAngle(placement),
+    };
+  });
 }
 
 /** Lower is a better match, and Infinity is a miss. */
@@ -41,7 +55,10 @@ function getHitScore(target: HitTarget, point: Point, projection: Projection): n
   'worklet';
   const center = getMarkerPoint(target, projection);
   const distance = getDistance(center, point);
-  if (distance <= TOUCH_RADIUS && (target.isPerformer || Math.max(target.halfWidth, target.halfHeight) < TOUCH_RADIUS)) {
+  if (
+    distance <= TOUCH_RADIUS &&
+    (target.isPerformer || Math.max(target.halfWidth, target.halfHeight) < TOUCH_RADIUS)
+  ) {
     return distance;
   }
   const local = rotatePoint({ x: point.x - center.x, y: point.y - center.y }, -target.angle);
@@ -53,7 +70,11 @@ function getHitScore(target: HitTarget, point: Point, projection: Projection): n
   return isInside ? TOUCH_RADIUS + target.halfWidth * target.halfHeight : Infinity;
 }
 
-export function findTarget(targets: readonly HitTarget[], point: Point, projection: Projection): HitTarget | null {
+export function findTarget(
+  targets: readonly HitTarget[],
+  point: Point,
+  projection: Projection,
+): HitTarget | null {
   'worklet';
   let bestTarget: HitTarget | null = null;
   let bestScore = Infinity;
@@ -81,12 +102,13 @@ export function isOnHandle(target: HitTarget, point: Point, projection: Projecti
   return getDistance(getHandlePoint(target, target.angle, projection), point) <= TOUCH_RADIUS;
 }
 
-/** Returns the subjects whose centre is in the rectangle with these opposite stage corners. */
+/** Returns the performers in the rectangle with these opposite stage corners, or the set items if it holds no performer. */
 export function findSubjectsInRect(targets: readonly HitTarget[], first: Point, second: Point): string[] {
-  'worklet';
-  return targets
-    .filter(({ x, y }) => (x - first.x) * (x - second.x) <= 0 && (y - first.y) * (y - second.y) <= 0)
-    .map(({ subjectId }) => subjectId);
+  const enclosed = targets.filter(
+    ({ x, y }) => (x - first.x) * (x - second.x) <= 0 && (y - first.y) * (y - second.y) <= 0,
+  );
+  const performers = enclosed.filter((target) => target.isPerformer);
+  return (performers.length > 0 ? performers : enclosed).map(({ subjectId }) => subjectId);
 }
 
 export interface ErasableStroke {
@@ -99,12 +121,19 @@ export function toErasableStroke({ id, points }: Stroke): ErasableStroke {
 }
 
 /** Returns the strokes that an eraser touches on its way between two stage points. */
-export function findErasedStrokes(strokes: readonly ErasableStroke[], from: Point, to: Point, projection: Projection): string[] {
+export function findErasedStrokes(
+  strokes: readonly ErasableStroke[],
+  from: Point,
+  to: Point,
+  projection: Projection,
+): string[] {
   'worklet';
   const radius = ERASER_RADIUS / projection.scale;
   // A fast swipe jumps further than the radius between two events.
   const sampleCount = Math.max(1, Math.ceil(getDistance(from, to) / radius));
-  const samples = Array.from({ length: sampleCount }, (_, index) => interpolatePoint(to, from, index / sampleCount));
+  const samples = Array.from({ length: sampleCount }, (_, index) =>
+    interpolatePoint(to, from, index / sampleCount),
+  );
   return strokes
     .filter(({ points }) =>
       points.some((point, index) =>

@@ -1,6 +1,6 @@
 import type { NumberLine } from '../entities';
 import { clamp } from '../numbers';
-import type { Point } from './geometry';
+import type { Point, StageSize } from './geometry';
 import { snapToNumberLine } from './numberLine';
 import type { Projection } from './projection';
 
@@ -26,14 +26,33 @@ function findSnapValue(value: number, numberLine: NumberLine | null, projection:
 }
 
 /** Snaps to half spacings across the stage and up it. A null `numberLine` turns snapping off. */
-export function snapPoint(point: Point, numberLine: NumberLine | null, projection: Projection): Point & Omit<DragResult, 'positions'> {
+export function snapPoint(
+  point: Point,
+  numberLine: NumberLine | null,
+  projection: Projection,
+): Point & Omit<DragResult, 'positions'> {
   'worklet';
   const snapX = findSnapValue(point.x, numberLine, projection);
   const snapY = findSnapValue(point.y, numberLine && { ...numberLine, zeroX: 0 }, projection);
   return { x: snapX ?? point.x, y: snapY ?? point.y, snapX, snapY };
 }
 
-/** Moves `origins` by `offset`, snapping the one at `anchor`. The group stops at an edge as a whole, and keeps its shape. */
+/** Shortens `offset` so that a group stops at an edge as a whole, and keeps its shape. */
+export function limitOffset(
+  points: readonly Point[],
+  offset: Point,
+  { stageWidth, stageDepth }: StageSize,
+): Point {
+  'worklet';
+  let { x, y } = offset;
+  for (const point of points) {
+    x = clamp(x, -stageWidth / 2 - point.x, stageWidth / 2 - point.x);
+    y = clamp(y, -point.y, stageDepth - point.y);
+  }
+  return { x, y };
+}
+
+/** Moves `origins` by `offset`, snapping the one at `anchor`. */
 export function dragMarkers(
   origins: Record<string, Point>,
   anchor: Point,
@@ -44,13 +63,10 @@ export function dragMarkers(
   'worklet';
   const snapped = snapPoint({ x: anchor.x + offset.x, y: anchor.y + offset.y }, numberLine, projection);
   const requested = { x: snapped.x - anchor.x, y: snapped.y - anchor.y };
-  let { x, y } = requested;
-  for (const origin of Object.values(origins)) {
-    x = clamp(x, -projection.stageWidth / 2 - origin.x, projection.stageWidth / 2 - origin.x);
-    y = clamp(y, -origin.y, projection.stageDepth - origin.y);
-  }
+  const { x, y } = limitOffset(Object.values(origins), requested, projection);
   const positions: Record<string, Point> = {};
-  for (const [subjectId, origin] of Object.entries(origins)) positions[subjectId] = { x: origin.x + x, y: origin.y + y };
+  for (const [subjectId, origin] of Object.entries(origins))
+    positions[subjectId] = { x: origin.x + x, y: origin.y + y };
   return {
     positions,
     snapX: x === requested.x ? snapped.snapX : null,

@@ -68,6 +68,7 @@ export function buildRectPath({ x, y, width, height }: Rect): string {
 
 /** Uses cubics, which Chromium prints eight times smaller than arcs or `<circle>`. */
 export function buildCirclePath({ x, y }: Point, radius: number): string {
+  'worklet';
   const control = radius * CIRCLE_CONTROL_DISTANCE;
   return (
     `M${formatPoint(x + radius, y)}` +

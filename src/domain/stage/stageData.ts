@@ -35,3 +35,14 @@ export function isOnstage(
 export function indexBySubjectId(placements: readonly Placement[]): Map<string, Placement> {
   return new Map(placements.map((placement) => [placement.subjectId, placement]));
 }
+
+export function listOnstage<Item extends Subject>(
+  subjects: readonly Item[],
+  placements: readonly Placement[],
+): { subject: Item; placement: Placement }[] {
+  const placementsBySubjectId = indexBySubjectId(placements);
+  return subjects.flatMap((subject) => {
+    const placement = placementsBySubjectId.get(subject.id);
+    return isOnstage(placement) ? [{ subject, placement }] : [];
+  });
+}

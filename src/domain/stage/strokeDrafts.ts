@@ -13,7 +13,11 @@ const STRAIGHT_TOLERANCE = 0.05;
 /** In marker radii. An arrow stops this far from the centre, so that the marker does not hide its head. */
 const ARROW_CLEARANCE = 1.4;
 
-function findNearestPerformer(targets: readonly HitTarget[], point: Point, projection: Projection): HitTarget | undefined {
+function findNearestPerformer(
+  targets: readonly HitTarget[],
+  point: Point,
+  projection: Projection,
+): HitTarget | undefined {
   return targets
     .filter((target) => target.isPerformer && getDistance(target, point) * projection.scale <= OWNER_DISTANCE)
     .sort((first, second) => getDistance(first, point) - getDistance(second, point))[0];
@@ -49,7 +53,11 @@ function smoothPath(path: readonly Point[]): Point[] {
 }
 
 /** Smooths or straightens a hand-drawn arrow, and ends it short of a performer that it points at. */
-export function tidyArrow(points: readonly number[], targets: readonly HitTarget[], projection: Projection): number[] {
+export function tidyArrow(
+  points: readonly number[],
+  targets: readonly HitTarget[],
+  projection: Projection,
+): number[] {
   let path = decodePoints(points, STROKE_STRIDE);
   const arriving = findNearestPerformer(targets, path.at(-1)!, projection);
   if (arriving) {
@@ -66,7 +74,9 @@ export function tidyArrow(points: readonly number[], targets: readonly HitTarget
 /** Rounds to millimetres, and splits at the point limit. Each part starts where the one before it ends. */
 export function splitStrokePoints(points: readonly number[]): Stroke['points'][] {
   const rounded = points.map((value, index) =>
-    index % STROKE_STRIDE === 2 ? Math.round(clamp(value, 0, 1) * 100) / 100 : Math.round(value * 1000) / 1000,
+    index % STROKE_STRIDE === 2
+      ? Math.round(clamp(value, 0, 1) * 100) / 100
+      : Math.round(value * 1000) / 1000,
   );
   const partLength = LIMITS.strokePointCount * STROKE_STRIDE;
   const parts = [];

@@ -4,9 +4,17 @@ import Svg from 'react-native-svg';
 import type { Size } from '../../domain/stage/geometry';
 
 /** A decorative SVG that covers its canvas and takes no touches. */
-export function SvgLayer({ size, children }: { size: Size; children: ReactNode }): ReactElement {
+export function SvgLayer({
+  size,
+  testID,
+  children,
+}: {
+  size: Size;
+  testID?: string;
+  children: ReactNode;
+}): ReactElement {
   return (
-    <View aria-hidden style={styles.layer}>
+    <View aria-hidden testID={testID} style={styles.layer}>
       <Svg width={size.width} height={size.height}>
         {children}
       </Svg>

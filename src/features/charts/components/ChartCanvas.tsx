@@ -1,0 +1,111 @@
+import { useEffect, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated from 'react-native-reanimated';
+import type { ChartTool, GestureContext } from '../../../domain/stage/chartGesture';
+import { buildPreviousOutlines, createSceneStyle } from '../../../domain/stage/chartScene';
+import type { Size } from '../../../domain/stage/geometry';
+import { buildHitTargets, toErasableStroke } from '../../../domain/stage/hitTesting';
+import { getStrokeColor } from '../../../domain/stage/palettes';
+import { listOnstage, type Subject } from '../../../domain/stage/stageData';
+import { PlanLayer } from '../../../shared/stage/PlanLayer';
+import { SettledLayer, StageViewportView } from '../../../shared/stage/StageViewportView';
+import { SvgLayer } from '../../../shared/stage/SvgLayer';
+import { SvgPrimitives } from '../../../shared/stage/SvgPrimitives';
+import { useStageViewport } from '../../../shared/stage/useStageViewport';
+import type { ChartEditor } from '../hooks/useChartEditor';
+import { useChartTool } from '../hooks/useChartTool';
+import { useEditorPreferences } from '../hooks/useEditorPreferences';
+import { useGestureHandlers } from '../hooks/useGestureHandlers';
+import { ChartMarker } from './ChartMarker';
+import { GestureOverlay } from './GestureOverlay';
+import { StrokeLayer } from './StrokeLayer';
+
+export function ChartCanvas({
+  editor,
+  tool,
+  size,
+}: {
+  editor: ChartEditor;
+  tool: ChartTool;
+  size: Size;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { data, selection, dragState, isAdjusting } = editor;
+  const { productionId, stage, placements, previousPlacements, strokes } = data;
+  const { selectedIds } = selection;
+  const { isPerformerView, hasOutlines, isSnapping, isFingerDrawing } = useEditorPreferences();
+  const viewport = useStageViewport(stage.plan, size, isPerformerView);
+  const { projection, fittedProjection, settledZoom } = viewport;
+  useEffect(() => dragState.projection.set(projection), [dragState, projection]);
+
+  const sceneStyle = useMemo(() => createSceneStyle(stage, projection, 'dark'), [stage, projection]);
+  const targets = useMemo(
+    () => buildHitTargets([...stage.setItems, ...stage.performers], placements, sceneStyle),
+    [stage, placements, sceneStyle],
+  );
+  const outlines = useMemo(
+    () =>
+      buildPreviousOutlines(stage.performers, placements, hasOutlines ? previousPlacements : [], sceneStyle),
+    [stage, placements, hasOutlines, previousPlacements, sceneStyle],
+  );
+  const erasableStrokes = useMemo(
+    () => (tool === 'erase' ? strokes.map(toErasableStroke) : []),
+    [tool, strokes],
+  );
+
+  const selectedTarget =
+    (selectedIds.length === 1 && targets.find(({ subjectId }) => subjectId === selectedIds[0])) || null;
+  // A performer's knob would cover their neighbours, so it shows only on request.
+  const handleTarget =
+    tool === 'move' && (isAdjusting || !selectedTarget?.isPerformer) ? selectedTarget : null;
+  const context: GestureContext = {
+    chartId: data.chartWindow.chart.id,
+    tool,
+    targets,
+    selectedIds,
+    handleTarget,
+    strokes: erasableStrokes,
+    snapNumberLine: isSnapping ? stage.plan.groundPlan.numberLine : null,
+    isFingerDrawing,
+    isZoomed: settledZoom.scale > 1,
+  };
+  const handlers = useGestureHandlers(editor, context, sceneStyle);
+  const { tool: stageTool, gesture } = useChartTool(context, dragState, handlers);
+
+  function renderMarkers(subjects: Subject[]): ReactElement[] {
+    return listOnstage(subjects, placements).map(({ subject, placement: { x, y, rotation, facing } }) => (
+      <ChartMarker
+        key={subject.id}
+        {...{ productionId, subject, x, y, rotation, facing, sceneStyle, fittedProjection }}
+        isSelected={selectedIds.includes(subject.id)}
+        zoomScale={settledZoom.scale}
+        dragPositions={dragState.positions}
+      />
+    ));
+  }
+
+  return (
+    <Animated.View ref={dragState.canvasRef} collapsable={false}>
+      <StageViewportView viewport={viewport} tool={stageTool} label={t('charts.canvas')}>
+        <SettledLayer viewport={viewport}>
+          <PlanLayer productionId={productionId} plan={stage.plan} projection={projection} />
+        </SettledLayer>
+        {renderMarkers(stage.setItems)}
+        <SettledLayer viewport={viewport}>
+          <SvgLayer size={projection}>
+            <SvgPrimitives primitives={outlines} />
+          </SvgLayer>
+          <StrokeLayer strokes={strokes} hiddenStrokeIds={handlers.erasedStrokeIds} sceneStyle={sceneStyle} />
+          <GestureOverlay
+            gesture={gesture}
+            projection={projection}
+            guideTarget={selectedTarget?.isPerformer ? selectedTarget : null}
+            handleTarget={handleTarget}
+            strokeColor={getStrokeColor(handlers.strokeColor, sceneStyle.palette)}
+          />
+        </SettledLayer>
+        {renderMarkers(stage.performers)}
+      </StageViewportView>
+    </Animated.View>
+  );
+}

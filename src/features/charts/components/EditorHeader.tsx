@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getChartCounts } from '../../../database/repositories/scoreLinks';
+import { IconButton } from '../../../shared/components/IconButton';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { useUndo } from '../../../shared/hooks/useUndo';
+import { getChartTitle } from '../../../shared/stage/stageText';
+import { describeCounts } from '../hooks/chartText';
+import type { ChartEditor } from '../hooks/useChartEditor';
+import { useChartUndo } from '../hooks/useChartUndo';
+
+interface EditorHeaderProps {
+  editor: ChartEditor;
+  onOpenChart: (chartId: string) => void;
+  onOpenMenu: () => void;
+}
+
+export function EditorHeader({
+  editor: { data, canEdit },
+  onOpenChart,
+  onOpenMenu,
+}: EditorHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { productionId, chartWindow, links } = data;
+  const { chart, chartCount } = chartWindow;
+  const { canUndo, canRedo } = useUndo(productionId, 'charts');
+  const applyStep = useChartUndo(productionId, chartWindow, onOpenChart);
+  const position = t('charts.position', { number: chart.number, total: chartCount });
+  const counts = describeCounts(t, getChartCounts(chart, links.scoreLinks));
+  return (
+    <ScreenHeader
+      title={getChartTitle(t, chart)}
+      subtitle={counts ? `${position} · ${counts}` : position}
+      right={
+        <>
+          {canEdit && canRedo && (
+            <IconButton
+              icon="arrow-redo-outline"
+              size={22}
+              label={t('common.redo')}
+              onPress={() => applyStep('redo')}
+            />
+          )}
+          {canEdit && (
+            <IconButton
+              icon="arrow-undo-outline"
+              size={22}
+              label={t('common.undo')}
+              isDisabled={!canUndo}
+              onPress={() => applyStep('undo')}
+            />
+          )}
+          <IconButton
+            icon="ellipsis-horizontal-circle-outline"
+            label={t('common.more')}
+            onPress={onOpenMenu}
+          />
+        </>
+      }
+    />
+  );
+}

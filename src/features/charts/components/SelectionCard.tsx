@@ -1,0 +1,110 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { getPositionReadout, type PositionReadout } from '../../../domain/stage/positionReadout';
+import { isOnstage } from '../../../domain/stage/stageData';
+import { AppText } from '../../../shared/components/AppText';
+import { IconButton } from '../../../shared/components/IconButton';
+import { BAR_MAX_FONT_SCALE } from '../../../shared/constants/theme';
+import { describeReadout } from '../../../shared/stage/describePosition';
+import { describeWhereabouts } from '../hooks/chartText';
+import { listOnstagePlacements } from '../hooks/placementActions';
+import type { ChartEditor } from '../hooks/useChartEditor';
+import type { ChartSubject } from '../hooks/useSelection';
+import { panelStyles as styles } from '../styles/panelStyles';
+import { SubjectAvatar } from './SubjectAvatar';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: BAR_MAX_FONT_SCALE };
+
+/** Follows a drag, and renders only when the rounded position changes. */
+function Readout({ editor, entry }: { editor: ChartEditor; entry: ChartSubject }): ReactElement {
+  const { t } = useTranslation();
+  const { plan } = editor.data.stage;
+  const {
+    unit,
+    groundPlan: { numberLine },
+  } = plan;
+  const { positions } = editor.dragState;
+  const subjectId = entry.subject.id;
+  const [dragReadout, setDragReadout] = useState<PositionReadout | null>(null);
+  useAnimatedReaction(
+    () => {
+      const position = positions.get()?.[subjectId];
+      return position ? getPositionReadout(position, numberLine, unit) : null;
+    },
+    (readout, previous) => {
+      if (
+        readout?.lateralValue !== previous?.lateralValue ||
+        readout?.upstageMeters !== previous?.upstageMeters
+      ) {
+        scheduleOnRN(setDragReadout, readout);
+      }
+    },
+  );
+  const isAwaitingTap = editor.canEdit && !editor.selection.isMultiple && !isOnstage(entry.placement);
+  const storedText = isAwaitingTap ? t('charts.selection.tapToPlace') : describeWhereabouts(t, entry, plan);
+  return (
+    <AppText testID="positionReadout" variant="secondary" isTabular adjustsFontSizeToFit {...ONE_LINE}>
+      {dragReadout ? describeReadout(dragReadout, unit) : storedText}
+    </AppText>
+  );
+}
+
+interface SelectionCardProps {
+  editor: ChartEditor;
+  onOpenList: () => void;
+  onOpenActions: () => void;
+}
+
+export function SelectionCard({ editor, onOpenList, onOpenActions }: SelectionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { selection, canEdit, isAdjusting, toggleAdjusting } = editor;
+  const { selected, isMultiple } = selection;
+  const single = selected.length === 1 && !isMultiple ? selected[0] : undefined;
+  const hasOnstage = listOnstagePlacements(selected).length > 0;
+  return (
+    <View style={styles.card}>
+      {single && <SubjectAvatar subject={single.subject} size={28} />}
+      <View style={styles.fill}>
+        <AppText variant="bodyStrong" {...ONE_LINE}>
+          {single ? single.subject.name : t('charts.selection.count', { count: selected.length })}
+        </AppText>
+        {single ? (
+          <Readout key={single.subject.id} editor={editor} entry={single} />
+        ) : (
+          <AppText variant="secondary" {...ONE_LINE}>
+            {t(isMultiple || !canEdit ? 'charts.selection.tapHint' : 'charts.selection.groupHint')}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.cardButtons}>
+        {!single && (
+          <IconButton icon="list" size={22} label={t('charts.selection.open')} onPress={onOpenList} />
+        )}
+        {canEdit && hasOnstage && (
+          <IconButton
+            icon="navigate-outline"
+            size={22}
+            label={t('charts.selection.adjust')}
+            isActive={isAdjusting}
+            onPress={toggleAdjusting}
+          />
+        )}
+        {canEdit && single && !hasOnstage && (
+          <IconButton icon="close" size={22} label={t('charts.selection.clear')} onPress={selection.clear} />
+        )}
+        {canEdit && (
+          <IconButton
+            icon="shapes-outline"
+            size={22}
+            label={t('charts.selection.arrange')}
+            isDisabled={selected.length === 0}
+            onPress={onOpenActions}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

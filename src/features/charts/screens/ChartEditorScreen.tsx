@@ -1,0 +1,82 @@
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../shared/components/Button';
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { LoadingState } from '../../../shared/components/LoadingState';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { SETTING_KEYS } from '../../../shared/constants/settingKeys';
+import { useCanEdit } from '../../../shared/hooks/useCanEdit';
+import { useSettingWriter } from '../../../shared/hooks/useSetting';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { ChartEditorView } from '../components/ChartEditorView';
+import { ChartPlayer } from '../components/ChartPlayer';
+import type { EditorMode } from '../components/ModeBar';
+import { useChartEditorData } from '../hooks/useChartEditorData';
+
+export function ChartEditorScreen({ route, navigation }: ScreenProps<'ChartEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const { productionId, chartId } = route.params;
+  const canEdit = useCanEdit(productionId);
+  const { data, isMissing } = useChartEditorData(productionId, chartId);
+  const [mode, setMode] = useState<EditorMode>('move');
+  const openChart = useCallback((id: string) => navigation.setParams({ chartId: id }), [navigation]);
+
+  const shownWindow = data?.chartWindow;
+  const shownChartId = shownWindow?.chart.id;
+  const writeLastChartId = useSettingWriter<string>(productionId, SETTING_KEYS.lastChartId);
+  useEffect(() => {
+    if (shownChartId) writeLastChartId(shownChartId);
+  }, [shownChartId, writeLastChartId]);
+
+  // When the open chart is deleted, here or by a collaborator, its neighbour takes over.
+  const neighborId = (shownWindow?.previousCharts[0] ?? shownWindow?.nextCharts[0])?.id;
+  const fallbackChartId = isMissing && shownChartId === chartId ? neighborId : undefined;
+  useEffect(() => {
+    if (fallbackChartId) openChart(fallbackChartId);
+  }, [fallbackChartId, openChart]);
+
+  function renderContent(): ReactElement {
+    if (isMissing && !fallbackChartId) {
+      return (
+        <>
+          <ScreenHeader title={t('charts.title')} />
+          <EmptyState
+            icon="trash-outline"
+            tone="neutral"
+            title={t('charts.missing.title')}
+            message={t('charts.missing.message')}
+          >
+            <Button
+              label={t('charts.missing.action')}
+              onPress={() => navigation.popTo('Charts', { productionId })}
+            />
+          </EmptyState>
+        </>
+      );
+    }
+    if (!data) {
+      return (
+        <>
+          <ScreenHeader title={t('charts.title')} />
+          <LoadingState />
+        </>
+      );
+    }
+    if (mode === 'play') {
+      return (
+        <ChartPlayer
+          productionId={productionId}
+          startChartId={chartId}
+          canEdit={canEdit}
+          onChangeMode={setMode}
+          onOpenChart={openChart}
+        />
+      );
+    }
+    const tool = canEdit ? mode : 'view';
+    return <ChartEditorView data={data} tool={tool} onChangeMode={setMode} onOpenChart={openChart} />;
+  }
+
+  return <Screen>{renderContent()}</Screen>;
+}
