@@ -13,7 +13,9 @@ CREATE TABLE entity_template (
   field_stamps json NOT NULL,
   PRIMARY KEY (production_id, id)
 );
-CREATE INDEX ON entity_template (production_id, version);
+-- Every row meets the condition. It hides the index from lookups by id, for which the planner would
+-- otherwise choose it while a production is missing from the statistics, and scan the whole production.
+CREATE INDEX ON entity_template (production_id, version) WHERE version > 0;
 
 CREATE TABLE production_details (
   LIKE entity_template INCLUDING ALL,

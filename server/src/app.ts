@@ -14,6 +14,9 @@ import { createRouteRegistrar } from './routes/routeRegistrar.js';
 import { addSyncRoutes } from './routes/syncRoutes.js';
 import type { ServiceContext } from './services/context.js';
 
+/** Each chunk costs a trip to the thread pool and a write; the default 16 KiB makes dozens for a pull's page. */
+const COMPRESSION_CHUNK_BYTES = 128 * 1024;
+
 /** Assembles the routes. It opens no port and reads no environment variable. */
 export function createApp(context: ServiceContext): Express {
   const app = express();
@@ -22,7 +25,9 @@ export function createApp(context: ServiceContext): Express {
   app.use(createRequestLogger(context.logger));
   app.use(helmet());
   app.use(cors(getCorsOptions(context.settings)));
-  app.use(compression());
+  app.use(
+    compression({ chunkSize: COMPRESSION_CHUNK_BYTES, brotli: { chunkSize: COMPRESSION_CHUNK_BYTES } }),
+  );
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

@@ -1,7 +1,7 @@
 import type { Cursor } from '../merge/cursor.js';
 import type { MergeCode } from '../merge/mergeChange.js';
 import type { ProductionRepository } from './productionTypes.js';
-import type { Sql } from './sql.js';
+import { buildLookupById, type Sql } from './sql.js';
 
 const PRODUCTION_COLUMNS = `
   productions.id, version, members_version AS "membersVersion", files_version AS "filesVersion",
@@ -77,7 +77,7 @@ export function createProductionRepository(sql: Sql): ProductionRepository {
     },
     async findProcessedChanges(productionId, changeIds) {
       const changes = await sql.queryRows<{ id: string; code: MergeCode }>(
-        'SELECT id, code FROM processed_changes WHERE production_id = $1 AND id = ANY($2)',
+        buildLookupById('SELECT id, code FROM processed_changes WHERE production_id = $1'),
         [productionId, changeIds],
       );
       return new Map(changes.map((change) => [change.id, change.code]));

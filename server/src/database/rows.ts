@@ -34,16 +34,18 @@ function toColumnValues(row: StoredRow): Record<string, unknown> {
 }
 
 export function createRowRepository(sql: Sql): RowRepository {
-  async function selectRows(entity: EntityName, condition: string, values: unknown[]): Promise<StoredRow[]> {
-    const tuples = await sql.queryTuples(`${rowStatements[entity].selectRows} ${condition}`, values);
+  async function selectRows(entity: EntityName, statement: string, values: unknown[]): Promise<StoredRow[]> {
+    const tuples = await sql.queryTuples(statement, values);
     return tuples.map((tuple) => toStoredRow(entity, tuple as RowTuple));
   }
 
   return {
-    findByIds: (productionId, entity, ids) => selectRows(entity, 'AND id = ANY($2)', [productionId, ids]),
-    listByEntity: (productionId, entity) => selectRows(entity, '', [productionId]),
+    findByIds: (productionId, entity, ids) =>
+      selectRows(entity, rowStatements[entity].selectRowsById, [productionId, ids]),
+    listByEntity: (productionId, entity) =>
+      selectRows(entity, rowStatements[entity].selectRows, [productionId]),
     listByAuthor: (productionId, entity, authorId) =>
-      selectRows(entity, 'AND author_id = $2', [productionId, authorId]),
+      selectRows(entity, `${rowStatements[entity].selectRows} AND author_id = $2`, [productionId, authorId]),
     listSizes: ({ productionId, afterVersion, untilVersion }) =>
       sql.queryRows(SELECT_ROW_SIZES, [productionId, afterVersion, untilVersion]),
     listTuples: ({ productionId, afterVersion, untilVersion }, entity) =>

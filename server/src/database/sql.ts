@@ -61,3 +61,13 @@ export function createSql(connection: pg.Pool | pg.PoolClient): Sql {
 export function toDate(milliseconds: number | null): Date | null {
   return milliseconds === null ? null : new Date(milliseconds);
 }
+
+/**
+ * Restricts `select`, which ends in a WHERE clause, to the ids in the array $2, with one index lookup each.
+ * Given `id = ANY($2)`, the planner scans all rows of a production that its statistics underestimate.
+ */
+export function buildLookupById(select: string): string {
+  return `
+    SELECT found.* FROM unnest($2::uuid[]) AS requested (id),
+      LATERAL (${select} AND id = requested.id LIMIT 1) AS found`;
+}
