@@ -4,7 +4,7 @@ const ESM_ONLY_PACKAGES = ['image-dimensions', 'uuid', 'fractional-indexing', '@
 
 /** Logic tests (`.test.ts`) run once in Node. Component tests (`.test.tsx`) run under both phone presets. */
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/pdf-webview'],
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${ESM_ONLY_PACKAGES.join('|')}|`),
@@ -28,7 +28,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'logic',
       testEnvironment: 'node',
-      testMatch: ['<rootDir>/src/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,pdf-webview}/**/*.test.ts'],
     },
     ...componentProjects,
   ],

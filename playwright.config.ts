@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './dev/stack/chromium';
 
 export default defineConfig({
-  testDir: 'e2e',
+  // `npm run test:samples` sets SAMPLE_DIRECTORY, and runs only the tests that need it.
+  ...(process.env.SAMPLE_DIRECTORY
+    ? { testDir: 'e2e/samples' }
+    : { testDir: 'e2e', testIgnore: 'samples/**' }),
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,

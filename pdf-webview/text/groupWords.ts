@@ -95,7 +95,9 @@ function alignBaselines(words: TextRun[]): void {
 }
 
 function getText({ glyphTexts }: TextRun): string {
-  const isRightToLeft = glyphTexts.some((text) => RIGHT_TO_LEFT_LETTER.test(text));
+  const drawnText = glyphTexts.join('');
+  // Glyphs are drawn from left to right in every script.
+  const isRightToLeft = RIGHT_TO_LEFT_LETTER.test(drawnText) && !/[a-z]/i.test(drawnText);
   return (isRightToLeft ? [...glyphTexts].reverse() : glyphTexts)
     .join('')
     .replace(LIGATURES, (ligature) => ligature.normalize('NFKC'))

@@ -12,6 +12,8 @@ import { RejectedChangesScreen } from '../features/productions/screens/RejectedC
 import { ScoreScreen } from '../features/score/screens/ScoreScreen';
 import { ScoreSectionsScreen } from '../features/score/screens/ScoreSectionsScreen';
 import { ScriptScreen } from '../features/script/screens/ScriptScreen';
+import { AnchorReviewScreen } from '../features/script-drafts/screens/AnchorReviewScreen';
+import { ScriptDraftsScreen } from '../features/script-drafts/screens/ScriptDraftsScreen';
 import type { RootStackParams, ScreenProps } from '../shared/navigation/routes';
 
 /** The screens that show one production, by route name. */
@@ -20,6 +22,7 @@ export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentTy
   Cast: CastScreen,
   ChartEditor: ChartEditorScreen,
   Charts: ChartsScreen,
+  AnchorReview: AnchorReviewScreen,
   Collaborators: CollaboratorsScreen,
   GroundPlan: GroundPlanScreen,
   Export: ExportScreen,
@@ -29,4 +32,5 @@ export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentTy
   ScoreSections: ScoreSectionsScreen,
   Script: ScriptScreen,
   ShowMode: ShowModeScreen,
+  ScriptDrafts: ScriptDraftsScreen,
 };

@@ -23,7 +23,7 @@ export interface ImportedScript {
 /** Resolves to whether it saved the script. If it did not, the imported file is deleted. */
 type SaveScript = (imported: ImportedScript) => Promise<boolean>;
 
-interface ScriptImport {
+export interface ScriptImport {
   /** Opens the picker, and resolves to whether a script was saved. */
   importScript: () => Promise<boolean>;
   cancel: () => void;

@@ -1,0 +1,190 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { ReviewItem } from '../../../database/repositories/anchorReview';
+import type { AnchorLocation, ScriptSelection } from '../../../domain/anchors/anchorLocations';
+import { getPageLabel } from '../../../domain/anchors/pageLabels';
+import { getQuoteContext, type PageSelection } from '../../../domain/anchors/wordSelection';
+import type { ScriptFile } from '../../../domain/entities';
+import { AppText } from '../../../shared/components/AppText';
+import { BottomBar } from '../../../shared/components/BottomBar';
+import { Button } from '../../../shared/components/Button';
+import { IconButton } from '../../../shared/components/IconButton';
+import { Notice } from '../../../shared/components/Notice';
+import { colors } from '../../../shared/constants/theme';
+import { useCanEdit } from '../../../shared/hooks/useCanEdit';
+import { useIsTablet } from '../../../shared/hooks/useIsTablet';
+import { useStoredFile } from '../../../shared/hooks/useStoredFile';
+import { usePageWords } from '../../../shared/pdf/usePdfQueries';
+import type { Highlight } from '../../../shared/script/PageHighlight';
+import { getAttachmentText, getOriginalQuote } from '../describeReviewItem';
+import { styles } from '../styles/anchorReviewStyles';
+import { AnchorAttachments } from './AnchorAttachments';
+import { DraftPage } from './DraftPage';
+import { DraftPane } from './DraftPane';
+import { DraftSearchSheet } from './DraftSearchSheet';
+
+interface AnchorComparisonProps {
+  productionId: string;
+  item: ReviewItem;
+  currentFile: ScriptFile;
+  sourceFile: ScriptFile | undefined;
+  onPlace: (selection: ScriptSelection) => void;
+  /** Omitted if this is the only item. */
+  onSkip?: () => void;
+}
+
+function getCenterY({ rect }: ScriptSelection): number {
+  return rect[1] + rect[3] / 2;
+}
+
+function createHighlight({ anchorId, rect }: AnchorLocation, isDashed: boolean): Highlight {
+  return { id: anchorId, rect, color: colors.warning, isDashed, isEmphasized: true };
+}
+
+/** An anchor in the earlier draft beside the current one, where the user keeps it or selects its words. */
+export function AnchorComparison({
+  productionId,
+  item,
+  currentFile,
+  sourceFile,
+  onPlace,
+  onSkip,
+}: AnchorComparisonProps): ReactElement {
+  const { t } = useTranslation();
+  const { location, source } = item;
+  const canEdit = useCanEdit(productionId);
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = useIsTablet() || width > height;
+  const [view, setView] = useState({
+    page: location?.page ?? Math.min(source?.location.page ?? 1, currentFile.pageCount),
+    focusY: location ? getCenterY(location) : 0,
+  });
+  const [selection, setSelection] = useState<PageSelection | null>(null);
+  const [isSearching, setIsSearching] = useState(false);
+  const words = usePageWords(useStoredFile(productionId, currentFile.fileKey).path, view.page).data ?? [];
+  const visibleLocation = location?.page === view.page ? location : null;
+  const quote = getOriginalQuote(item);
+
+  function showPage(page: number, newSelection: PageSelection | null = null): void {
+    const focus = newSelection ?? (location?.page === page ? location : null);
+    setView({ page, focusY: focus ? getCenterY(focus) : 0 });
+    setSelection(canEdit ? newSelection : null);
+    setIsSearching(false);
+  }
+
+  function confirmPlacement(): void {
+    if (selection) return onPlace(selection);
+    if (!visibleLocation) return;
+    // From now on the cue is called on the words that are there.
+    const quoteText = getQuoteContext(words, visibleLocation.rect, 0)?.quote ?? visibleLocation.quoteText;
+    onPlace({ ...visibleLocation, quoteText });
+  }
+
+  const confirmLabel = selection
+    ? location
+      ? 'moveHere'
+      : 'placeHere'
+    : visibleLocation
+      ? 'keepHere'
+      : 'selectWords';
+  return (
+    <>
+      <View style={styles.subject}>
+        <AnchorAttachments anchor={item} />
+        <AppText numberOfLines={1} style={styles.subjectQuote}>
+          {quote === '' ? getAttachmentText(item) : t('scriptDrafts.review.quote', { quote })}
+        </AppText>
+      </View>
+      {!sourceFile && (
+        <View style={styles.missingSource}>
+          <Notice icon="information-circle" message={t('scriptDrafts.review.sourceDeleted')} />
+        </View>
+      )}
+      <View style={[styles.panes, isSideBySide && styles.panesSideBySide]}>
+        {source && sourceFile && (
+          <DraftPane
+            testID="earlier-draft"
+            flex={isSideBySide ? 1 : 0.7}
+            title={t('scriptDrafts.review.earlierPage', {
+              label: getPageLabel(sourceFile, source.location.page),
+            })}
+          >
+            <DraftPage
+              productionId={productionId}
+              scriptFile={sourceFile}
+              page={source.location.page}
+              focusY={getCenterY(source.location)}
+              highlights={[createHighlight(source.location, false)]}
+            />
+          </DraftPane>
+        )}
+        <DraftPane
+          testID="current-draft"
+          flex={1}
+          title={t('scriptDrafts.review.currentPage', { label: getPageLabel(currentFile, view.page) })}
+          controls={
+            <>
+              <IconButton
+                icon="search"
+                size={20}
+                label={t('scriptDrafts.search.title')}
+                onPress={() => setIsSearching(true)}
+              />
+              <IconButton
+                icon="chevron-back"
+                label={t('scriptDrafts.review.previousPage')}
+                isDisabled={view.page === 1}
+                onPress={() => showPage(view.page - 1)}
+              />
+              <IconButton
+                icon="chevron-forward"
+                label={t('scriptDrafts.review.nextPage')}
+                isDisabled={view.page === currentFile.pageCount}
+                onPress={() => showPage(view.page + 1)}
+              />
+            </>
+          }
+        >
+          <DraftPage
+            productionId={productionId}
+            scriptFile={currentFile}
+            {...view}
+            highlights={visibleLocation && !selection ? [createHighlight(visibleLocation, true)] : []}
+            selection={selection}
+            onSelect={canEdit ? setSelection : undefined}
+          />
+        </DraftPane>
+      </View>
+      {(canEdit || onSkip) && (
+        <BottomBar style={styles.buttonRow}>
+          {onSkip && (
+            <Button
+              variant="secondary"
+              label={t(canEdit ? 'scriptDrafts.review.skip' : 'scriptDrafts.review.next')}
+              onPress={onSkip}
+              style={!canEdit && styles.mainButton}
+            />
+          )}
+          {canEdit && (
+            <Button
+              label={t(`scriptDrafts.review.${confirmLabel}`)}
+              isDisabled={!selection && !visibleLocation}
+              onPress={confirmPlacement}
+              style={styles.mainButton}
+            />
+          )}
+        </BottomBar>
+      )}
+      {isSearching && (
+        <DraftSearchSheet
+          productionId={productionId}
+          scriptFile={currentFile}
+          initialQuery={quote}
+          onChoose={showPage}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+    </>
+  );
+}

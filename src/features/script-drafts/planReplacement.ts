@@ -1,0 +1,83 @@
+import { listUsedAnchors, readSourceLocations } from '../../database/repositories/anchorReview';
+import { listDrafts, type NewScriptFile } from '../../database/repositories/scriptFiles';
+import type { AnchorLocation } from '../../domain/anchors/anchorLocations';
+import { relocateAnchors } from '../../domain/anchors/relocation/relocateAnchors';
+import { createCheckpoint } from '../../domain/anchors/relocation/timeSlices';
+import { groupBy } from '../../domain/collections';
+import type { PageWord } from '../../domain/pdfPages';
+import type { PdfClient } from '../../pdf/PdfClient';
+import { getPdfErrorCode } from '../../pdf/PdfError';
+import type { ImportedScript } from '../../shared/pdf/useScriptImport';
+import type { Session } from '../../sync/Session';
+
+export interface ReplacementPlan {
+  scriptFile: NewScriptFile;
+  /** In the new draft. */
+  locations: AnchorLocation[];
+  movedCount: number;
+  reviewCount: number;
+  orphanCount: number;
+  /** False if the new draft is a scan. */
+  hasText: boolean;
+}
+
+/** Works out where each anchor in use would be in the imported draft. It saves nothing. */
+export async function planReplacement(
+  { store, files }: Pick<Session, 'store' | 'files'>,
+  pdf: PdfClient,
+  productionId: string,
+  { scriptFile, path, signal, reportProgress }: ImportedScript,
+): Promise<ReplacementPlan> {
+  const drafts = await listDrafts(store, productionId);
+  const anchors = await listUsedAnchors(store, productionId);
+  const sources = await readSourceLocations(
+    store,
+    productionId,
+    drafts.map((draft) => draft.scriptFile.id),
+  );
+  const sourcesByDraft = groupBy(
+    anchors.flatMap(({ anchorId }) => sources.get(anchorId) ?? []),
+    (source) => source.scriptFileId,
+  );
+
+  let readCount = 0;
+  async function readPages(pdfPath: string | null, pageCount: number): Promise<PageWord[][]> {
+    const onProgress = (fraction: number): void =>
+      reportProgress((readCount + fraction) / (sourcesByDraft.size + 1));
+    const pagesWithoutText = Array.from({ length: pageCount }, () => []);
+    try {
+      return pdfPath === null
+        ? pagesWithoutText
+        : await pdf.getAllWords(pdfPath, pageCount, { signal, onProgress });
+    } catch (error) {
+      // A draft whose text cannot be read is treated like a scan.
+      if (getPdfErrorCode(error) === 'unreadable') return pagesWithoutText;
+      throw error;
+    } finally {
+      readCount++;
+    }
+  }
+
+  const newPages = sourcesByDraft.size === 0 ? [] : await readPages(path, scriptFile.pageCount);
+  const checkpoint = createCheckpoint(signal);
+  const locations: AnchorLocation[] = [];
+  for (const { scriptFile: oldFile, isLocal } of drafts) {
+    const oldLocations = sourcesByDraft.get(oldFile.id)?.map((source) => source.location);
+    if (!oldLocations) continue;
+    const oldPages = await readPages(
+      isLocal ? files.getPath(productionId, oldFile.fileKey) : null,
+      oldFile.pageCount,
+    );
+    locations.push(...(await relocateAnchors({ locations: oldLocations, oldPages, newPages }, checkpoint)));
+  }
+
+  const reviewCount = locations.filter((location) => location.needsReview).length;
+  return {
+    scriptFile,
+    locations,
+    movedCount: locations.length - reviewCount,
+    reviewCount,
+    orphanCount: anchors.length - locations.length,
+    hasText: newPages.some((words) => words.length > 0),
+  };
+}
