@@ -35,6 +35,8 @@ export interface FaultProxy extends Service {
   setInterceptor(interceptor: Interceptor | null): void;
   /** Handles the next request to `route` only. */
   interceptOnce(route: string, interceptor: Interceptor): void;
+  /** While true, open WebSockets are cut and new ones are refused. */
+  setBlocksWebSockets(blocksWebSockets: boolean): void;
 }
 
 /** The server processes the request, and the device never learns of it. */
@@ -51,6 +53,7 @@ export async function startFaultProxy(
   const agent = new Agent({ keepAlive: true, timeout: 2000 });
   const webSockets = new Set<Duplex>();
   const oneTimeInterceptors = new Map<string, Interceptor>();
+  let isBlockingWebSockets = false;
   let interceptor: Interceptor | null = null;
 
   async function handleRequest(request: IncomingMessage): Promise<Reply | null> {
@@ -86,6 +89,7 @@ export async function startFaultProxy(
     );
   });
   server.on('upgrade', (request: IncomingMessage, client: Duplex) => {
+    if (isBlockingWebSockets) return void client.destroy();
     const { hostname, port } = new URL(serverUrl);
     const upstream = connect({ host: hostname, port: Number(port), noDelay: true });
     const headerLines = Object.entries(request.headers).map(([name, value]) => `${name}: ${value}\r\n`);
@@ -101,6 +105,10 @@ export async function startFaultProxy(
     url: `http://127.0.0.1:${await listenOnLoopback(server, 0)}`,
     setInterceptor: (nextInterceptor) => void (interceptor = nextInterceptor),
     interceptOnce: (route, nextInterceptor) => void oneTimeInterceptors.set(route, nextInterceptor),
+    setBlocksWebSockets(blocksWebSockets) {
+      isBlockingWebSockets = blocksWebSockets;
+      if (blocksWebSockets) for (const socket of webSockets) socket.destroy();
+    },
     async stop() {
       agent.destroy();
       for (const socket of webSockets) socket.destroy();

@@ -1,12 +1,13 @@
 import { ApiError } from '../api/ApiError';
-import type { ApiSchemas, ChangeCode } from '../api/types';
+import type { ApiSchemas, ChangeCode, RemovalCode } from '../api/types';
 import { readPushBatch, type PendingChange } from '../database/pendingChanges';
+import type { Rejection } from '../database/rejectedChanges';
 import { listSyncStates, writeAcknowledgedCursor } from '../database/syncStates';
 import { groupBy } from '../domain/collections';
 import { AdaptiveSize } from './AdaptiveSize';
 import { joinCursors } from './cursors';
 import { updateClockOffset } from './serverClock';
-import { requeueProductionCreate, storePushResults, type PushResult } from './storePushResults';
+import { keepProductionCreate, storePushResults, type PushResult } from './storePushResults';
 import type { SyncContext } from './types';
 import { wipeProduction } from './wipeProduction';
 
@@ -17,8 +18,14 @@ const MAX_BATCH_BYTES = 2_000_000;
 /** The server did not process the change, and may do so later. */
 const DEFERRED_CODES: ChangeCode[] = ['production_not_found', 'reset_required'];
 
-function isProductionChange({ change }: PushResult, op: PendingChange['op']): boolean {
-  return change.entity === 'production' && change.op === op;
+function getRemovalCode({ change, code }: PushResult): RemovalCode | null {
+  if (code === 'membership_removed' || code === 'production_deleted') return code;
+  const isDeleted = change.entity === 'production' && change.op === 'delete' && code === 'applied';
+  return isDeleted ? 'production_deleted' : null;
+}
+
+function isRejectedProductionCreate({ change, code, row }: PushResult): boolean {
+  return change.entity === 'production' && change.op === 'create' && code === 'invalid_change' && !row;
 }
 
 export class Pusher {
@@ -43,19 +50,8 @@ export class Pusher {
     await updateClockOffset(store, response.serverTime);
     const results = response.results.map((result, index) => ({ ...result, change: changes[index]! }));
     for (const [productionId, productionResults] of groupBy(results, ({ change }) => change.productionId)) {
-      if (productionResults.some(({ code }) => DEFERRED_CODES.includes(code))) deferredIds.add(productionId);
-      const cursor = response.cursors.find((candidate) => candidate.productionId === productionId);
-      const rejectedCreate = productionResults.find(
-        (result) => isProductionChange(result, 'create') && result.code === 'invalid_change' && !result.row,
-      );
-      if (rejectedCreate) {
-        deferredIds.add(productionId);
-        await store.runTransaction((transaction) =>
-          requeueProductionCreate(transaction, rejectedCreate.change),
-        );
-      } else {
-        await this.applyResults(productionId, productionResults, cursor);
-      }
+      const isDeferred = await this.applyResults(productionId, productionResults, response.cursors);
+      if (isDeferred) deferredIds.add(productionId);
     }
     return true;
   }
@@ -83,29 +79,44 @@ export class Pusher {
     return response;
   }
 
+  /** Returns true if the production's remaining changes must wait for a later sync. */
   private async applyResults(
     productionId: string,
     results: PushResult[],
-    cursor: ApiSchemas['PushResponse']['cursors'][number] | undefined,
-  ): Promise<void> {
-    const { store, emitNotice } = this.context;
-    for (const result of results) {
-      const { code } = result;
-      if (code === 'membership_removed' || code === 'production_deleted') {
-        return wipeProduction(this.context, productionId, code);
-      }
-      if (code === 'applied' && isProductionChange(result, 'delete')) {
-        return wipeProduction(this.context, productionId, null);
-      }
+    cursors: ApiSchemas['PushResponse']['cursors'],
+  ): Promise<boolean> {
+    const { store } = this.context;
+    const removalCode = results.map(getRemovalCode).find((code) => code !== null);
+    if (removalCode) {
+      await wipeProduction(this.context, productionId, removalCode);
+      return false;
+    }
+    const rejectedCreate = results.find(isRejectedProductionCreate);
+    if (rejectedCreate) {
+      const { isCorrected, rejections } = await store.runTransaction((transaction) =>
+        keepProductionCreate(transaction, rejectedCreate.change, store.getDeviceTime()),
+      );
+      this.announceRejections(rejections);
+      return !isCorrected;
     }
     const finalResults = results.filter(({ code }) => !DEFERRED_CODES.includes(code));
-    if (finalResults.length === 0) return;
+    const cursor = cursors.find((candidate) => candidate.productionId === productionId);
     const rejections = await store.runTransaction(async (transaction) => {
       if (cursor) await writeAcknowledgedCursor(transaction, cursor);
       return storePushResults(transaction, productionId, finalResults, store.getDeviceTime());
     });
+    this.announceRejections(rejections);
+    return finalResults.length < results.length;
+  }
+
+  private announceRejections(rejections: Rejection[]): void {
     for (const { change, code } of rejections) {
-      emitNotice({ type: 'actionRejected', productionId, code, entity: change.entity });
+      this.context.emitNotice({
+        type: 'actionRejected',
+        productionId: change.productionId,
+        code,
+        entity: change.entity,
+      });
     }
   }
 }

@@ -6,10 +6,16 @@ import {
   replacePendingChange,
   type PendingChange,
 } from '../database/pendingChanges';
-import { recordRejections, type Rejection, type RejectionCode } from '../database/rejectedChanges';
+import {
+  listRejectedActions,
+  recordRejections,
+  type Rejection,
+  type RejectionCode,
+} from '../database/rejectedChanges';
 import { replaceRows } from '../database/serverRows';
 import { readStoredRows } from '../database/storedRows';
 import { groupBy } from '../domain/collections';
+import { pickChangedFields } from '../domain/fields';
 
 export type PushResult = ApiSchemas['ChangeResult'] & { change: PendingChange };
 
@@ -39,13 +45,27 @@ export async function storePushResults(
 }
 
 /**
- * Keeps the rejected create of a production in the queue, because reverting it would remove all
- * of its content. It takes the row's current fields, so that an edit can correct the cause.
+ * Keeps the rejected create of a production in the queue, because reverting it would remove all of its
+ * content. If the user has edited the row since, the create takes those fields and can be sent again.
  */
-export async function requeueProductionCreate(
+export async function keepProductionCreate(
   transaction: Transaction,
   change: PendingChange,
-): Promise<void> {
-  const [row] = await readStoredRows(transaction, 'production', change.productionId, [change.entityId]);
-  await replacePendingChange(transaction, change, { ...row?.fields, currentScriptFileId: null });
+  deviceTime: number,
+): Promise<{ isCorrected: boolean; rejections: Rejection[] }> {
+  const { productionId } = change;
+  const [row] = await readStoredRows(transaction, 'production', productionId, [productionId]);
+  // A production is created before the script files that it can refer to.
+  const fields = { ...change.fields, ...row?.fields, currentScriptFileId: null };
+  if (Object.keys(pickChangedFields(change.fields, fields)).length > 0) {
+    await replacePendingChange(transaction, change, fields);
+    return { isCorrected: true, rejections: [] };
+  }
+  const listedActions = await listRejectedActions(transaction, productionId);
+  const isListed = listedActions.some(({ actionId }) => actionId === change.actionId);
+  const rejections: Rejection[] = isListed ? [] : [{ change, code: 'invalid_change', rowFields: fields }];
+  return {
+    isCorrected: false,
+    rejections: await recordRejections(transaction, productionId, rejections, deviceTime),
+  };
 }
