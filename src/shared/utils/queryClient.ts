@@ -26,6 +26,8 @@ function isQueryAffected(query: Query, changedTopics: ChangedTopics): boolean {
 export function subscribeQueryInvalidation(queryClient: QueryClient, store: LocalStore): () => void {
   return store.subscribe((changedTopics) => {
     const filters = { predicate: (query: Query) => isQueryAffected(query, changedTopics) };
+    // An unused result would otherwise be the first thing that the next screen renders.
+    queryClient.removeQueries({ ...filters, type: 'inactive' });
     // Invalidation alone would keep a first read that started before this transaction.
     void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
   });
