@@ -1,0 +1,60 @@
+import type { Locator, Page } from '@playwright/test';
+import { readStageData } from '../../src/database/repositories/stageData';
+import { interpolatePoint, type Point } from '../../src/domain/stage/geometry';
+import { fitStage, toScreenPoint } from '../../src/domain/stage/projection';
+import type { StagePlan } from '../../src/domain/stage/stageData';
+import type { TestProduction } from '../support/fixtures';
+
+const DEFAULT_STAGE = { stageWidth: 10, stageDepth: 8 };
+const DRAG_STEP_COUNT = 5;
+
+export function getCanvas(page: Page): Locator {
+  return page.getByRole('group', { name: 'Plan of the stage' });
+}
+
+export function getBackdrop(page: Page): Locator {
+  return getCanvas(page).locator('img').last();
+}
+
+export function chooseTool(page: Page, name: string): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).tap();
+}
+
+/** Converts metres on the default stage to page coordinates, with no zoom and outside the Backdrop tool. */
+export async function toPagePoint(page: Page, stagePoint: Point): Promise<Point> {
+  const box = (await getCanvas(page).boundingBox())!;
+  const { x, y } = toScreenPoint(stagePoint, fitStage(DEFAULT_STAGE, box));
+  return { x: box.x + x, y: box.y + y };
+}
+
+/** Returns the page coordinates at fractions of the backdrop's width and height. */
+export async function getBackdropPoint(page: Page, xFraction: number, yFraction: number): Promise<Point> {
+  const box = (await getBackdrop(page).boundingBox())!;
+  return { x: box.x + box.width * xFraction, y: box.y + box.height * yFraction };
+}
+
+export async function dragFinger(page: Page, from: Point, to: Point): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
+  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
+    const point = interpolatePoint(from, to, step / DRAG_STEP_COUNT);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await session.detach();
+}
+
+export async function dragOnStage(page: Page, from: Point, to: Point): Promise<void> {
+  await dragFinger(page, await toPagePoint(page, from), await toPagePoint(page, to));
+}
+
+export async function tapOnStage(page: Page, stagePoint: Point): Promise<void> {
+  const { x, y } = await toPagePoint(page, stagePoint);
+  await page.touchscreen.tap(x, y);
+}
+
+/** Returns the plan as the server has it. */
+export async function fetchPlan(production: TestProduction): Promise<StagePlan> {
+  await production.owner.sync();
+  return (await readStageData(production.store, production.id))!.plan;
+}
