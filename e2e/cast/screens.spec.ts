@@ -34,7 +34,10 @@ test('a filled cast, a deletion and a refused upload', async ({ browser, demo })
   const { page } = device;
   await checkScreen(page, 'cast-filled');
 
-  await device.tapButton(/^Mara/);
+  await page
+    .getByRole('button', { name: /In \d+ charts/ })
+    .first()
+    .tap();
   await device.tapButton('Delete');
   await checkScreen(page, 'cast-delete');
   await device.answerDialog('Cancel');

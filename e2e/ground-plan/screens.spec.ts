@@ -58,7 +58,7 @@ test('a backdrop imported offline', async ({ browser, production }) => {
   await device.setAirplaneMode(true);
   await device.pickFile(() => device.tapButton('Choose photo'), await createPlanPng(browser));
   await device.tapButton('Turn a quarter clockwise');
-  await expect(page.getByText('not uploaded yet')).toBeVisible();
+  await expect(page.getByText('Not uploaded yet')).toBeVisible();
   await checkScreen(page, 'ground-plan-backdrop');
 
   await device.tapButton('Set scale');

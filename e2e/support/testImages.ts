@@ -1,5 +1,5 @@
 import type { Browser } from '@playwright/test';
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { grayscale, PDFDocument } from '@cantoo/pdf-lib';
 
 export interface TestFile {
   name: string;
@@ -30,7 +30,7 @@ export async function createDrawingSetPdf(): Promise<TestFile> {
   const document = await PDFDocument.create();
   for (const [index, width] of [400, 1200, 400].entries()) {
     const page = document.addPage([width, 600]);
-    page.drawRectangle({ x: 30, y: 30, width: width - 60, height: 540, borderWidth: 4 });
+    page.drawRectangle({ x: 30, y: 30, width: width - 60, height: 540, color: grayscale(0.9) });
     page.drawText(`Sheet ${index + 1}`, { x: 60, y: 480, size: 64 });
   }
   return { name: 'drawings.pdf', mimeType: 'application/pdf', buffer: Buffer.from(await document.save()) };

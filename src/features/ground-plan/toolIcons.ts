@@ -6,7 +6,7 @@ export const TOOL_ICONS: Record<PlanTool, IconName> = {
   select: 'move',
   line: 'remove-outline',
   rectangle: 'square-outline',
-  arc: 'moon-outline',
+  arc: 'ellipse-outline',
   text: 'text',
   backdrop: 'image-outline',
 };

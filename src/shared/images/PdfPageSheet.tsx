@@ -44,7 +44,7 @@ function PageThumbnail({
           <Image
             source={{ uri: data.uri }}
             recyclingKey={data.uri}
-            alt=""
+            accessibilityLabel=""
             contentFit="contain"
             style={styles.image}
           />

@@ -5,9 +5,8 @@ import type { EntityFields, LengthUnit, SetItem } from '../../../domain/entities
 import { pickChangedFields } from '../../../domain/fields';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { LENGTH_RANGES } from '../../../domain/stage/lengthRanges';
-import { Button } from '../../../shared/components/Button';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { FieldPair, LengthField } from '../../../shared/components/LengthField';
-import { Sheet } from '../../../shared/components/Sheet';
 import { TextField } from '../../../shared/components/TextField';
 import { useLengthInput } from '../../../shared/hooks/useLengthInput';
 import { useSave } from '../../../shared/hooks/useSave';
@@ -52,41 +51,31 @@ export function SetItemSheet({
   const depth = useLengthInput(initial.depth, unit, LENGTH_RANGES.objectSide);
   const imageImport = useImageImport(productionId, ({ fileKey }) => setImageKey(fileKey));
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
 
   const isNameMissing = name.trim() === '';
   const hasChanges =
     name !== initial.name || imageKey !== initial.imageKey || width.hasChanged || depth.hasChanged;
 
-  async function submit(): Promise<void> {
+  async function saveSetItem(): Promise<boolean> {
     setIsSubmitted(true);
     const widthMeters = width.validate();
     const depthMeters = depth.validate();
-    if (isNameMissing || widthMeters === null || depthMeters === null) return;
+    if (isNameMissing || widthMeters === null || depthMeters === null) return false;
     const fields = { kind, name: name.trim(), imageKey, width: widthMeters, depth: depthMeters };
-    setIsSaving(true);
-    const isSaved = await save((store) =>
+    return save((store) =>
       setItem
         ? updateSetItem(store, productionId, setItem.id, pickChangedFields(initial, fields))
         : createSetItem(store, productionId, fields),
     );
-    setIsSaving(false);
-    if (isSaved) onClose();
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(setItem ? `cast.kinds.${kind}.editTitle` : `cast.kinds.${kind}.newTitle`)}
-      hasUnsavedChanges={hasChanges}
+      hasChanges={hasChanges}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSaving}
-          isDisabled={imageImport.state.step === 'preparing'}
-          onPress={submit}
-        />
-      }
+      onSave={saveSetItem}
+      isSaveDisabled={imageImport.state.step === 'preparing'}
     >
       <TextField
         label={t('cast.form.name')}
@@ -112,6 +101,6 @@ export function SetItemSheet({
         <ImageStatusNotice productionId={productionId} fileKey={imageKey} />
       )}
       {setItem && <DeleteSubjectButton productionId={productionId} subject={setItem} onDeleted={onClose} />}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -18,10 +18,9 @@ export function SetItemThumbnail({ kind, uri, size }: SetItemThumbnailProps): Re
     return <IconTile icon={KIND_ICONS[kind]} tone={kind === 'prop' ? 'warning' : 'accent'} size={size} />;
   return (
     <Image
-      testID="set-item-image"
       source={{ uri }}
       recyclingKey={uri}
-      alt=""
+      accessibilityLabel=""
       contentFit="contain"
       style={[styles.image, { width: size, height: size }]}
     />

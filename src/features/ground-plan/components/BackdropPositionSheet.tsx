@@ -4,12 +4,12 @@ import type { BackdropTransform } from '../../../domain/entities';
 import { getBackdropWidthRange, parseDegrees } from '../../../domain/ground-plan/backdrop';
 import { LENGTH_RANGES } from '../../../domain/stage/lengthRanges';
 import { AppText } from '../../../shared/components/AppText';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { FieldPair, LengthField, MEASUREMENT_KEYBOARD_TYPE } from '../../../shared/components/LengthField';
 import { TextField } from '../../../shared/components/TextField';
 import { useLengthInput } from '../../../shared/hooks/useLengthInput';
 import type { PlanEditor } from '../hooks/usePlanEditor';
 import { usePointInput } from '../hooks/usePointInput';
-import { FormSheet } from './FormSheet';
 
 interface BackdropPositionSheetProps {
   editor: PlanEditor;

@@ -6,10 +6,10 @@ import { getDistance, type Point } from '../../../domain/stage/geometry';
 import { LENGTH_RANGES } from '../../../domain/stage/lengthRanges';
 import { formatLength } from '../../../domain/stage/lengths';
 import { FieldError } from '../../../shared/components/FieldError';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { LengthField } from '../../../shared/components/LengthField';
 import { useLengthInput } from '../../../shared/hooks/useLengthInput';
 import type { PlanEditor } from '../hooks/usePlanEditor';
-import { FormSheet } from './FormSheet';
 
 interface BackdropScaleSheetProps {
   editor: PlanEditor;

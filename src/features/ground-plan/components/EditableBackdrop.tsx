@@ -49,7 +49,7 @@ export function EditableBackdrop({
           d={canvasPath + buildRectPath(getFloorRect(projection))}
           fillRule="evenodd"
           fill={colors.background}
-          fillOpacity={0.78}
+          fillOpacity={0.85}
         />
       </SvgLayer>
     </>

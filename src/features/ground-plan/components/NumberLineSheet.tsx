@@ -4,13 +4,13 @@ import { setNumberLine } from '../../../database/repositories/groundPlan';
 import { pickChangedFields } from '../../../domain/fields';
 import { LENGTH_RANGES } from '../../../domain/stage/lengthRanges';
 import type { StagePlan } from '../../../domain/stage/stageData';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { FieldPair, LengthField } from '../../../shared/components/LengthField';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { Stepper } from '../../../shared/components/Stepper';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
 import { useLengthInput } from '../../../shared/hooks/useLengthInput';
 import { useSave } from '../../../shared/hooks/useSave';
-import { FormSheet } from './FormSheet';
 import { NumberLinePreview } from './NumberLinePreview';
 
 const LABEL_STYLES = ['signed', 'mirrored'] as const;

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../../shared/components/Sheet';
 import type { ImageImport } from '../../../shared/images/useImageImport';
 import type { PlanEditor } from '../hooks/usePlanEditor';
 import { BackdropMenu } from './BackdropMenu';
 import { BackdropPositionSheet } from './BackdropPositionSheet';
 import { BackdropScaleSheet } from './BackdropScaleSheet';
 import { NumberLineSheet } from './NumberLineSheet';
-import { ShapeListSheet } from './ShapeListSheet';
+import { ShapeList } from './ShapeList';
 import { ShapeSheet } from './ShapeSheet';
 import { StageSizeSheet } from './StageSizeSheet';
 
@@ -17,6 +19,7 @@ export function PlanSheets({
   editor: PlanEditor;
   imageImport: ImageImport;
 }): ReactElement | null {
+  const { t } = useTranslation();
   const { productionId, plan, sheet } = editor;
   const closeSheet = (): void => editor.setSheet(null);
   switch (sheet?.type) {
@@ -27,7 +30,11 @@ export function PlanSheets({
     case 'numberLine':
       return <NumberLineSheet productionId={productionId} plan={plan} onClose={closeSheet} />;
     case 'shapeList':
-      return <ShapeListSheet editor={editor} onClose={closeSheet} />;
+      return (
+        <Sheet title={t('groundPlan.shape.list')} onClose={closeSheet}>
+          <ShapeList editor={editor} />
+        </Sheet>
+      );
     case 'shape':
       return <ShapeSheet editor={editor} shape={sheet.shape} shapeId={sheet.shapeId} onClose={closeSheet} />;
     case 'backdropMenu':

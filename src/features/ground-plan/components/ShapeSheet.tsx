@@ -11,11 +11,11 @@ import { TEXT_LIMITS } from '../../../domain/limits';
 import { LENGTH_RANGES } from '../../../domain/stage/lengthRanges';
 import { AppText } from '../../../shared/components/AppText';
 import { FieldError } from '../../../shared/components/FieldError';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { FieldPair, LengthField } from '../../../shared/components/LengthField';
 import { TextField } from '../../../shared/components/TextField';
 import type { PlanEditor } from '../hooks/usePlanEditor';
 import { usePointInput } from '../hooks/usePointInput';
-import { FormSheet } from './FormSheet';
 
 /** The names of the pairs that `getShapeParameters` returns. */
 const PARAMETER_NAMES = {

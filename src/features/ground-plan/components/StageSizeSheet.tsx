@@ -4,11 +4,11 @@ import { updateStage, type StageFields } from '../../../database/repositories/gr
 import { pickChangedFields } from '../../../domain/fields';
 import { LENGTH_RANGES } from '../../../domain/stage/lengthRanges';
 import { AppText } from '../../../shared/components/AppText';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { FieldPair, LengthField } from '../../../shared/components/LengthField';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { useLengthInput } from '../../../shared/hooks/useLengthInput';
 import { useSave } from '../../../shared/hooks/useSave';
-import { FormSheet } from './FormSheet';
 
 const UNITS = ['m', 'ft'] as const;
 

@@ -4,6 +4,7 @@ import { colors, CONTENT_MAX_WIDTH, spacing } from '../../../shared/constants/th
 export const styles = StyleSheet.create({
   workspace: { flex: 1 },
   landscapeWorkspace: { flexDirection: 'row' },
+  canvasPane: { flex: 1 },
   bottomPane: { maxHeight: '60%' },
   sidePane: { width: 360, maxWidth: '55%', borderLeftWidth: 1, borderLeftColor: colors.border },
   panels: {

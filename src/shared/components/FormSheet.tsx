@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { Sheet } from '../../../shared/components/Sheet';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
 
 interface FormSheetProps {
   title: string;
@@ -9,10 +9,19 @@ interface FormSheetProps {
   /** Resolves to whether the form was valid and saved. The sheet stays open if not. */
   onSave: () => Promise<boolean>;
   onClose: () => void;
+  isSaveDisabled?: boolean;
   children: ReactNode;
 }
 
-export function FormSheet({ title, hasChanges, onSave, onClose, children }: FormSheetProps): ReactElement {
+/** A sheet with a Save button. */
+export function FormSheet({
+  title,
+  hasChanges,
+  onSave,
+  onClose,
+  isSaveDisabled,
+  children,
+}: FormSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isSaving, setIsSaving] = useState(false);
 
@@ -28,7 +37,14 @@ export function FormSheet({ title, hasChanges, onSave, onClose, children }: Form
       title={title}
       hasUnsavedChanges={hasChanges}
       onClose={onClose}
-      footer={<Button label={t('common.save')} isBusy={isSaving} onPress={saveAndClose} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isBusy={isSaving}
+          isDisabled={isSaveDisabled}
+          onPress={saveAndClose}
+        />
+      }
     >
       {children}
     </Sheet>
