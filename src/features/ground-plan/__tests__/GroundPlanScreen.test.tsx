@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openTestApp } from '../../../../dev/testing/renderScreen';
 import type { Adapters } from '../../../adapters/types';
@@ -46,7 +46,8 @@ async function renderGroundPlan(adapters: Partial<Adapters> = {}) {
 }
 
 async function pressControl(role: 'button' | 'radio', name: string): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 test('switching to feet changes no stored length', async () => {

@@ -3,7 +3,7 @@ import { useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import type { Point } from '../../../domain/stage/geometry';
 import { toScreenPoint, type Projection } from '../../../domain/stage/projection';
 import { colors } from '../../../shared/constants/theme';
-import { LivePath } from './LivePath';
+import { LivePath } from '../../../shared/stage/LivePath';
 
 const BORDER_WIDTH = 3;
 

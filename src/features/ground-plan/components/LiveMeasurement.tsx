@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
@@ -7,6 +6,7 @@ import type { LengthUnit } from '../../../domain/entities';
 import type { Shape } from '../../../domain/ground-plan/shapes';
 import { AppText } from '../../../shared/components/AppText';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
+import { playSnapHaptic } from '../../../shared/stage/playSnapHaptic';
 import { describeShapeSize } from '../describeShape';
 
 interface LiveMeasurementProps {
@@ -21,7 +21,7 @@ export function LiveMeasurement({ draft, unit, isSnapping }: LiveMeasurementProp
 
   function showShape(draggedShape: Shape | null): void {
     setShape(draggedShape);
-    if (draggedShape && isSnapping) void selectionAsync();
+    if (draggedShape && isSnapping) playSnapHaptic();
   }
 
   useAnimatedReaction(

@@ -4,8 +4,8 @@ import type { Point } from '../../../domain/stage/geometry';
 import { buildPolylinePath } from '../../../domain/stage/primitives';
 import { toScreenPoint, type Projection } from '../../../domain/stage/projection';
 import { colors } from '../../../shared/constants/theme';
+import { LivePath } from '../../../shared/stage/LivePath';
 import { SvgLayer } from '../../../shared/stage/SvgLayer';
-import { LivePath } from './LivePath';
 
 const ARM_LENGTH = 12;
 

@@ -5,9 +5,9 @@ import { listHandles, type Shape } from '../../../domain/ground-plan/shapes';
 import { buildPlanShapePath } from '../../../domain/stage/planScene';
 import type { Projection } from '../../../domain/stage/projection';
 import { colors } from '../../../shared/constants/theme';
+import { LivePath } from '../../../shared/stage/LivePath';
 import { SvgLayer } from '../../../shared/stage/SvgLayer';
 import { Handles } from './Handles';
-import { LivePath } from './LivePath';
 
 interface ShapeOverlayProps {
   draft: SharedValue<Shape | null>;

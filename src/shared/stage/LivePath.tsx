@@ -7,12 +7,12 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 /** A move alone draws nothing. An empty `d` would leave the previous path in place. */
 const EMPTY_PATH = 'M0 0';
 
-interface LivePathProps extends Pick<PathProps, 'stroke' | 'strokeWidth' | 'strokeDasharray'> {
+interface LivePathProps extends Pick<PathProps, 'fill' | 'stroke' | 'strokeWidth' | 'strokeDasharray'> {
   path: DerivedValue<string>;
 }
 
-/** A stroked path that changes on the UI thread. Goes inside an `Svg`. */
-export function LivePath({ path, ...strokeProps }: LivePathProps): ReactElement {
+/** A path that changes on the UI thread. Goes inside an `Svg`. */
+export function LivePath({ path, ...paintProps }: LivePathProps): ReactElement {
   const animatedProps = useAnimatedProps(() => ({ d: path.get() || EMPTY_PATH }));
   return (
     <AnimatedPath
@@ -20,7 +20,7 @@ export function LivePath({ path, ...strokeProps }: LivePathProps): ReactElement 
       fill="none"
       strokeLinecap="round"
       strokeLinejoin="round"
-      {...strokeProps}
+      {...paintProps}
     />
   );
 }
