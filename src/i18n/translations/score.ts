@@ -79,7 +79,9 @@ export const score = {
     openChart: 'Open chart {{caption}}',
     hint: 'Tap a count to write. Hold it to select more.',
     viewerHint: 'View only. Tap a count to read it in full.',
-    noPerformers: 'Add performers to write their moves.',
+    noPerformersTitle: 'No performers yet',
+    noPerformersMessage: 'Each performer gets a row for their moves. You can write the lyrics now.',
+    noPerformersViewerMessage: 'Each performer gets a row here once an editor adds the cast.',
     openCast: 'Add performers',
   },
   editor: {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,12 +16,11 @@ interface IdleBarProps {
 /** The bottom of the screen while nothing is selected. */
 export function IdleBar({ isWide, onCountAlong, onOpenFilter }: IdleBarProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { productionId, performers, canEdit } = useOpenScore();
+
+  const { performers, canEdit } = useOpenScore();
   const performerCount = performers.length;
   const shownCount = useEditorState((state) => state.rowKeys.length - 1);
 
-  const editorHint = t(performerCount > 0 ? 'score.grid.hint' : 'score.grid.noPerformers');
   return (
     <BottomBar style={[styles.bar, isWide && styles.wideBar]}>
       <AppText
@@ -31,7 +29,7 @@ export function IdleBar({ isWide, onCountAlong, onOpenFilter }: IdleBarProps): R
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.hint}
       >
-        {canEdit ? editorHint : t('score.grid.viewerHint')}
+        {t(canEdit ? 'score.grid.hint' : 'score.grid.viewerHint')}
       </AppText>
       <View style={styles.actions}>
         <Chip icon="play" label={t('score.countAlong.title')} onPress={onCountAlong} />
@@ -44,13 +42,6 @@ export function IdleBar({ isWide, onCountAlong, onOpenFilter }: IdleBarProps): R
                 : t('score.filter.open')
             }
             onPress={onOpenFilter}
-          />
-        )}
-        {performerCount === 0 && canEdit && (
-          <Chip
-            icon="person-add"
-            label={t('score.grid.openCast')}
-            onPress={() => navigation.navigate('Cast', { productionId })}
           />
         )}
       </View>

@@ -4,14 +4,20 @@ import { LIMITS } from '../../../domain/limits';
 import { showToast } from '../../../shared/utils/toasts';
 import { useOpenScore } from '../state/scoreContext';
 
-/** Returns a function that inserts a bar before `nextBarId`, or at the end if that is null. */
+/**
+ * Returns a function that inserts a bar before `nextBarId`, or at the end if that is null.
+ * The grid scrolls to the new bar unless it has a selection to keep in view.
+ */
 export function useBarInsertion(): (nextBarId: string | null) => void {
   const { t } = useTranslation();
   const { productionId, section, editor } = useOpenScore();
   return (nextBarId) =>
     void editor.runAfterDraft(async (store) => {
       const barId = await insertBar(store, productionId, section, nextBarId);
-      const message = t('score.bar.limit', { maximum: LIMITS.sectionBarCount });
-      if (barId === null) showToast({ message, tone: 'warning' });
+      if (barId === null) {
+        showToast({ message: t('score.bar.limit', { maximum: LIMITS.sectionBarCount }), tone: 'warning' });
+      } else if (!editor.state.getState().selection) {
+        editor.state.setState({ scrollTarget: { barId, count: 1 } });
+      }
     });
 }

@@ -39,8 +39,10 @@ export interface ScoreEditorState {
   shouldFocusField: boolean;
   /** The highlighted global count while counting along. */
   playingCount: number | null;
-  /** The count that the grid last had to put at its left edge. */
-  scrollTarget: { globalCount: number } | null;
+  /** The first global count of the bar at the grid's left edge. */
+  currentBarStart: number;
+  /** A count that the grid has yet to put at its left edge. Its bar may still be loading. */
+  scrollTarget: { barId: string; count: number } | null;
 }
 
 /** The selection and the typing of one open section. Every change of selection saves the draft first. */
@@ -61,6 +63,7 @@ export class ScoreEditor {
       draftText: null,
       shouldFocusField: false,
       playingCount: null,
+      currentBarStart: 1,
       scrollTarget: null,
     }));
   }
@@ -71,7 +74,13 @@ export class ScoreEditor {
     const range = selection && resolveCellRange(timeline, createCellRange(previousTimeline, selection.range));
     const selectedRowKeys = rowKeys.filter((rowKey) => selection?.rowKeys.includes(rowKey));
     if (range && selectedRowKeys.length > 0) {
-      this.state.setState({ timeline, rowKeys, selection: createSelection(selectedRowKeys, range) });
+      const isUnmoved =
+        areRangesEqual(range, selection.range) && selectedRowKeys.join() === selection.rowKeys.join();
+      this.state.setState({
+        timeline,
+        rowKeys,
+        selection: isUnmoved ? selection : createSelection(selectedRowKeys, range),
+      });
     } else {
       this.setSelection(null);
       this.state.setState({ timeline, rowKeys });
@@ -200,11 +209,13 @@ export class ScoreEditor {
     if (!bar) return;
     const globalCount = getGlobalCount(bar, count);
     this.setSelection(createSelection([rowKeys[1] ?? LYRICS_ROW_KEY], getSingleCountRange(globalCount)));
-    this.state.setState({ scrollTarget: { globalCount } });
+    this.state.setState({ scrollTarget: { barId, count } });
   }
 
+  /** Counting starts at the selection, or at the bar in view. */
   startCounting(): void {
-    const playingCount = this.state.getState().selection?.range.start ?? 1;
+    const { selection, currentBarStart } = this.state.getState();
+    const playingCount = selection?.range.start ?? currentBarStart;
     this.setSelection(null);
     this.state.setState({ playingCount });
   }

@@ -1,9 +1,12 @@
 import type { CountRange } from '../../../domain/counts/timeline';
+import { clamp } from '../../../domain/numbers';
 import type { Size } from '../../../domain/stage/geometry';
 import { BAR_MAX_FONT_SCALE } from '../../../shared/constants/theme';
 
-/** In points. */
+/** Lengths are in points. */
 export interface GridMetrics {
+  /** The system's text scale, within the range that the grid has room for. */
+  textScale: number;
   columnWidth: number;
   rowHeight: number;
   rowHeaderWidth: number;
@@ -27,12 +30,13 @@ const WIDE_MIN_WIDTH = 600;
 const MIN_HEIGHTS = { screenHeader: 260, navigation: 540, idleNavigation: 420, tools: 440, wideTools: 310 };
 
 export function getGridMetrics(isTablet: boolean, fontScale: number): GridMetrics {
-  const scale = Math.min(Math.max(fontScale, 1), BAR_MAX_FONT_SCALE);
+  const textScale = clamp(fontScale, 1, BAR_MAX_FONT_SCALE);
   return {
-    columnWidth: Math.round((isTablet ? 100 : 72) * scale),
-    rowHeight: Math.round(48 * scale),
+    textScale,
+    columnWidth: Math.round((isTablet ? 100 : 72) * textScale),
+    rowHeight: Math.round(48 * textScale),
     rowHeaderWidth: isTablet ? 168 : 60,
-    countHeaderHeight: Math.round(44 * scale),
+    countHeaderHeight: Math.round(44 * textScale),
     hasNames: isTablet,
   };
 }

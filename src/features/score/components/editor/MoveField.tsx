@@ -9,7 +9,14 @@ import { Icon } from '../../../../shared/components/Icon';
 import { IconButton } from '../../../../shared/components/IconButton';
 import { TextField } from '../../../../shared/components/TextField';
 import { Touchable } from '../../../../shared/components/Touchable';
-import { BAR_MAX_FONT_SCALE, colors, radii, spacing, TOUCH_TARGET } from '../../../../shared/constants/theme';
+import {
+  BAR_MAX_FONT_SCALE,
+  colors,
+  radii,
+  spacing,
+  textStyles,
+  TOUCH_TARGET,
+} from '../../../../shared/constants/theme';
 import type { SelectedMove } from '../../hooks/useSelectedMove';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
 import type { ScoreSelection } from '../../state/selection';
@@ -93,7 +100,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   field: { flex: 1, marginRight: spacing.xs },
   input: { minHeight: TOUCH_TARGET, height: TOUCH_TARGET, paddingTop: 11 },
-  tallInput: { height: 62 },
+  tallInput: { height: 70, paddingTop: spacing.sm, paddingRight: 0, ...textStyles.secondary },
   counter: { marginRight: spacing.sm },
   nextButton: {
     width: 52,

@@ -70,7 +70,7 @@ export function SelectionPanel({
 
 const styles = StyleSheet.create({
   panel: { maxWidth: MAX_PANEL_WIDTH, gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
-  line: { gap: 2 },
+  line: { gap: spacing.xs },
   wideLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   widePart: { flex: 1 },
 });

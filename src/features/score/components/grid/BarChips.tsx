@@ -7,24 +7,40 @@ import { IconButton } from '../../../../shared/components/IconButton';
 import { Touchable } from '../../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing, TOUCH_TARGET } from '../../../../shared/constants/theme';
 import { useBarInsertion } from '../../hooks/useBarInsertion';
+import { useGridGeometry } from '../../state/gridContext';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
 import { getBarCaption } from '../../utils/scoreText';
 
-/** Fixed widths let the list jump to any of 512 bars without measuring them. */
-function getChipWidth({ label }: TimelineBar): number {
-  return label ? 152 : 82;
+const BASE_WIDTH = 62;
+const CHARACTER_WIDTH = 7.5;
+const MAX_CHARACTER_COUNT = 20;
+
+/** Estimated widths let the list jump to any of 512 bars without measuring them. */
+function getChipWidth({ barNumber, label }: TimelineBar, textScale: number): number {
+  const characterCount = Math.min(`${barNumber}${label && ` · ${label}`}`.length, MAX_CHARACTER_COUNT);
+  return Math.round((BASE_WIDTH + characterCount * CHARACTER_WIDTH) * textScale);
+}
+
+function layOutChips(bars: TimelineBar[], textScale: number): { offset: number; length: number }[] {
+  let totalWidth = 0;
+  return bars.map((bar) => {
+    const frame = { offset: totalWidth, length: getChipWidth(bar, textScale) };
+    totalWidth += frame.length;
+    return frame;
+  });
 }
 
 interface BarChipProps {
   bar: TimelineBar;
+  width: number;
   isCurrent: boolean;
   onPress: (bar: TimelineBar, isCurrent: boolean) => void;
 }
 
-const BarChip = memo(function BarChip({ bar, isCurrent, onPress }: BarChipProps): ReactElement {
+const BarChip = memo(function BarChip({ bar, width, isCurrent, onPress }: BarChipProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Touchable onPress={() => onPress(bar, isCurrent)} style={[styles.target, { width: getChipWidth(bar) }]}>
+    <Touchable onPress={() => onPress(bar, isCurrent)} style={[styles.target, { width }]}>
       <View style={[styles.chip, isCurrent && styles.currentChip]}>
         <AppText
           variant="secondaryStrong"
@@ -50,12 +66,10 @@ export const BarChips = memo(function BarChips({ currentBar, onPressBar }: BarCh
   const insertBar = useBarInsertion();
   const bars = useEditorState((state) => state.timeline.bars);
   const listRef = useRef<FlatList<TimelineBar>>(null);
-  const offsets = useMemo(
-    () => bars.reduce((totals, bar) => [...totals, totals.at(-1)! + getChipWidth(bar)], [0]),
-    [bars],
-  );
+  const { textScale } = useGridGeometry();
+  const frames = useMemo(() => layOutChips(bars, textScale), [bars, textScale]);
 
-  const previousChipOffset = offsets[currentBar.barNumber - 2] ?? 0;
+  const previousChipOffset = frames[currentBar.barNumber - 2]?.offset ?? 0;
   useEffect(
     () => listRef.current?.scrollToOffset({ offset: previousChipOffset, animated: false }),
     [previousChipOffset],
@@ -69,8 +83,15 @@ export const BarChips = memo(function BarChips({ currentBar, onPressBar }: BarCh
         data={bars}
         extraData={currentBar}
         keyExtractor={(bar) => bar.id}
-        getItemLayout={(_, index) => ({ index, offset: offsets[index]!, length: getChipWidth(bars[index]!) })}
-        renderItem={({ item }) => <BarChip bar={item} isCurrent={item === currentBar} onPress={onPressBar} />}
+        getItemLayout={(_, index) => ({ index, ...frames[index]! })}
+        renderItem={({ item, index }) => (
+          <BarChip
+            bar={item}
+            width={frames[index]!.length}
+            isCurrent={item === currentBar}
+            onPress={onPressBar}
+          />
+        )}
         initialNumToRender={5}
         windowSize={3}
         keyboardShouldPersistTaps="always"

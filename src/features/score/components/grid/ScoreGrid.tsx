@@ -1,7 +1,12 @@
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScoreLink } from '../../../../database/repositories/scoreLinks';
-import { getBarPosition, type TimelineBar } from '../../../../domain/counts/timeline';
+import {
+  findBar,
+  getBarPosition,
+  getGlobalCount,
+  type TimelineBar,
+} from '../../../../domain/counts/timeline';
 import type { Size } from '../../../../domain/stage/geometry';
 import { useIsTablet } from '../../../../shared/hooks/useIsTablet';
 import { useGridViewport } from '../../hooks/useGridViewport';
@@ -12,6 +17,7 @@ import { BarChips } from './BarChips';
 import { ChartLane } from './ChartLane';
 import { CountHeader } from './CountHeader';
 import { GridBody } from './GridBody';
+import { NoPerformersState } from './NoPerformersState';
 
 interface ScoreGridProps {
   links: ScoreLink[];
@@ -21,7 +27,7 @@ interface ScoreGridProps {
 
 /** The section must have a bar. Only the cells in and next to the viewport are mounted. */
 export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProps): ReactElement {
-  const { editor, canEdit } = useOpenScore();
+  const { editor, canEdit, performers } = useOpenScore();
   const timeline = useEditorState((state) => state.timeline);
   const scrollTarget = useEditorState((state) => state.scrollTarget);
   const windowSize = useWindowDimensions();
@@ -41,9 +47,14 @@ export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProp
   const geometry = useMemo(() => ({ ...metrics, viewportWidth, scrollX }), [metrics, viewportWidth, scrollX]);
   const currentBar = getBarPosition(timeline, Math.min(viewport.firstCount, timeline.countTotal)).bar;
 
+  useEffect(() => editor.state.setState({ currentBarStart: currentBar.start }), [editor, currentBar]);
+
   useEffect(() => {
-    if (scrollTarget) scrollToCount(scrollTarget.globalCount);
-  }, [scrollTarget, scrollToCount]);
+    const bar = scrollTarget && findBar(timeline, scrollTarget.barId);
+    if (!bar) return;
+    scrollToCount(getGlobalCount(bar, scrollTarget.count));
+    editor.state.setState({ scrollTarget: null });
+  }, [editor, timeline, scrollTarget, scrollToCount]);
 
   // Runs again when the viewport is resized, which keeps the cell in view as the keyboard opens.
   useEffect(() => {
@@ -75,6 +86,7 @@ export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProp
         <CountHeader mountedCounts={mountedCounts} currentBar={currentBar} onOpenBarMenu={onOpenBarMenu} />
         {hasNavigation && links.length > 0 && <ChartLane links={links} mountedCounts={mountedCounts} />}
         <View
+          testID="gridBody"
           style={styles.fill}
           onLayout={({ nativeEvent: { layout } }) => {
             // A screen that is covered by another can be laid out with no size.
@@ -82,6 +94,7 @@ export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProp
           }}
         >
           <GridBody viewport={viewport} currentBar={currentBar} />
+          {performers.length === 0 && <NoPerformersState top={metrics.rowHeight} />}
         </View>
       </View>
     </GridContext>

@@ -52,8 +52,7 @@ const styles = StyleSheet.create({
     top: 0,
     bottom: 0,
     backgroundColor: colors.accentTint,
-    borderLeftWidth: 2,
-    borderLeftColor: colors.accent,
+
     pointerEvents: 'none',
   },
 });
