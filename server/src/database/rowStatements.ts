@@ -6,7 +6,7 @@ import { buildLookupById } from './sql.js';
 const VERSION_RANGE_CONDITION = 'production_id = $1 AND version > $2 AND version <= $3 AND version > 0';
 
 /** The SQL of one entity. Its identifiers come from the entity table, never from a request. */
-export interface RowStatements {
+interface RowStatements {
   fieldNames: string[];
   columnsByFieldName: Map<string, string>;
   /** Selects id, version, updated_at, is_deleted, the fields and field_stamps of production $1. */

@@ -22,7 +22,7 @@ export function createSessionRepository(sql: Sql): SessionRepository {
         `SELECT id, user_id AS "userId", expires_at AS "expiresAt"
          FROM sessions JOIN refresh_tokens ON refresh_tokens.session_id = sessions.id
          WHERE token_hash = $1 AND expires_at > now()
-         FOR UPDATE OF sessions`,
+         FOR UPDATE OF sessions, refresh_tokens`,
         [tokenHash],
       ),
     async addRefreshToken(sessionId, tokenHash, parentHash) {

@@ -10,7 +10,7 @@ interface Reference {
   id: string | null | undefined;
 }
 
-export interface EntityDefinition<EntityFields = Fields> {
+interface EntityDefinition<EntityFields = Fields> {
   table: string;
   ops: Change['op'][];
   /** Fields that a change sets together or not at all. */

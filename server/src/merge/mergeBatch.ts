@@ -11,7 +11,7 @@ export interface Decision {
   message?: string;
 }
 
-export interface MergedBatch {
+interface MergedBatch {
   decisions: Decision[];
   changedRows: RowMap;
   /** The changes decided for the first time, by id. A refusal by role is not among them. */

@@ -37,7 +37,7 @@ export const errorStatuses = {
 
 export type ErrorCode = keyof typeof errorStatuses;
 
-export const errorCodeSchema = z.enum(Object.keys(errorStatuses) as ErrorCode[]).meta({ id: 'ErrorCode' });
+const errorCodeSchema = z.enum(Object.keys(errorStatuses) as ErrorCode[]).meta({ id: 'ErrorCode' });
 
 export const errorBodySchema = z
   .object({

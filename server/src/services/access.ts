@@ -11,13 +11,13 @@ export interface Access {
 type RemovalCode = 'membership_removed' | 'production_deleted';
 
 /** A stranger gets the same answer for another company's production as for none. */
-export type AccessDenial = RemovalCode | 'production_not_found';
+type AccessDenial = RemovalCode | 'production_not_found';
 
 export function getRemovalCode(production: ProductionRecord): RemovalCode {
   return production.isDeleted ? 'production_deleted' : 'membership_removed';
 }
 
-export function findRoleDenial(role: Role, minimumRole: Role): 'owner_required' | 'role_read_only' | null {
+function findRoleDenial(role: Role, minimumRole: Role): 'owner_required' | 'role_read_only' | null {
   if (minimumRole === 'owner' && role !== 'owner') return 'owner_required';
   if (minimumRole === 'editor' && role === 'viewer') return 'role_read_only';
   return null;

@@ -10,15 +10,12 @@ export type RealtimeEvent =
   | { type: 'membership'; userId: string; payload: MembershipEvent }
   | { type: 'sessionRevoked'; sessionId: string };
 
-export interface Dependencies {
+export interface ServiceContext {
   settings: Settings;
   database: Database;
   fileStorage: FileStorage;
   mailer: Mailer;
   logger: Logger;
-}
-
-export interface ServiceContext extends Dependencies {
   publishEvent(event: RealtimeEvent): void;
 }
 

@@ -44,7 +44,7 @@ async function findAuthorIds(
   return new Set(memberships.flatMap((membership) => membership.userId ?? []));
 }
 
-export interface PushOrigin {
+interface PushOrigin {
   productionId: string;
   userId: string;
   deviceId: string;

@@ -9,7 +9,7 @@ import { runTransaction, type ServiceContext, type Transaction } from './context
 /** Counted from the last refresh, so only an unused device is signed out. */
 const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60 * 1000;
 
-export interface Caller {
+interface Caller {
   sessionId: string;
   user: User;
 }

@@ -25,7 +25,7 @@ export async function runEntry(
   return { exitCode, stderr };
 }
 
-export interface ServerProcess extends TestServer {
+interface ServerProcess extends TestServer {
   /** Sends SIGTERM, and resolves to the exit code. */
   terminate(): Promise<number | null>;
 }

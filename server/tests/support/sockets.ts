@@ -12,7 +12,7 @@ import {
   type Requester,
 } from './client.js';
 
-export interface Listener {
+interface Listener {
   socket: Socket;
   changeEvents: ChangeEvent[];
   membershipEvents: MembershipEvent[];

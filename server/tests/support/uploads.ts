@@ -11,7 +11,7 @@ export interface TestFile {
   bytes: Buffer;
 }
 
-export const PDF_SIGNATURE = Buffer.from('%PDF-1.7\n');
+const PDF_SIGNATURE = Buffer.from('%PDF-1.7\n');
 
 export function buildFile(
   productionId: string,
