@@ -17,7 +17,7 @@ import { drawStamp, type Mark, type Stamp } from './marks';
 import { convertPath, createMarkerStamp, createPlanStamp, type ImagePaths } from './sceneStamps';
 
 /** A smaller chart is built at this size and scaled down, so that its text keeps its proportions. */
-const MIN_CANVAS = { width: 300, height: 210 };
+const MIN_CANVAS = { width: 320, height: 280 };
 
 /** What the charts of one size share. */
 interface Canvas {
@@ -63,11 +63,8 @@ export class ChartStamps {
   }
 
   private createCanvas({ width, height }: Size): Canvas {
-    const scale = Math.min(
-      1,
-      width / MIN_CANVAS.width,
-      height / Math.min(MIN_CANVAS.height, getSceneHeight(this.stage.plan, MIN_CANVAS.width, 'full')),
-    );
+    const minHeight = Math.min(MIN_CANVAS.height, getSceneHeight(this.stage.plan, MIN_CANVAS.width, 'full'));
+    const scale = Math.min(1, width / MIN_CANVAS.width, height / minHeight);
     const box = { x: 0, y: 0, width: width / scale, height: height / scale };
     const style = createSceneStyle(this.stage, fitStage(this.stage.plan, box), 'paper');
     const scene = buildPlanScene(this.stage.plan, style.projection, style.palette, getStageLabels(i18n.t));

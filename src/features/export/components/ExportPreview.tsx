@@ -7,17 +7,18 @@ import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { spacing } from '../../../shared/constants/theme';
-import { getSheetGeometry, type PrintDocument } from '../../../shared/print/sheets';
+import { getSheetGeometry } from '../../../shared/print/sheets';
 import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
+import type { ExportDocument } from '../document/buildExportDocument';
 import { getOrientation, type ExportOptions } from '../document/exportOptions';
-import { PREVIEW_SHEET_COUNT, usePreviewFile } from '../hooks/usePreviewFile';
+import { PREVIEW_SHEET_COUNT, type PreviewFile } from '../hooks/usePreviewFile';
 import { PreviewSheet } from './PreviewSheet';
 
 const SHEET_GAP = spacing.xs;
 
 interface ExportPreviewProps {
-  productionId: string;
-  document: PrintDocument | null | undefined;
+  document: ExportDocument | null | undefined;
+  file: PreviewFile;
   options: ExportOptions;
   /** Shown in place of the sheets. */
   message?: string;
@@ -39,22 +40,16 @@ function fitSheet(sheet: Size, area: Size, sheetsPerSpread: number): Size {
   return { width: Math.floor(sheet.width * scale), height: Math.floor(sheet.height * scale) };
 }
 
-export function ExportPreview({
-  productionId,
-  document,
-  options,
-  message,
-  style,
-}: ExportPreviewProps): ReactElement {
+export function ExportPreview({ document, file, options, message, style }: ExportPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const file = usePreviewFile(productionId, document);
-  // Opens after the title page, where the choices show.
-  const [chosenIndex, setChosenIndex] = useState(1);
+  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
 
   const orientation = getOrientation(options);
   const sheetsPerSpread = orientation === 'portrait' ? 2 : 1;
   const spreads = listSpreads(document?.sheetCount ?? PREVIEW_SHEET_COUNT, sheetsPerSpread);
-  const spreadIndex = Math.min(chosenIndex, spreads.length - 1);
+  // Opens past the title page, on a chart if one is in reach, because the choices show best there.
+  const chartIndex = spreads.findIndex((spread) => spread.includes(document?.firstChartSheetNumber ?? 0));
+  const spreadIndex = Math.min(chosenIndex ?? Math.max(1, chartIndex), spreads.length - 1);
   const spread = spreads[spreadIndex]!;
   const shownMessage = message ?? (file.status === 'failed' ? t('pdfExport.preview.failed') : undefined);
   const position = { first: spread[0]!, last: spread.at(-1)!, sheetCount: document?.sheetCount ?? 0 };

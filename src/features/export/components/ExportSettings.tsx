@@ -15,6 +15,7 @@ import type { LabelledPages } from '../document/pageRanges';
 import { useExportDocument } from '../hooks/useExportDocument';
 import type { ExportForm } from '../hooks/useExportOptions';
 import { useExportRequest } from '../hooks/useExportRequest';
+import { usePreviewFile } from '../hooks/usePreviewFile';
 import { useStartExport } from '../hooks/useStartExport';
 import { styles } from '../styles/exportStyles';
 import { ContentPicker } from './ContentPicker';
@@ -47,6 +48,7 @@ export function ExportSettings({
     labelledPages,
   );
   const document = useExportDocument(productionId, request);
+  const previewFile = usePreviewFile(productionId, document);
   const job = usePrintJob(productionId);
   const startExport = useStartExport(job);
 
@@ -60,8 +62,8 @@ export function ExportSettings({
     });
   const preview = (
     <ExportPreview
-      productionId={productionId}
       document={document}
+      file={previewFile}
       options={document?.options ?? options}
       message={blockingMessage}
       style={isTablet ? styles.tabletPreview : styles.phonePreview}

@@ -23,9 +23,9 @@ const NAME_OFFSET = 2 * DISC_RADIUS + 3;
 const MAX_NAME_WIDTH = 280;
 const ROW_HEIGHT = 15.5;
 const TOP_PADDING = 5;
-/** Entries start at multiples of this, so that they line up. */
-const TAB_WIDTH = 20;
-const ENTRY_GAP = 5;
+/** The share of the cast whose names fit in one column. A longer name takes more columns. */
+const SINGLE_COLUMN_FRACTION = 0.75;
+const ENTRY_GAP = 7;
 /** A large cast's key shrinks to stay within this height. */
 const MAX_HEIGHT = 96;
 const SHRINK_FACTOR = 0.9;
@@ -40,11 +40,16 @@ export class CastKey {
   private readonly entryStamps = new Map<string, Stamp>();
   private readonly layoutsByWidth = new Map<number, KeyLayout>();
   private readonly titleStamp: Stamp;
+  private readonly columnWidth: number;
 
   constructor(private readonly stage: StageData) {
     const title = i18n.t('pdfExport.print.key').toUpperCase();
     const box = { x: 0, y: 0, width: measureText(title, printTextStyles.overline), height: ROW_HEIGHT };
     this.titleStamp = { box, marks: [drawText(title, 0, ROW_HEIGHT / 2, printTextStyles.overline)] };
+    const widths = stage.performers
+      .map((performer) => this.getEntryStamp(performer).box.width)
+      .sort((first, second) => first - second);
+    this.columnWidth = (widths[Math.floor(widths.length * SINGLE_COLUMN_FRACTION)] ?? 0) + ENTRY_GAP;
   }
 
   /** Returns the bottom of `area`, with room for the whole cast and so for any part of it. */
@@ -84,7 +89,7 @@ export class CastKey {
       const isNewRow = nextX + stamp.box.width > width;
       const x = isNewRow ? 0 : nextX;
       if (isNewRow) y += ROW_HEIGHT;
-      nextX = x + Math.ceil((stamp.box.width + ENTRY_GAP) / TAB_WIDTH) * TAB_WIDTH;
+      nextX = x + Math.ceil((stamp.box.width + ENTRY_GAP) / this.columnWidth) * this.columnWidth;
       return { stamp, x, y };
     });
   }

@@ -25,6 +25,8 @@ export interface ExportRequest {
 
 export interface ExportDocument extends PrintDocument {
   options: ExportOptions;
+  /** 1-based, or 0 if no sheet has a chart. */
+  firstChartSheetNumber: number;
   missingImageNames: string[];
   /** The charts that this kind of content leaves out whatever the range. */
   unlinkedChartCount: number;
@@ -71,7 +73,7 @@ export async function buildExportDocument(
   const source = await readExportSource(session, productionId, scriptFile);
   if (!source) return null;
   const panels = new ChartPanels(session.store, source);
-  const sheets = [
+  const sheets: PlannedSheet[] = [
     planTitleSheet(source, options, range.text),
     ...(await planContentSheets(session, source, request, panels)),
   ];
@@ -82,6 +84,7 @@ export async function buildExportDocument(
     source: script ? { path: script.path, pageCount: script.pageSizes.length } : undefined,
     drawSheets: (startIndex, endIndex) => panels.drawSheets(sheets.slice(startIndex, endIndex)),
     options,
+    firstChartSheetNumber: sheets.findIndex((sheet) => sheet.chartSlots?.length) + 1,
     missingImageNames: source.missingImageNames,
     unlinkedChartCount: countUnlinkedCharts(source, options),
   };

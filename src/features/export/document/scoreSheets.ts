@@ -23,8 +23,9 @@ import {
 } from './scoreGrid';
 
 const CHARTS_PER_BAND = 3;
+const CHART_WIDTH = 210;
 const CHART_GAP = 12;
-const MAX_CHART_HEIGHT = 205;
+const MAX_CHART_HEIGHT = 225;
 const SYSTEM_GAP = 14;
 /** The alpha, in hexadecimal, of a row's colour. */
 const TINT_ALPHA = '2e';
@@ -94,8 +95,8 @@ function placeChartBand(
   body: Box,
   panels: ChartPanels,
 ): ChartSlot[] {
-  const pitch = Math.floor((body.width + CHART_GAP) / CHARTS_PER_BAND);
-  const width = pitch - CHART_GAP;
+  const width = CHART_WIDTH;
+  const pitch = width + CHART_GAP;
   const height = Math.min(MAX_CHART_HEIGHT, panels.getHeight(width));
   let minOffset = 0;
   return links.map(({ chart, start, end }, index) => {
@@ -138,7 +139,7 @@ export function planSectionSheets(
     const keyBox = chartSlots.length > 0 ? panels.castKey.getBox(body) : undefined;
     const bookmarks = sheets.length === 0 ? [{ title: section.title }] : [];
     sheets.push({ geometry, label: section.title, bookmarks, marks: [], chartSlots, keyBox });
-    top = body.y + (chartSlots[0]?.box.height ?? 0);
+    top = body.y + (chartSlots[0] ? chartSlots[0].box.height + CHART_GAP / 2 : 0);
     bottom = body.y + body.height - (keyBox ? keyBox.height + CHART_GAP / 2 : 0);
   }
 

@@ -1,18 +1,14 @@
-import { FILES_TOPIC, getEntityTopics } from '../../../database/topics';
+import { ENTITY_TABLES } from '../../../database/entityTables';
+import { FILES_TOPIC } from '../../../database/topics';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useSession } from '../../../shared/hooks/useSession';
-import { ENTITY_TABLES } from '../../../database/entityTables';
-import type { EntityName } from '../../../domain/entities';
 import {
   buildExportDocument,
   type ExportDocument,
   type ExportRequest,
 } from '../document/buildExportDocument';
 
-const TOPICS = [
-  FILES_TOPIC,
-  ...(Object.keys(ENTITY_TABLES) as EntityName[]).flatMap((entity) => getEntityTopics(entity)),
-];
+const TOPICS = [FILES_TOPIC, ...Object.keys(ENTITY_TABLES)];
 
 /** Follows every edit of the production. Returns null if `request` is null, and undefined while it lays out. */
 export function useExportDocument(

@@ -12,7 +12,7 @@ export const PREVIEW_SHEET_COUNT = 5;
 /** Lets a run of taps or keystrokes end before printing starts. */
 const DEBOUNCE_MS = 250;
 
-type PreviewFile = { status: 'loading' | 'failed'; path: null } | { status: 'ready'; path: string };
+export type PreviewFile = { status: 'loading' | 'failed'; path: null } | { status: 'ready'; path: string };
 
 /** Prints the first sheets of `document` to a temporary PDF, so that the preview is the real output. */
 export function usePreviewFile(

@@ -4,7 +4,7 @@ import { colors, CONTENT_MAX_WIDTH, spacing } from '../../../shared/constants/th
 export const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   phoneOptions: { flex: 1 },
-  tabletOptions: { width: 380, borderRightWidth: 1, borderRightColor: colors.border },
+  tabletOptions: { width: 400, borderRightWidth: 1, borderRightColor: colors.border },
   fields: { gap: spacing.lg },
   phonePreview: { height: 270 },
   tabletPreview: { flex: 1, margin: spacing.lg, marginTop: spacing.sm },
