@@ -13,6 +13,8 @@ export interface MarginMetrics {
   bottom: number;
   gap: number;
   flagHeight: number;
+  /** Replaces `flagHeight` where flags differ in height, as when a long number wraps. */
+  getFlagHeight?: (cue: PlacedCue) => number;
   /** The "Standby" caption above a standby's flags, which follow it `gap` apart. */
   standbyCaptionHeight: number;
   noteHeight: number;
@@ -93,11 +95,14 @@ export function layOutMargins(page: PageAnnotations, metrics: MarginMetrics): Ma
   const getY = (pageFraction: number): number => metrics.pageTop + pageFraction * metrics.pageHeight;
   const getMiddleY = ({ rect }: AnchorLocation): number => getY(rect[1] + rect[3] / 2);
   const getBottomY = ({ rect }: AnchorLocation): number => getY(rect[1] + rect[3]);
+  const { getFlagHeight = (): number => metrics.flagHeight } = metrics;
   const getStandbyHeight = (standby: Standby): number =>
-    metrics.standbyCaptionHeight +
-    (metrics.areStandbysCollapsed ? 1 : standby.cues.length) * (metrics.flagHeight + metrics.gap);
+    (metrics.areStandbysCollapsed ? standby.cues.slice(0, 1) : standby.cues).reduce(
+      (height, cue) => height + getFlagHeight(cue) + metrics.gap,
+      metrics.standbyCaptionHeight,
+    );
 
-  const cues = page.cues.map((cue) => createBox(cue, getBottomY(cue.location), metrics.flagHeight));
+  const cues = page.cues.map((cue) => createBox(cue, getBottomY(cue.location), getFlagHeight(cue)));
   const standbys = page.standbys.map((standby) =>
     createBox(
       standby,

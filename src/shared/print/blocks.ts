@@ -1,4 +1,4 @@
-import type { Box } from '../../pdf/compositionTypes';
+import type { Size } from '../../domain/stage/geometry';
 import { drawText, type Mark, type TextStyle } from './marks';
 import { getLineHeight, wrapText } from './textLayout';
 
@@ -61,10 +61,10 @@ export function takeColumn(queue: Block[], maxHeight: number): Block[] {
   return queue.splice(0, count || fittingCount || 1);
 }
 
-/** Draws all of `text` from the top of `box`, at the largest size up to that of `style` at which it fits. */
-export function drawFittedText(text: string, style: TextStyle, box: Box): Mark[] {
+/** Lays out all of `text` at the largest size, up to that of `style`, at which it fits in `area`. */
+export function fitParagraph(text: string, style: TextStyle, area: Size): Block[] {
   for (let { size } = style; ; size *= SHRINK_FACTOR) {
-    const lines = createParagraph(text, { ...style, size })(box.width);
-    if (getTotalHeight(lines) <= box.height) return drawBlocks(lines, box.x, box.y);
+    const lines = createParagraph(text, { ...style, size })(area.width);
+    if (getTotalHeight(lines) <= area.height) return lines;
   }
 }

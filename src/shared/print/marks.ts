@@ -88,10 +88,6 @@ export function getRectanglePath({ x, y, width, height }: Box, cornerRadius = 0)
   );
 }
 
-export function getCircleBox(x: number, y: number, radius: number): Box {
-  return { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius };
-}
-
 export function getCirclePath(x: number, y: number, radius: number): string {
-  return getRectanglePath(getCircleBox(x, y, radius), radius);
+  return getRectanglePath({ x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius }, radius);
 }

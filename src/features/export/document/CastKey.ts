@@ -1,38 +1,66 @@
 import { getOrCreate } from '../../../domain/collections';
+import { getReadableTextColor } from '../../../domain/colors';
 import type { Performer } from '../../../domain/entities';
-import { buildPerformerShape } from '../../../domain/stage/markerShapes';
-import { getPalette } from '../../../domain/stage/palettes';
 import type { StageData } from '../../../domain/stage/stageData';
 import { i18n } from '../../../i18n';
 import type { Box } from '../../../pdf/compositionTypes';
 import {
   drawOverlayPath,
+  drawPath,
   drawStamp,
   drawText,
   getLinePath,
+  getRectanglePath,
   type Mark,
   type Stamp,
 } from '../../../shared/print/marks';
-import { printTextStyles, THIN_RULE } from '../../../shared/print/printTheme';
-import { createMarkerStamp } from '../../../shared/print/sceneStamps';
+import { printColors, printTextStyles, THIN_RULE } from '../../../shared/print/printTheme';
 import { measureText, shrinkToFit } from '../../../shared/print/textLayout';
 
-const DISC_RADIUS = 6.5;
+const LABEL_HEIGHT = 11.5;
+const LABEL_PADDING = 2;
+const LABEL_STYLE = { size: 7, isBold: true };
 const NAME_STYLE = { size: 8 };
-const NAME_OFFSET = 2 * DISC_RADIUS + 3;
-const MAX_NAME_WIDTH = 280;
-const ROW_HEIGHT = 15.5;
+const NAME_GAP = 2.5;
+const MAX_NAME_WIDTH = 265;
+const ROW_HEIGHT = 13.5;
 const TOP_PADDING = 5;
-/** The share of the cast whose names fit in one column. A longer name takes more columns. */
-const SINGLE_COLUMN_FRACTION = 0.75;
+/** A column holds entries up to this multiple of the median width. A wider entry takes more columns. */
+const MAX_COLUMN_WIDTH_RATIO = 1.3;
 const ENTRY_GAP = 7;
 /** A large cast's key shrinks to stay within this height. */
-const MAX_HEIGHT = 96;
-const SHRINK_FACTOR = 0.9;
+const MAX_HEIGHT = 116;
+const SHRINK_FACTOR = 0.95;
 
 interface KeyLayout {
   scale: number;
   height: number;
+}
+
+/** The label is as legible as the name, so its shape widens where a marker would shrink the text. */
+function createEntryStamp({ label, name, color }: Performer): Stamp {
+  const labelWidth = Math.max(LABEL_HEIGHT, measureText(label, LABEL_STYLE) + 2 * LABEL_PADDING);
+  const labelBox = { x: 0.5, y: (ROW_HEIGHT - LABEL_HEIGHT) / 2, width: labelWidth, height: LABEL_HEIGHT };
+  const nameStyle = shrinkToFit(name, NAME_STYLE, MAX_NAME_WIDTH);
+  const nameX = labelBox.x + labelWidth + NAME_GAP;
+  return {
+    box: { x: 0, y: 0, width: nameX + measureText(name, nameStyle) + 1, height: ROW_HEIGHT },
+    marks: [
+      drawPath(getRectanglePath(labelBox, LABEL_HEIGHT), {
+        fill: color,
+        stroke: printColors.textSecondary,
+        strokeWidth: 0.4,
+      }),
+      drawText(
+        label,
+        labelBox.x + labelWidth / 2,
+        ROW_HEIGHT / 2,
+        { ...LABEL_STYLE, color: getReadableTextColor(color) },
+        'middle',
+      ),
+      drawText(name, nameX, ROW_HEIGHT / 2, nameStyle),
+    ],
+  };
 }
 
 /** Names the performers of a sheet's charts, in a band of rows. */
@@ -49,7 +77,8 @@ export class CastKey {
     const widths = stage.performers
       .map((performer) => this.getEntryStamp(performer).box.width)
       .sort((first, second) => first - second);
-    this.columnWidth = (widths[Math.floor(widths.length * SINGLE_COLUMN_FRACTION)] ?? 0) + ENTRY_GAP;
+    const maxWidth = (widths[Math.floor(widths.length / 2)] ?? 0) * MAX_COLUMN_WIDTH_RATIO;
+    this.columnWidth = Math.max(0, ...widths.filter((width) => width <= maxWidth)) + ENTRY_GAP;
   }
 
   /** Returns the bottom of `area`, with room for the whole cast and so for any part of it. */
@@ -95,21 +124,6 @@ export class CastKey {
   }
 
   private getEntryStamp(performer: Performer): Stamp {
-    return getOrCreate(this.entryStamps, performer.id, () => {
-      const nameStyle = shrinkToFit(performer.name, NAME_STYLE, MAX_NAME_WIDTH);
-      const disc = buildPerformerShape(performer, DISC_RADIUS, getPalette(this.stage.plan, 'paper'));
-      return {
-        box: {
-          x: 0,
-          y: 0,
-          width: NAME_OFFSET + measureText(performer.name, nameStyle) + 1,
-          height: ROW_HEIGHT,
-        },
-        marks: [
-          drawText(performer.name, NAME_OFFSET, ROW_HEIGHT / 2, nameStyle),
-          drawStamp(createMarkerStamp(disc, new Map()), { x: DISC_RADIUS, y: ROW_HEIGHT / 2 }),
-        ],
-      };
-    });
+    return getOrCreate(this.entryStamps, performer.id, () => createEntryStamp(performer));
   }
 }

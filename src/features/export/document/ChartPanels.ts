@@ -1,20 +1,31 @@
 import type { SqlReader } from '../../../database/LocalStore';
 import { readChartContents } from '../../../database/repositories/stageData';
+import { clamp } from '../../../domain/numbers';
 import type { ChartContent } from '../../../domain/stage/stageData';
 import { i18n } from '../../../i18n';
 import type { Box } from '../../../pdf/compositionTypes';
-import { drawFittedText } from '../../../shared/print/blocks';
+import {
+  createSpacer,
+  drawBlocks,
+  fitParagraph,
+  getTotalHeight,
+  type Block,
+} from '../../../shared/print/blocks';
 import { ChartStamps } from '../../../shared/print/ChartStamps';
-import type { Mark } from '../../../shared/print/marks';
+import type { Mark, TextStyle } from '../../../shared/print/marks';
 import { printColors } from '../../../shared/print/printTheme';
 import type { Sheet } from '../../../shared/print/sheets';
+import { getLineHeight } from '../../../shared/print/textLayout';
 import { getChartCaption } from '../../../shared/stage/stageText';
 import { CastKey } from './CastKey';
 import { describeWings } from './chartCaptions';
 import type { ExportChart, ExportSource } from './exportSource';
 
-/** In points, for a panel up to `SMALL_PANEL_WIDTH` wide. Wider panels enlarge them up to `MAX_TEXT_SCALE`. */
-const CAPTION = { titleSize: 9, titleHeight: 14, detailSize: 7, detailHeight: 12, wingsHeight: 13 };
+const TITLE_STYLE = { size: 9, isBold: true };
+const DETAIL_STYLE = { size: 7, color: printColors.textSecondary };
+/** A longer caption is set smaller. The chart shrinks to make room for a second line. */
+const MAX_CAPTION_LINE_COUNT = 2;
+/** Captions grow with a panel that is wider than this. */
 const SMALL_PANEL_WIDTH = 320;
 const MAX_TEXT_SCALE = 1.45;
 
@@ -31,12 +42,13 @@ export interface PlannedSheet extends Sheet {
   keyBox?: Box;
 }
 
-function getTextScale(width: number): number {
-  return Math.min(MAX_TEXT_SCALE, Math.max(1, width / SMALL_PANEL_WIDTH));
-}
-
-function getCaptionsHeight(width: number): number {
-  return (CAPTION.titleHeight + CAPTION.detailHeight + CAPTION.wingsHeight) * getTextScale(width);
+/** Takes at least one line, so that charts with and without the caption are the same size. */
+function layOutCaption(text: string, style: TextStyle, width: number): Block[] {
+  const scaledStyle = { ...style, size: style.size * clamp(width / SMALL_PANEL_WIDTH, 1, MAX_TEXT_SCALE) };
+  const lineHeight = getLineHeight(scaledStyle);
+  const lines = fitParagraph(text, scaledStyle, { width, height: MAX_CAPTION_LINE_COUNT * lineHeight });
+  const lineCount = lines.length > 1 ? MAX_CAPTION_LINE_COUNT : 1;
+  return [...lines, createSpacer(lineCount * lineHeight - getTotalHeight(lines))];
 }
 
 /** Draws charts with their captions, and the key of each sheet that has any. */
@@ -54,7 +66,10 @@ export class ChartPanels {
 
   /** Returns the height at which the stage fills `width`. */
   getHeight(width: number): number {
-    return this.stamps.getHeight(width) + getCaptionsHeight(width);
+    const captions = [TITLE_STYLE, DETAIL_STYLE, DETAIL_STYLE].flatMap((style) =>
+      layOutCaption('', style, width),
+    );
+    return this.stamps.getHeight(width) + getTotalHeight(captions);
   }
 
   async drawSheets(sheets: readonly PlannedSheet[]): Promise<Sheet[]> {
@@ -80,24 +95,25 @@ export class ChartPanels {
   private drawPanel({ chart, detail, box }: ChartSlot, contents: Map<string, ChartContent>): Mark[] {
     const content = contents.get(chart.id)!;
     const previousPlacements = contents.get(this.getPreviousChartId(chart) ?? '')?.placements;
-    const scale = getTextScale(box.width);
-    const detailStyle = { size: CAPTION.detailSize * scale, color: printColors.textSecondary };
-    const sceneHeight = Math.min(box.height - getCaptionsHeight(box.width), this.stamps.getHeight(box.width));
-
-    const titleBox = { ...box, height: CAPTION.titleHeight * scale };
-    const detailBox = { ...box, y: titleBox.y + titleBox.height, height: CAPTION.detailHeight * scale };
-    const sceneBox = { ...box, y: detailBox.y + detailBox.height, height: Math.floor(sceneHeight) };
-    const wingsBox = { ...box, y: sceneBox.y + sceneBox.height, height: CAPTION.wingsHeight * scale };
-    return [
-      ...drawFittedText(
-        getChartCaption(i18n.t, chart),
-        { size: CAPTION.titleSize * scale, isBold: true },
-        titleBox,
-      ),
-      ...drawFittedText(detail, detailStyle, detailBox),
-      this.stamps.drawChart(sceneBox, content, previousPlacements),
-      ...drawFittedText(describeWings(this.source.stage, content.placements), detailStyle, wingsBox),
+    const above = [
+      ...layOutCaption(getChartCaption(i18n.t, chart), TITLE_STYLE, box.width),
+      ...layOutCaption(detail, DETAIL_STYLE, box.width),
     ];
+    const below = layOutCaption(
+      describeWings(this.source.stage, content.placements),
+      DETAIL_STYLE,
+      box.width,
+    );
+    const height = Math.floor(
+      Math.min(box.height - getTotalHeight([...above, ...below]), this.stamps.getHeight(box.width)),
+    );
+    const scene: Block = {
+      height,
+      draw: (x, y) => [
+        this.stamps.drawChart({ x, y, width: box.width, height }, content, previousPlacements),
+      ],
+    };
+    return drawBlocks([...above, scene, ...below], box.x, box.y);
   }
 
   private drawKey(slots: readonly ChartSlot[], box: Box, contents: Map<string, ChartContent>): Mark[] {

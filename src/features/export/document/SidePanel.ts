@@ -10,11 +10,11 @@ import type { ExportChart } from './exportSource';
 import { layOutDetails, shortenQuote } from './scriptDetails';
 
 const COLUMN_GAP = 10;
-const CHART_GAP = 4;
+const CHART_GAP = 6;
 /** The share of the first area's width that the charts take, if the page also has cues or notes. */
 const CHART_WIDTH_FRACTION = 0.63;
 /** A chart shrinks to this height, but no further, so that more fit in a column. */
-const MIN_CHART_HEIGHT = 190;
+const MIN_CHART_HEIGHT = 185;
 
 interface SidePanelOptions {
   annotations: PageAnnotations;

@@ -9,7 +9,7 @@ import { CHART_GRIDS, type ExportOptions } from './exportOptions';
 import type { ExportChart, ExportSource } from './exportSource';
 
 const COLUMN_GAP = 20;
-const ROW_GAP = 6;
+const ROW_GAP = 9;
 
 function getSheetLabel(charts: readonly ExportChart[]): string {
   const [first, last] = [charts[0]!.number, charts.at(-1)!.number];

@@ -38,16 +38,18 @@ function listChartsStartingIn(links: readonly ChartOnCounts[], { start, end }: C
   return links.filter((link) => start <= link.start && link.start <= end);
 }
 
-/** Breaks between bars, before the counts exceed the sheet or the charts exceed one band. */
+/** A system ends before its counts exceed the sheet, or before further charts would overfill its band. */
+function canExtendSystem(system: ScoreSystem, bar: CountRange, links: readonly ChartOnCounts[]): boolean {
+  const chartCounts = [system, bar].map((range) => listChartsStartingIn(links, range).length);
+  const doChartsFit = chartCounts.includes(0) || chartCounts[0]! + chartCounts[1]! <= CHARTS_PER_BAND;
+  return bar.end - system.start < COUNTS_PER_SYSTEM && doChartsFit;
+}
+
 function listSystems({ timeline }: SectionContent, links: readonly ChartOnCounts[]): ScoreSystem[] {
   const systems: ScoreSystem[] = [];
   for (const bar of timeline.bars) {
     const system = systems.at(-1);
-    const canExtend =
-      system !== undefined &&
-      bar.end - system.start < COUNTS_PER_SYSTEM &&
-      listChartsStartingIn(links, { start: system.start, end: bar.end }).length <= CHARTS_PER_BAND;
-    if (canExtend) {
+    if (system && canExtendSystem(system, bar, links)) {
       system.bars.push(bar);
       system.end = bar.end;
     } else {

@@ -1,14 +1,4 @@
-import { getOrCreate } from '../../../domain/collections';
-import {
-  drawPath,
-  drawStamp,
-  drawText,
-  getCircleBox,
-  getCirclePath,
-  getRectanglePath,
-  type Mark,
-  type Stamp,
-} from '../../../shared/print/marks';
+import { drawPath, drawText, getCirclePath, getRectanglePath, type Mark } from '../../../shared/print/marks';
 import { printColors } from '../../../shared/print/printTheme';
 import { shrinkToFit } from '../../../shared/print/textLayout';
 
@@ -18,28 +8,17 @@ export const CHART_BADGE_WIDTH = 17;
 const NUMBER_STYLE = { size: 7.5, isBold: true };
 const NUMBER_PADDING = 3;
 
-const noteStamps = new Map<number, Stamp>();
-
-function createNoteStamp(number: number): Stamp {
-  const outline = getCirclePath(0, 0, BADGE_HEIGHT / 2);
+/** A filled circle. */
+export function drawNoteBadge(number: number, centerX: number, centerY: number): Mark[] {
   const style = shrinkToFit(
     String(number),
     { ...NUMBER_STYLE, color: printColors.paper },
     BADGE_HEIGHT - NUMBER_PADDING,
   );
-  return {
-    box: getCircleBox(0, 0, BADGE_HEIGHT / 2),
-    outline,
-    marks: [drawPath(outline, { fill: printColors.accent }), drawText(String(number), 0, 0, style, 'middle')],
-  };
-}
-
-/** A filled circle. It is a stamp, so that it can lie on the script page. */
-export function drawNoteBadge(number: number, centerX: number, centerY: number): Mark {
-  return drawStamp(
-    getOrCreate(noteStamps, number, () => createNoteStamp(number)),
-    { x: centerX, y: centerY },
-  );
+  return [
+    drawPath(getCirclePath(centerX, centerY, BADGE_HEIGHT / 2), { fill: printColors.accent }),
+    drawText(String(number), centerX, centerY, style, 'middle'),
+  ];
 }
 
 /** An outlined rectangle, which differs from a note's badge in greyscale too. */

@@ -16,6 +16,8 @@ import { BADGE_HEIGHT, drawNoteBadge } from './scriptBadges';
 import { getFlagOptions } from './scriptMargins';
 
 const ENTRY_GAP = 6;
+/** An entry of up to this many lines moves to the next column whole. */
+const MAX_UNBROKEN_LINE_COUNT = 8;
 const HEADING_GAP = 3;
 const NOTE_INDENT = BADGE_HEIGHT + 4;
 /** In points at the secondary size. The words are on the script page in full. */
@@ -32,8 +34,12 @@ export function createWarning(isShown: boolean, key: 'duplicate' | 'needsReview'
 function layOutEntry(contents: Content[], width: number): Block[] {
   const blocks = contents.flatMap((content) => content(width));
   const lastBlock = blocks.pop()!;
+  const isShort = blocks.length < MAX_UNBROKEN_LINE_COUNT;
   // The gap belongs to the last line, so that no column starts with it.
-  return [...blocks, { ...lastBlock, height: lastBlock.height + ENTRY_GAP, keepsWithNext: false }];
+  return [
+    ...(isShort ? keepWithNext(blocks) : blocks),
+    { ...lastBlock, height: lastBlock.height + ENTRY_GAP, keepsWithNext: false },
+  ];
 }
 
 function layOutCue(cue: PlacedCue, width: number): Block[] {
@@ -66,10 +72,10 @@ function layOutNote(note: PlacedNote, width: number): Block[] {
     createWarning(note.location.needsReview, 'needsReview'),
   ];
   return layOutEntry(contents, width - NOTE_INDENT).map((line, index) => ({
-    height: line.height,
+    ...line,
     draw: (x, y) => [
       ...line.draw(x + NOTE_INDENT, y),
-      ...(index === 0 ? [drawNoteBadge(note.number, x + BADGE_HEIGHT / 2, y + BADGE_HEIGHT / 2)] : []),
+      ...(index === 0 ? drawNoteBadge(note.number, x + BADGE_HEIGHT / 2, y + BADGE_HEIGHT / 2) : []),
     ],
   }));
 }

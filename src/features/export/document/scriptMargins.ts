@@ -1,5 +1,5 @@
+import type { AnchorLocation } from '../../../domain/anchors/anchorLocations';
 import type { MarginMetrics } from '../../../domain/anchors/marginLayout';
-import { splitIntoChunks } from '../../../domain/collections';
 import type { PlacedCue } from '../../../domain/cues/callingOrder';
 import type { PageAnnotations } from '../../../domain/cues/scriptAnnotations';
 import type { Standby } from '../../../domain/cues/standbys';
@@ -22,77 +22,90 @@ export function layOutGoFlag(cue: PlacedCue): PrintedFlag {
   return layOutCueFlag(cue, FLAG_COLUMN_WIDTH, getFlagOptions(cue));
 }
 
-export function layOutStandbyFlag(cue: PlacedCue, standby: Standby): PrintedFlag {
-  return layOutCueFlag(cue, FLAG_COLUMN_WIDTH, {
-    call: 'standby',
-    hasWarning: standby.location?.needsReview,
-  });
+/** No taller than the cue's go flag, whose room it gets. */
+export function layOutStandbyFlag(cue: PlacedCue): PrintedFlag {
+  return layOutCueFlag(cue, FLAG_COLUMN_WIDTH, { call: 'standby' });
 }
 
-/** Every flag of the page gets the room of the tallest. */
-export function getMarginMetrics(
-  { cues, standbys }: PageAnnotations,
-  pageBox: Box,
-  body: Box,
-): MarginMetrics {
-  const flags = [
-    ...cues.map(layOutGoFlag),
-    ...standbys.flatMap((standby) => standby.cues.map((cue) => layOutStandbyFlag(cue, standby))),
-  ];
+export function getFlagHeight(cue: PlacedCue): number {
+  return layOutGoFlag(cue).height;
+}
+
+export function getMarginMetrics(pageBox: Box, body: Box): MarginMetrics {
   return {
     pageTop: pageBox.y,
     pageHeight: pageBox.height,
     top: body.y,
     bottom: body.y + body.height,
     gap: GAP,
-    flagHeight: Math.max(0, ...flags.map((flag) => flag.height)),
+    flagHeight: 0,
+    getFlagHeight,
+    hasOneRightColumn: true,
     standbyCaptionHeight: STANDBY_CAPTION_HEIGHT,
     noteHeight: BADGE_HEIGHT,
     chartHeight: BADGE_HEIGHT,
   };
 }
 
-/** Divides a page's annotations, in reading order, among as many copies of the page as its margins need. */
-export function splitCrowdedPage(page: PageAnnotations, metrics: MarginMetrics): PageAnnotations[] {
-  const copies: PageAnnotations[] = [];
-  const getCopy = (index: number): PageAnnotations =>
-    (copies[index] ??= { cues: [], standbys: [], notes: [], chartLinks: [] });
-  getCopy(0);
+/** Groups `items`, in order, so that no group is taller than `maxHeight`. */
+function groupByHeight<Item>(
+  items: readonly Item[],
+  getHeight: (item: Item) => number,
+  maxHeight: number,
+): Item[][] {
+  const groups: Item[][] = [];
+  let usedHeight = Infinity;
+  for (const item of items) {
+    if (usedHeight + getHeight(item) > maxHeight) {
+      groups.push([]);
+      usedHeight = 0;
+    }
+    usedHeight += getHeight(item);
+    groups.at(-1)!.push(item);
+  }
+  return groups;
+}
 
-  const marginHeight = metrics.bottom - metrics.top;
-  const flagPitch = metrics.flagHeight + GAP;
-  const captionPitch = STANDBY_CAPTION_HEIGHT + GAP;
+function getFlagPitch(item: PlacedCue | Standby): number {
+  if (!('cues' in item)) return getFlagHeight(item) + GAP;
+  return item.cues.reduce((height, cue) => height + getFlagPitch(cue), STANDBY_CAPTION_HEIGHT + GAP);
+}
+
+type MarginItem = Standby | { location: AnchorLocation };
+
+function compareTops(first: MarginItem, second: MarginItem): number {
+  const getTop = (item: MarginItem): number => ('top' in item ? item.top : item.location.rect[1]);
+  return getTop(first) - getTop(second);
+}
+
+/** Divides a page's annotations, in reading order, among as many copies of the page as its margins need. */
+export function splitCrowdedPage(page: PageAnnotations, { top, bottom }: MarginMetrics): PageAnnotations[] {
+  const marginHeight = bottom - top;
   const standbyParts = page.standbys.flatMap((standby) =>
-    splitIntoChunks(standby.cues, Math.floor((marginHeight - captionPitch) / flagPitch)).map((cues) => ({
+    groupByHeight(standby.cues, getFlagPitch, marginHeight - STANDBY_CAPTION_HEIGHT - GAP).map((cues) => ({
       ...standby,
       cues,
     })),
   );
-  const flagGroups = [
-    ...standbyParts.map((item) => ({
-      item,
-      top: item.top,
-      height: captionPitch + item.cues.length * flagPitch,
-    })),
-    ...page.cues.map((item) => ({ item, top: item.location.rect[1], height: flagPitch })),
-  ].sort((first, second) => first.top - second.top);
-
-  let copyIndex = 0;
-  let usedHeight = 0;
-  for (const { item, height } of flagGroups) {
-    if (usedHeight + height > marginHeight) {
-      copyIndex++;
-      usedHeight = 0;
-    }
-    usedHeight += height;
-    if ('cues' in item) getCopy(copyIndex).standbys.push(item);
-    else getCopy(copyIndex).cues.push(item);
-  }
-
-  const badgeCount = Math.floor(marginHeight / (BADGE_HEIGHT + GAP));
-  splitIntoChunks(page.notes, badgeCount).forEach((notes, index) => getCopy(index).notes.push(...notes));
-  splitIntoChunks(page.chartLinks, badgeCount).forEach((links, index) =>
-    getCopy(index).chartLinks.push(...links),
+  const flagGroups = groupByHeight(
+    [...standbyParts, ...page.cues].sort(compareTops),
+    getFlagPitch,
+    marginHeight,
   );
-  return copies;
+  const badgeGroups = groupByHeight(
+    [...page.notes, ...page.chartLinks].sort(compareTops),
+    () => BADGE_HEIGHT + GAP,
+    marginHeight,
+  );
+
+  return Array.from({ length: Math.max(1, flagGroups.length, badgeGroups.length) }, (_, index) => {
+    const items = new Set<MarginItem>([...(flagGroups[index] ?? []), ...(badgeGroups[index] ?? [])]);
+    const isOnCopy = (item: MarginItem): boolean => items.has(item);
+    return {
+      standbys: standbyParts.filter(isOnCopy),
+      cues: page.cues.filter(isOnCopy),
+      notes: page.notes.filter(isOnCopy),
+      chartLinks: page.chartLinks.filter(isOnCopy),
+    };
+  });
 }

@@ -15,13 +15,13 @@ import {
   type Mark,
 } from '../../../shared/print/marks';
 import { printColors, printTextStyles, THIN_RULE } from '../../../shared/print/printTheme';
-import { BADGE_HEIGHT, CHART_BADGE_WIDTH, drawChartBadge, drawNoteBadge } from './scriptBadges';
-import { layOutGoFlag, layOutStandbyFlag } from './scriptMargins';
+import { CHART_BADGE_WIDTH, drawChartBadge, drawNoteBadge } from './scriptBadges';
+import { getFlagHeight, layOutGoFlag, layOutStandbyFlag } from './scriptMargins';
 
 /** Between the flags and the page. A leader line bends here to reach a flag that was moved. */
 export const FLAG_GAP = 6;
-/** To the right of the page, for the numbers of linked charts. */
-export const CHART_BADGE_COLUMN_WIDTH = CHART_BADGE_WIDTH + 3;
+/** To the right of the page, for the numbers of notes and linked charts. */
+export const BADGE_COLUMN_WIDTH = CHART_BADGE_WIDTH + 3;
 
 const LINE_WIDTH = 0.6;
 const HIGHLIGHT_PADDING = 0.8;
@@ -80,16 +80,18 @@ function drawStandby(
   metrics: MarginMetrics,
 ): Mark[] {
   const right = pageBox.x - FLAG_GAP;
-  const caption = i18n.t('pdfExport.print.standby').toUpperCase();
+  const caption = i18n
+    .t(standby.location?.needsReview ? 'pdfExport.print.standbyNeedsReview' : 'pdfExport.print.standby')
+    .toUpperCase();
   const marks: Mark[] = [
     drawText(caption, right, top + metrics.standbyCaptionHeight / 2 + 1, printTextStyles.overline, 'end'),
   ];
-  standby.cues.forEach((cue, index) => {
-    const flag = layOutStandbyFlag(cue, standby);
-    const flagTop =
-      top + metrics.standbyCaptionHeight + metrics.gap + index * (metrics.flagHeight + metrics.gap);
+  let flagTop = top + metrics.standbyCaptionHeight + metrics.gap;
+  for (const cue of standby.cues) {
+    const flag = layOutStandbyFlag(cue);
     marks.push(...flag.draw(right - flag.width, flagTop));
-  });
+    flagTop += getFlagHeight(cue) + metrics.gap;
+  }
   if (!standby.location) return marks;
   const style = { stroke: printColors.textSecondary, dash: DASH };
   return [
@@ -107,24 +109,20 @@ export function drawScriptPage(
   metrics: MarginMetrics,
 ): Mark[] {
   const layout = layOutMargins(annotations, metrics);
-  const pageRight = pageBox.x + pageBox.width;
+  const badgeX = pageBox.x + pageBox.width + BADGE_COLUMN_WIDTH - CHART_BADGE_WIDTH / 2;
   return [
     { kind: 'sourcePage', page, box: pageBox },
     drawOverlayPath(getRectanglePath(pageBox), THIN_RULE),
     ...layout.chartLinks.flatMap(({ item, top, height }) => [
       drawHighlight(item.location, pageBox, { stroke: printColors.textSecondary }),
-      ...drawChartBadge(
-        item.chartNumber,
-        pageRight + CHART_BADGE_COLUMN_WIDTH - CHART_BADGE_WIDTH / 2,
-        top + height / 2,
-      ),
+      ...drawChartBadge(item.chartNumber, badgeX, top + height / 2),
     ]),
     ...layout.notes.flatMap(({ item, top, height }) => [
       drawHighlight(item.location, pageBox, {
         stroke: printColors.accent,
         fill: printColors.accent + NOTE_TINT_ALPHA,
       }),
-      drawNoteBadge(item.number, pageRight - BADGE_HEIGHT / 2 - 2, top + height / 2),
+      ...drawNoteBadge(item.number, badgeX, top + height / 2),
     ]),
     ...layout.standbys.flatMap((box) => drawStandby(box, pageBox, metrics)),
     ...layout.cues.flatMap((box) => drawCue(box, pageBox)),

@@ -16,7 +16,7 @@ import type { ChartPanels, PlannedSheet } from './ChartPanels';
 import type { ExportOptions } from './exportOptions';
 import type { ExportSource } from './exportSource';
 import { FLAG_COLUMN_WIDTH, getMarginMetrics, splitCrowdedPage } from './scriptMargins';
-import { CHART_BADGE_COLUMN_WIDTH, drawScriptPage, FLAG_GAP } from './scriptPage';
+import { BADGE_COLUMN_WIDTH, drawScriptPage, FLAG_GAP } from './scriptPage';
 import { SidePanel } from './SidePanel';
 
 /** On a landscape sheet, the least room for charts and texts beside the script. */
@@ -50,7 +50,7 @@ export function getFacingGeometries(paperSize: PaperSize): [left: SheetGeometry,
 function getPageBox({ width, height }: PageSize, body: Box, reservedWidth: number): Box {
   const offset = FLAG_COLUMN_WIDTH + FLAG_GAP;
   const scale = Math.min(
-    (body.width - offset - CHART_BADGE_COLUMN_WIDTH - reservedWidth) / width,
+    (body.width - offset - BADGE_COLUMN_WIDTH - reservedWidth) / width,
     body.height / height,
   );
   return { x: body.x + offset, y: body.y, width: width * scale, height: height * scale };
@@ -72,9 +72,9 @@ function planLandscapeSheets(
   const geometry = getSheetGeometry(paperSize, 'landscape');
   const { body } = geometry;
   const pageBox = getPageBox(size, body, SIDE_GAP + MIN_SIDE_WIDTH);
-  const metrics = getMarginMetrics(annotations, pageBox, body);
+  const metrics = getMarginMetrics(pageBox, body);
   const sideWidth = Math.floor(
-    body.x + body.width - (pageBox.x + pageBox.width + CHART_BADGE_COLUMN_WIDTH + SIDE_GAP),
+    body.x + body.width - (pageBox.x + pageBox.width + BADGE_COLUMN_WIDTH + SIDE_GAP),
   );
   const sideArea = { ...body, x: body.x + body.width - sideWidth, width: sideWidth };
   const sidePanel = new SidePanel({ annotations, metrics, width: sideWidth, ...chartSource });
@@ -95,7 +95,7 @@ function planFacingSheets(
 ): SheetContent[] {
   const [left, right] = getFacingGeometries(paperSize);
   const pageBox = getPageBox(size, left.body, 0);
-  const metrics = getMarginMetrics(annotations, pageBox, left.body);
+  const metrics = getMarginMetrics(pageBox, left.body);
   const sidePanel = new SidePanel({ annotations, metrics, width: right.body.width, ...chartSource });
   const fillSheet = (geometry: SheetGeometry): SheetContent =>
     sidePanel.isEmpty
@@ -128,17 +128,28 @@ export function planScriptSheets(
   panels: ChartPanels,
 ): PlannedSheet[] {
   const planSheets = scriptLayout === 'facing' ? planFacingSheets : planLandscapeSheets;
-  const sheetsPerPage = scriptLayout === 'facing' ? 2 : 1;
+  const sheetsPerPart = scriptLayout === 'facing' ? 2 : 1;
   return pages.flatMap((page) => {
     const filtered = filterPageAnnotations(getPageAnnotations(scriptAnnotations, page), cueTypes);
     const annotations = includesNotes ? filtered : { ...filtered, notes: [] };
     const label = i18n.t('pdfExport.print.page', { label: getPageLabel(scriptFile, page) });
-    return planSheets({ page, size: pageSizes[page - 1]!, annotations }, paperSize, { charts, panels }).map(
-      (sheet, index) => ({
+    const sheets = planSheets({ page, size: pageSizes[page - 1]!, annotations }, paperSize, {
+      charts,
+      panels,
+    });
+    const partCount = sheets.length / sheetsPerPart;
+    return sheets.map((sheet, index) => {
+      // The first part says that more follow, so that a caller does not turn past their cues.
+      const partLabel = i18n.t('pdfExport.print.part', {
+        label,
+        part: Math.floor(index / sheetsPerPart) + 1,
+        partCount,
+      });
+      return {
         ...sheet,
-        label: index < sheetsPerPage ? label : i18n.t('pdfExport.print.continued', { label }),
+        label: partCount === 1 ? label : partLabel,
         bookmarks: index === 0 ? getBookmarks(label, annotations) : [],
-      }),
-    );
+      };
+    });
   });
 }

@@ -4,7 +4,7 @@ import {
   createParagraph,
   createSpacer,
   drawBlocks,
-  drawFittedText,
+  fitParagraph,
   type Block,
 } from '../../../shared/print/blocks';
 import { layOutCueFlag, type FlagOptions } from '../../../shared/print/cueFlags';
@@ -61,12 +61,11 @@ function layOutFact([label, value]: [string, string], width: number): Block {
     height: FACT.height,
     draw: (x, y) => [
       drawText(label.toUpperCase(), x, y + 6, overline),
-      ...drawFittedText(value, body, {
-        x: x + FACT.labelWidth,
+      ...drawBlocks(
+        fitParagraph(value, body, { width: width - FACT.labelWidth, height: FACT.height }),
+        x + FACT.labelWidth,
         y,
-        width: width - FACT.labelWidth,
-        height: FACT.height,
-      }),
+      ),
     ],
   };
 }
@@ -87,7 +86,7 @@ function layOutLegend(isScript: boolean, width: number): Block[] {
     ['standby', drawFlag({ call: 'standby' })],
     ['autoFollow', drawFlag({ call: 'autoFollow' })],
     ['warning', drawFlag({ hasWarning: true })],
-    ['note', (x: number, y: number) => [drawNoteBadge(1, x + BADGE_HEIGHT / 2, y)]],
+    ['note', (x: number, y: number) => drawNoteBadge(1, x + BADGE_HEIGHT / 2, y)],
     ['chart', (x: number, y: number) => drawChartBadge(1, x + CHART_BADGE_WIDTH / 2, y)],
   ] as const;
   const outlineStyle = { stroke: printColors.textSecondary, strokeWidth: 0.8, dash: [1.5, 2.2] };
@@ -134,7 +133,11 @@ export function planTitleSheet(source: ExportSource, options: ExportOptions, ran
     marks: [
       drawSpikeMark(x, top),
       drawText(i18n.t(`pdfExport.print.titles.${options.content}`), x, titleY - 12, SUBTITLE_STYLE),
-      ...drawFittedText(source.production.title, TITLE_STYLE, { x, y: titleY, width, height: TITLE_HEIGHT }),
+      ...drawBlocks(
+        fitParagraph(source.production.title, TITLE_STYLE, { width, height: TITLE_HEIGHT }),
+        x,
+        titleY,
+      ),
       drawPath(getLinePath(x, ruleY, x + width, ruleY), STRONG_RULE),
       ...columns.flatMap((blocks, index) => drawBlocks(blocks, x + index * columnWidth, ruleY + 22)),
     ],
