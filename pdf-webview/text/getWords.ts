@@ -17,7 +17,8 @@ export async function getWords({
   return runWithDocument(path, 'text', async (document) => {
     const pages: PageWord[][] = [];
     for (let page = firstPage; page <= Math.min(lastPage, document.numPages); page++) {
-      pages.push(await runWithPage(document, page, getPageWords));
+      // One damaged page must not cost the whole script its search.
+      pages.push(await runWithPage(document, page, getPageWords).catch(() => []));
     }
     return pages;
   });

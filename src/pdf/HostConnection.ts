@@ -7,13 +7,15 @@ import { RpcChannel, type CallOptions } from './RpcChannel';
 
 /** A WebView that owes an answer and sends nothing for this long is treated as dead. */
 export const SILENCE_TIMEOUT_MS = 90_000;
+/** The timeout is counted in ticks, so that the time for which the app is suspended counts as one tick. */
+const SILENCE_TICK_COUNT = 9;
 
 /** The app's connection to one WebView process. Messages sent before its page loads are held until then. */
 export class HostConnection implements PdfHostListener {
   private readonly channel: RpcChannel<PdfMethods, FileMethods>;
   private heldMessages: string[] = [];
   private postToHost: ((message: string) => void) | null = null;
-  private silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  private silenceTimer: ReturnType<typeof setInterval> | undefined;
   private isClosed = false;
 
   constructor(
@@ -63,9 +65,11 @@ export class HostConnection implements PdfHostListener {
   }
 
   private restartSilenceTimer(): void {
-    clearTimeout(this.silenceTimer);
-    if (this.channel.hasPendingCalls) {
-      this.silenceTimer = setTimeout(() => this.onTerminate(), SILENCE_TIMEOUT_MS);
-    }
+    clearInterval(this.silenceTimer);
+    if (!this.channel.hasPendingCalls) return;
+    let tickCount = 0;
+    this.silenceTimer = setInterval(() => {
+      if (++tickCount === SILENCE_TICK_COUNT) this.onTerminate();
+    }, SILENCE_TIMEOUT_MS / SILENCE_TICK_COUNT);
   }
 }

@@ -6,7 +6,6 @@ import { createCheckpoint } from '../../domain/anchors/relocation/timeSlices';
 import { groupBy } from '../../domain/collections';
 import type { PageWord } from '../../domain/pdfPages';
 import type { PdfClient } from '../../pdf/PdfClient';
-import { getPdfErrorCode } from '../../pdf/PdfError';
 import type { ImportedScript } from '../../shared/pdf/useScriptImport';
 import type { Session } from '../../sync/Session';
 
@@ -17,8 +16,12 @@ export interface ReplacementPlan {
   movedCount: number;
   reviewCount: number;
   orphanCount: number;
-  /** False if the new draft is a scan. */
-  hasText: boolean;
+  /** The likely reason if most anchors were not found. */
+  mismatchCause: 'oldDraftMissing' | 'oldDraftIsScan' | 'newDraftIsScan' | 'differentText';
+}
+
+function hasText(pages: PageWord[][]): boolean {
+  return pages.some((words) => words.length > 0);
 }
 
 /** Works out where each anchor in use would be in the imported draft. It saves nothing. */
@@ -42,25 +45,20 @@ export async function planReplacement(
 
   let readCount = 0;
   async function readPages(pdfPath: string | null, pageCount: number): Promise<PageWord[][]> {
+    const firstFraction = readCount++ / (sourcesByDraft.size + 1);
     const onProgress = (fraction: number): void =>
-      reportProgress((readCount + fraction) / (sourcesByDraft.size + 1));
-    const pagesWithoutText = Array.from({ length: pageCount }, () => []);
-    try {
-      return pdfPath === null
-        ? pagesWithoutText
-        : await pdf.getAllWords(pdfPath, pageCount, { signal, onProgress });
-    } catch (error) {
-      // A draft whose text cannot be read is treated like a scan.
-      if (getPdfErrorCode(error) === 'unreadable') return pagesWithoutText;
-      throw error;
-    } finally {
-      readCount++;
-    }
+      reportProgress(firstFraction + fraction / (sourcesByDraft.size + 1));
+    // A draft that is not on this device is treated like a scan.
+    if (pdfPath === null) return Array.from({ length: pageCount }, () => []);
+    return pdf.getAllWords(pdfPath, pageCount, { signal, onProgress });
   }
 
   const newPages = sourcesByDraft.size === 0 ? [] : await readPages(path, scriptFile.pageCount);
   const checkpoint = createCheckpoint(signal);
   const locations: AnchorLocation[] = [];
+  let mismatchCause: ReplacementPlan['mismatchCause'] = hasText(newPages)
+    ? 'differentText'
+    : 'newDraftIsScan';
   for (const { scriptFile: oldFile, isLocal } of drafts) {
     const oldLocations = sourcesByDraft.get(oldFile.id)?.map((source) => source.location);
     if (!oldLocations) continue;
@@ -68,6 +66,7 @@ export async function planReplacement(
       isLocal ? files.getPath(productionId, oldFile.fileKey) : null,
       oldFile.pageCount,
     );
+    if (!hasText(oldPages)) mismatchCause = isLocal ? 'oldDraftIsScan' : 'oldDraftMissing';
     locations.push(...(await relocateAnchors({ locations: oldLocations, oldPages, newPages }, checkpoint)));
   }
 
@@ -78,6 +77,6 @@ export async function planReplacement(
     movedCount: locations.length - reviewCount,
     reviewCount,
     orphanCount: anchors.length - locations.length,
-    hasText: newPages.some((words) => words.length > 0),
+    mismatchCause,
   };
 }

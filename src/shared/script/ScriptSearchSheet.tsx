@@ -20,9 +20,9 @@ import type { ScriptNavigation } from './useScriptNavigation';
 import { MAX_PHRASE_MATCH_COUNT, useScriptSearch, type SearchResult } from './useScriptSearch';
 
 interface ScriptSearchSheetProps {
-  script: OpenScript;
+  script: Pick<OpenScript, 'path' | 'scriptFile'>;
   annotations: ScriptAnnotations;
-  navigation: ScriptNavigation;
+  navigation: Pick<ScriptNavigation, 'goToPage' | 'goToSelection'>;
   /** Called when the chosen result is words of the script, so that they can be marked. */
   onFindPhrase: (selection: PageSelection) => void;
   onClose: () => void;

@@ -27,7 +27,7 @@ export type TextStatus = 'loading' | 'failed' | 'empty' | 'ready';
 
 /** Pages and cues are found at once. Words follow when the script's text has been read. */
 export function useScriptSearch(
-  { path, scriptFile }: OpenScript,
+  { path, scriptFile }: Pick<OpenScript, 'path' | 'scriptFile'>,
   annotations: ScriptAnnotations,
   typedQuery: string,
 ): { results: SearchResult[]; textStatus: TextStatus } {

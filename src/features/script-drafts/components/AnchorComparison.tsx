@@ -17,12 +17,16 @@ import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useStoredFile } from '../../../shared/hooks/useStoredFile';
 import { usePageWords } from '../../../shared/pdf/usePdfQueries';
 import type { Highlight } from '../../../shared/script/PageHighlight';
+import { ScriptSearchSheet } from '../../../shared/script/ScriptSearchSheet';
+import { useScriptAnnotations } from '../../../shared/script/useScriptAnnotations';
 import { getAttachmentText, getOriginalQuote } from '../describeReviewItem';
 import { styles } from '../styles/anchorReviewStyles';
 import { AnchorAttachments } from './AnchorAttachments';
 import { DraftPage } from './DraftPage';
 import { DraftPane } from './DraftPane';
-import { DraftSearchSheet } from './DraftSearchSheet';
+
+/** In a lower window, such as a phone on its side, the pages need the room. */
+const MIN_HEIGHT_FOR_HINT = 500;
 
 interface AnchorComparisonProps {
   productionId: string;
@@ -56,21 +60,22 @@ export function AnchorComparison({
   const canEdit = useCanEdit(productionId);
   const { width, height } = useWindowDimensions();
   const isSideBySide = useIsTablet() || width > height;
+  const isShort = height < MIN_HEIGHT_FOR_HINT;
   const [view, setView] = useState({
     page: location?.page ?? Math.min(source?.location.page ?? 1, currentFile.pageCount),
     focusY: location ? getCenterY(location) : 0,
   });
   const [selection, setSelection] = useState<PageSelection | null>(null);
   const [isSearching, setIsSearching] = useState(false);
-  const words = usePageWords(useStoredFile(productionId, currentFile.fileKey).path, view.page).data ?? [];
+  const { path } = useStoredFile(productionId, currentFile.fileKey);
+  const words = usePageWords(path, view.page).data ?? [];
+  const annotations = useScriptAnnotations(productionId, currentFile.id);
   const visibleLocation = location?.page === view.page ? location : null;
   const quote = getOriginalQuote(item);
 
-  function showPage(page: number, newSelection: PageSelection | null = null): void {
-    const focus = newSelection ?? (location?.page === page ? location : null);
-    setView({ page, focusY: focus ? getCenterY(focus) : 0 });
-    setSelection(canEdit ? newSelection : null);
-    setIsSearching(false);
+  function showPage(page: number, focus: ScriptSelection | null = location): void {
+    setView({ page, focusY: focus?.page === page ? getCenterY(focus) : 0 });
+    setSelection(null);
   }
 
   function confirmPlacement(): void {
@@ -128,7 +133,8 @@ export function AnchorComparison({
               <IconButton
                 icon="search"
                 size={20}
-                label={t('scriptDrafts.search.title')}
+                label={t('scriptDrafts.review.search')}
+                isDisabled={path === null}
                 onPress={() => setIsSearching(true)}
               />
               <IconButton
@@ -156,6 +162,11 @@ export function AnchorComparison({
           />
         </DraftPane>
       </View>
+      {canEdit && !isShort && (
+        <AppText variant="secondary" isCentered style={styles.hint}>
+          {t('scriptDrafts.review.selectionHint')}
+        </AppText>
+      )}
       {(canEdit || onSkip) && (
         <BottomBar style={styles.buttonRow}>
           {onSkip && (
@@ -163,7 +174,7 @@ export function AnchorComparison({
               variant="secondary"
               label={t(canEdit ? 'scriptDrafts.review.skip' : 'scriptDrafts.review.next')}
               onPress={onSkip}
-              style={!canEdit && styles.mainButton}
+              style={canEdit ? styles.skipButton : styles.mainButton}
             />
           )}
           {canEdit && (
@@ -176,12 +187,12 @@ export function AnchorComparison({
           )}
         </BottomBar>
       )}
-      {isSearching && (
-        <DraftSearchSheet
-          productionId={productionId}
-          scriptFile={currentFile}
-          initialQuery={quote}
-          onChoose={showPage}
+      {isSearching && path !== null && annotations && (
+        <ScriptSearchSheet
+          script={{ path, scriptFile: currentFile }}
+          annotations={annotations}
+          navigation={{ goToPage: showPage, goToSelection: (target) => showPage(target.page, target) }}
+          onFindPhrase={(phrase) => setSelection(canEdit ? phrase : null)}
           onClose={() => setIsSearching(false)}
         />
       )}

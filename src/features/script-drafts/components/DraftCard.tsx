@@ -50,7 +50,7 @@ export function DraftCard({ productionId, scriptFile, onOpenMenu }: DraftCardPro
       <DraftHeading
         path={path}
         fileName={fileName}
-        details={`${t('scriptDrafts.pageCount', { count: pageCount })} · ${new Date(uploadedAt).toLocaleString(undefined, DATE_FORMAT)}`}
+        details={`${t('scriptDrafts.pageCount', { count: pageCount })}\n${new Date(uploadedAt).toLocaleString(undefined, DATE_FORMAT)}`}
         trailing={
           onOpenMenu && (
             <IconButton

@@ -94,7 +94,6 @@ const styles = StyleSheet.create({
     flex: 1,
     justifyContent: 'center',
     overflow: 'hidden',
-    backgroundColor: colors.surface,
     borderRadius: radii.sm,
   },
   spinner: { padding: spacing.lg },

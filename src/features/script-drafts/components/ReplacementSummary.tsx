@@ -27,7 +27,7 @@ export function ReplacementSummary({
   onCancel,
 }: ReplacementSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { scriptFile, movedCount, reviewCount, orphanCount, hasText } = plan;
+  const { scriptFile, movedCount, reviewCount, orphanCount, mismatchCause } = plan;
   const hasAnchors = movedCount + reviewCount + orphanCount > 0;
   const isMostlyUnmatched = movedCount < reviewCount + orphanCount;
   return (
@@ -44,7 +44,7 @@ export function ReplacementSummary({
           <Notice
             icon="warning"
             tone="warning"
-            message={t(hasText ? 'scriptDrafts.summary.fewMatches' : 'scriptDrafts.summary.noText')}
+            message={t(`scriptDrafts.summary.mismatchCauses.${mismatchCause}`)}
           />
         )}
         {hasAnchors && (

@@ -35,5 +35,7 @@ export const styles = StyleSheet.create({
   panesSideBySide: { flexDirection: 'row' },
   missingSource: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   buttonRow: { flexDirection: 'row', alignItems: 'center' },
+  skipButton: { minWidth: 2 * TOUCH_TARGET },
+  hint: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   mainButton: { flex: 1 },
 });

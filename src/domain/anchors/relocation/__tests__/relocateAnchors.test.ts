@@ -137,3 +137,15 @@ test('rejects once it is aborted', async () => {
     relocateAnchors({ locations: [], oldPages: pages, newPages: pages }, checkpoint),
   ).rejects.toThrow('aborted');
 });
+
+test('shows an anchor that now runs on to the next column by its first part', async () => {
+  const [leftColumn, rightColumn] = [
+    `${'\n'.repeat(30)}TOBIAS\nNobody has lit that lamp`,
+    `${' '.repeat(33)}since the winter the ferry stopped.`,
+  ];
+  const newPages = [[...layOutWords(leftColumn), ...layOutWords(rightColumn)]];
+  const input = { locations: [findAnchor([LAMP], 'lamp since')], oldPages: [layOutWords(LAMP)], newPages };
+  expect(await relocateAnchors(input, async () => {})).toEqual([
+    { ...findAnchor([leftColumn], 'lamp'), quoteText: 'lamp since' },
+  ]);
+});
