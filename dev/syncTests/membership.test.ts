@@ -103,6 +103,12 @@ test('a removal wipes the production and counts the unsaved actions', async () =
   ]);
 });
 
+test('an edit after a wipe is refused on the device', async () => {
+  await removeEditor();
+  await editor.syncRows();
+  await expect(addPerformer(editor, productionId, 'Added')).rejects.toThrow('not on this device');
+});
+
 test('a removal deletes the files and the cached pages', async () => {
   const { fileStorage } = editor.adapters;
   const { files } = editor.session;

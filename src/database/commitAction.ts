@@ -15,6 +15,7 @@ import {
 import { getRole } from './syncStates';
 import { getVisibilityTopic } from './topics';
 import type { UndoDirection, UndoScope } from './UndoHistory';
+import { countRows } from './visibleRows';
 
 /** One thing that the user did: one undo step, and one change in "Pending n changes". */
 export interface Action {
@@ -30,15 +31,24 @@ export class ReadOnlyError extends Error {
   override readonly name = 'ReadOnlyError';
 }
 
+async function assertEditable(transaction: Transaction, { productionId, changes }: Action): Promise<void> {
+  if ((await getRole(transaction, productionId)) === 'viewer') {
+    throw new ReadOnlyError(`cannot edit production ${productionId} with role viewer`);
+  }
+  // A screen can still be open when its production is wiped.
+  const isCreated = changes.some(({ entity, op }) => entity === 'production' && op === 'create');
+  if (!isCreated && (await countRows(transaction, 'production', productionId)) === 0) {
+    throw new Error(`cannot edit production ${productionId}: it is not on this device`);
+  }
+}
+
 /** Writes the rows and queues their changes. Returns the changes that reverse them. */
 async function writeAction(
   transaction: Transaction,
   { productionId, changes }: Action,
   { deviceTime, isUndoStep }: { deviceTime: number; isUndoStep: boolean },
 ): Promise<RowChange[]> {
-  if ((await getRole(transaction, productionId)) === 'viewer') {
-    throw new ReadOnlyError(`cannot edit production ${productionId} with role viewer`);
-  }
+  await assertEditable(transaction, { productionId, changes });
   const clockOffset = await readSetting<number>(transaction, ACCOUNT_SCOPE, SERVER_CLOCK_OFFSET_KEY);
   const serverTime = deviceTime + (clockOffset ?? 0);
   const rowsByEntity = new Map<EntityName, Map<string, StoredRow>>();

@@ -72,6 +72,6 @@ export class Puller {
   private async startPrefetch(query: PageQuery, signal: AbortSignal): Promise<void> {
     this.prefetch = { query, response: this.fetchPage(query, signal).catch(() => null) };
     // Lets the request leave, and the screen draw, between parsing a page and storing it.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
   }
 }

@@ -99,7 +99,7 @@ export class SyncEngine {
     this.isStarted = false;
     for (const unsubscribe of this.unsubscribeCallbacks.splice(0)) unsubscribe();
     this.updateRealtime();
-    await Promise.all([this.syncTask, ...this.transferTasks].map((task) => task.cancel()));
+    await this.cancelTasks();
   }
 
   /** Pushes and pulls, even if the engine is stopped or the device reports no network. Rejects on failure. */
@@ -155,6 +155,10 @@ export class SyncEngine {
     return () => void this.noticeListeners.delete(listener);
   }
 
+  private async cancelTasks(): Promise<void> {
+    await Promise.all([this.syncTask, ...this.transferTasks].map((task) => task.cancel()));
+  }
+
   private emitNotice(notice: SyncNotice): void {
     if (notice.type === 'productionWiped' && this.leftProductionIds.has(notice.productionId)) return;
     for (const listener of this.noticeListeners) listener(notice);
@@ -174,8 +178,7 @@ export class SyncEngine {
 
   private handlePulledPage({ hasMore, productionIds, firstPullProgress }: PullOutcome): void {
     const hasPulled = this.status.getState().hasPulled || !hasMore;
-    this.hasNetwork = true;
-    this.status.setState({ isOnline: true, failure: null, hasPulled, firstPullProgress });
+    this.status.setState({ isOnline: this.hasNetwork, failure: null, hasPulled, firstPullProgress });
     if (hasMore) return;
     this.updateRealtime();
     this.realtime.joinRooms(productionIds);
@@ -189,8 +192,12 @@ export class SyncEngine {
   }
 
   private handleNetworkChange(hasNetwork: boolean): void {
-    this.hasNetwork = hasNetwork;
-    if (!hasNetwork) this.status.setState({ isOnline: false });
+    if (hasNetwork !== this.hasNetwork) {
+      this.hasNetwork = hasNetwork;
+      this.status.setState({ isOnline: hasNetwork });
+      // A request on a lost network would hold up the next one until its timeout.
+      if (!hasNetwork) void this.cancelTasks();
+    }
     this.updateRealtime();
     this.cycle.requirePull();
     for (const task of [this.syncTask, ...this.transferTasks]) task.restart();

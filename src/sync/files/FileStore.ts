@@ -44,8 +44,9 @@ export class FileStore {
     sourcePath: string;
   }): Promise<string> {
     const fileKey = createId();
-    await this.storage.move(sourcePath, this.getPath(productionId, fileKey));
+    // The record comes first, so that `deleteUnusedFiles` finds the file of an interrupted import.
     await writeFileColumn(this.store, { productionId, fileKey }, 'is_local', 1);
+    await this.storage.move(sourcePath, this.getPath(productionId, fileKey));
     return fileKey;
   }
 
