@@ -47,6 +47,11 @@ export class Finger {
     await this.lift();
   }
 
+  /** Sent without waiting between the touches, so that a busy machine cannot turn it into two taps. */
+  async doubleTap(point: ScreenPoint): Promise<void> {
+    await Promise.all([this.press(point), this.lift(), this.press(point), this.lift()]);
+  }
+
   private async dispatch(
     type: 'touchStart' | 'touchMove' | 'touchEnd',
     points: ScreenPoint[],

@@ -20,6 +20,7 @@ export const callingScript = {
     returnToCue: 'Show this cue in the script',
     onOtherPage: 'On page {{label}}',
     then: 'Then',
+    later: 'Later',
     follows: 'Auto',
     standbyText: 'S/B: {{text}}',
     lastCue: 'Last cue of the show',

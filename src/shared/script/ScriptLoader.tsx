@@ -1,12 +1,13 @@
 import { Fragment, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getTypeSize, getTypicalPage } from '../../domain/anchors/pageCrop';
 import type { ScriptAnnotations } from '../../domain/cues/scriptAnnotations';
 import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useDisplayedScript } from '../pdf/useDisplayedScript';
-import { usePdfInfo } from '../pdf/usePdfQueries';
+import { usePageWords, usePdfInfo } from '../pdf/usePdfQueries';
 import { MissingScript } from './MissingScript';
 import type { OpenScript } from './openScript';
 import { PendingScript } from './PendingScript';
@@ -39,6 +40,12 @@ export function ScriptLoader({
   const pdfInfo = usePdfInfo(path);
   const pageSizes = pdfInfo.data?.pageSizes;
   const crop = useScriptCrop(path, scriptFile?.pageCount ?? 0).data;
+  const typicalPage = getTypicalPage(scriptFile?.pageCount ?? 0);
+  const typicalWords = usePageWords(path, typicalPage);
+  const typeSize =
+    pageSizes && !typicalWords.isPending
+      ? getTypeSize(typicalWords.data ?? [], pageSizes[typicalPage - 1]!)
+      : null;
   const annotations = useScriptAnnotations(
     productionId,
     draft === undefined ? undefined : (scriptFile?.id ?? null),
@@ -46,10 +53,10 @@ export function ScriptLoader({
 
   const script = useMemo(
     () =>
-      scriptFile && path && pageSizes && crop
-        ? { productionId, scriptFile, path, pageSizes, crop, isPreviousDraft }
+      scriptFile && path && pageSizes && crop && typeSize
+        ? { productionId, scriptFile, path, pageSizes, crop, typeSize, isPreviousDraft }
         : null,
-    [productionId, scriptFile, path, pageSizes, crop, isPreviousDraft],
+    [productionId, scriptFile, path, pageSizes, crop, typeSize, isPreviousDraft],
   );
   if (script && annotations && !isWaiting)
     return <Fragment key={script.scriptFile.id}>{children(script, annotations)}</Fragment>;

@@ -15,7 +15,7 @@ import { createPageGesture, type SelectionListener } from './selectionGestures';
 import { SelectionHandle } from './SelectionHandle';
 
 /** The colour of a page rendered with the `dark` variant. */
-export const DARK_PAGE_COLOR = '#000000';
+const DARK_PAGE_COLOR = '#000000';
 
 interface ScriptPageViewProps {
   path: string;
@@ -110,6 +110,7 @@ export function ScriptPageView({
           )}
         </View>
       </GestureDetector>
+      {isDark && <View style={styles.darkOutline} />}
       {!image.data && (
         <View style={styles.placeholder}>
           <AppText
@@ -143,6 +144,14 @@ export function ScriptPageView({
 const styles = StyleSheet.create({
   paper: { flex: 1, overflow: 'hidden', borderRadius: 4, backgroundColor: colors.paper },
   darkPaper: { backgroundColor: DARK_PAGE_COLOR },
+  darkOutline: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: 4,
+    pointerEvents: 'none',
+  },
   image: { position: 'absolute', top: 0, pointerEvents: 'none' },
   placeholder: {
     position: 'absolute',

@@ -1,10 +1,11 @@
 import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
-import { getPageFrame } from '../../domain/anchors/pageCrop';
+import { getPageFrame, getTypicalPage } from '../../domain/anchors/pageCrop';
 import type { PageSelection } from '../../domain/anchors/wordSelection';
 import { getPageAnnotations, type PageAnnotations } from '../../domain/cues/scriptAnnotations';
 import type { Standby } from '../../domain/cues/standbys';
 import type { Point, Size } from '../../domain/stage/geometry';
+import { useIsTablet } from '../hooks/useIsTablet';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { usePagePrefetch } from '../pdf/usePdfQueries';
 import { MeasuredArea } from '../stage/MeasuredArea';
@@ -71,20 +72,23 @@ function MeasuredScriptPages({
 }: ScriptPagesProps & { size: Size }): ReactElement {
   const verticalRef = useRef<ScrollView>(null);
   const horizontalRef = useRef<ScrollView>(null);
-  const typicalPageSize = script.pageSizes[Math.floor(script.pageSizes.length / 2)]!;
+  const typicalPageSize = script.pageSizes[getTypicalPage(script.pageSizes.length) - 1]!;
   const textWidth = typicalPageSize.width * script.crop.width;
+  const { typeSize } = script;
+  const deviceChartStyle = useIsTablet() ? 'full' : 'thumbnail';
+  const largestChartStyle = isShowMode ? 'tab' : deviceChartStyle;
 
   const getColumns = (zoom: number): ScriptColumns =>
-    getScriptColumns(size.width, textWidth, zoom, !isShowMode);
+    getScriptColumns({ viewWidth: size.width, textWidth, typeSize, largestChartStyle }, zoom);
   const { zoom, ...horizontal } = useScriptZoom(horizontalRef, size.width, getColumns);
   const columns = useMemo(
-    () => getScriptColumns(size.width, textWidth, zoom, !isShowMode),
-    [size.width, textWidth, zoom, isShowMode],
+    () => getScriptColumns({ viewWidth: size.width, textWidth, typeSize, largestChartStyle }, zoom),
+    [size.width, textWidth, typeSize, largestChartStyle, zoom],
   );
   const rows = useMemo(() => buildPageRows(script, pages, columns), [script, pages, columns]);
   const vertical = useScriptScroll(verticalRef, {
     rows,
-    viewHeight: size.height,
+    viewSize: size,
     initialPosition,
     onPositionChange,
   });

@@ -12,6 +12,8 @@ export interface OpenScript {
   path: string;
   pageSizes: PageSize[];
   crop: PageCrop;
+  /** In PDF points. */
+  typeSize: number;
   /** The current draft has not reached this device yet. */
   isPreviousDraft: boolean;
 }

@@ -1,8 +1,9 @@
 import { getCueFlagHeight, type CueFlagSize } from './CueFlag';
 import { THUMBNAIL_ASPECT_RATIO } from '../stage/ChartThumbnail';
 
-/** How the right margin shows a linked chart: by its number, as a thumbnail, or in full. */
-export type ChartStyle = 'tab' | 'thumbnail' | 'full';
+/** How the right margin shows a linked chart: in full, as a thumbnail, or by its number. */
+const CHART_STYLES = ['full', 'thumbnail', 'tab'] as const;
+type ChartStyle = (typeof CHART_STYLES)[number];
 
 /** The widths of a page's row from left to right, in points. */
 export interface ScriptColumns {
@@ -29,9 +30,11 @@ const TAB_HEIGHT = 28;
 const NOTE_BADGE_HEIGHT = 24;
 const NOTE_CARD_HEIGHT = 48;
 const FULL_CHART_ASPECT_RATIO = 0.9;
-/** View points per PDF point: 12 pt type is then shown at about 10 pt, and at 17 pt. */
-const MIN_READABLE_SCALE = 0.8;
-const MAX_SCALE = 1.4;
+/** The range of sizes, in view points, at which the script's type is shown where there is a choice. */
+const MIN_READABLE_TYPE_SIZE = 9;
+const MAX_TYPE_SIZE = 18;
+/** However large the type, a view that is wide enough shows the paper at this scale. */
+const MIN_SCALE_LIMIT = 1;
 
 function getChartHeight(chartStyle: ChartStyle, sideWidth: number): number {
   if (chartStyle === 'tab') return TAB_HEIGHT;
@@ -39,15 +42,21 @@ function getChartHeight(chartStyle: ChartStyle, sideWidth: number): number {
   return Math.round((sideWidth - 2 * SIDE_PADDING) * aspectRatio) + CHART_CAPTION_HEIGHT;
 }
 
+interface ColumnConstraints {
+  viewWidth: number;
+  /** The cropped page's width and the size of its type, in PDF points. */
+  textWidth: number;
+  typeSize: number;
+  largestChartStyle: ChartStyle;
+}
+
 /**
- * Gives the right margin the largest style that leaves the text readable. `textWidth` is the cropped
- * page's width in PDF points. Zooming widens the paper alone, and the row then scrolls sideways.
+ * Gives the right margin the largest style that leaves the text readable. Zooming widens the paper
+ * alone, and the row then scrolls sideways.
  */
 export function getScriptColumns(
-  viewWidth: number,
-  textWidth: number,
+  { viewWidth, textWidth, typeSize, largestChartStyle }: ColumnConstraints,
   zoom: number,
-  hasCharts: boolean,
 ): ScriptColumns {
   const isWide = viewWidth >= WIDE_VIEW_WIDTH;
   const flagSize = isWide ? 'medium' : 'small';
@@ -55,15 +64,13 @@ export function getScriptColumns(
   const gutterWidth = isWide ? 16 : 7;
   const freeWidth = viewWidth - flagWidth - gutterWidth;
 
-  const sides: { chartStyle: ChartStyle; sideWidth: number }[] = [
-    { chartStyle: 'full', sideWidth: 290 },
-    { chartStyle: 'thumbnail', sideWidth: isWide ? 116 : 56 },
-  ];
-  const { chartStyle, sideWidth } = sides.find(
-    (side) => hasCharts && freeWidth - side.sideWidth >= textWidth * MIN_READABLE_SCALE,
-  ) ?? { chartStyle: 'tab', sideWidth: TAB_SIDE_WIDTH };
-
-  const paperWidth = Math.round(Math.min(freeWidth - sideWidth, textWidth * MAX_SCALE) * zoom);
+  const sideWidths = { full: 290, thumbnail: isWide ? 116 : 56, tab: TAB_SIDE_WIDTH };
+  const minPaperWidth = (textWidth * MIN_READABLE_TYPE_SIZE) / typeSize;
+  const maxPaperWidth = textWidth * Math.max(MAX_TYPE_SIZE / typeSize, MIN_SCALE_LIMIT);
+  const allowedStyles = CHART_STYLES.slice(CHART_STYLES.indexOf(largestChartStyle));
+  const chartStyle = allowedStyles.find((style) => freeWidth - sideWidths[style] >= minPaperWidth) ?? 'tab';
+  const sideWidth = sideWidths[chartStyle];
+  const paperWidth = Math.round(Math.min(freeWidth - sideWidth, maxPaperWidth) * zoom);
   return {
     inset: Math.max(0, (freeWidth - sideWidth - paperWidth) / 2),
     flagWidth,

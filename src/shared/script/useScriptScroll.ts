@@ -1,6 +1,7 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import { clamp } from '../../domain/numbers';
+import type { Size } from '../../domain/stage/geometry';
 import { findPageAtY, toContentY, toScriptOffset, type PageRow } from './pageRows';
 
 /** A point of the script, and how far down the view it is shown. */
@@ -20,7 +21,7 @@ const END_PADDING = 0.6;
 
 interface ScriptScrollOptions {
   rows: PageRow[];
-  viewHeight: number;
+  viewSize: Size;
   initialPosition: ScrollPosition;
   onPositionChange: (position: ScrollPosition) => void;
 }
@@ -44,8 +45,9 @@ interface ScriptScroll {
  */
 export function useScriptScroll(
   scrollRef: RefObject<ScrollView | null>,
-  { rows, viewHeight, initialPosition, onPositionChange }: ScriptScrollOptions,
+  { rows, viewSize, initialPosition, onPositionChange }: ScriptScrollOptions,
 ): ScriptScroll {
+  const viewHeight = viewSize.height;
   const lastRow = rows.at(-1)!;
   const contentHeight = Math.round(lastRow.top + lastRow.height + viewHeight * END_PADDING);
   const getScrollY = ({ scriptOffset, viewFraction }: ScrollPosition): number =>
@@ -60,7 +62,7 @@ export function useScriptScroll(
   const [firstPage, setFirstPage] = useState(() => getFirstPage(getScrollY(initialPosition)));
   const [lastPage, setLastPage] = useState(() => getLastPage(getScrollY(initialPosition)));
   const positionRef = useRef(initialPosition);
-  const positionViewHeightRef = useRef(viewHeight);
+  const positionViewSizeRef = useRef(viewSize);
   const scrollYRef = useRef(0);
 
   function recordScrollY(scrollY: number): void {
@@ -72,7 +74,7 @@ export function useScriptScroll(
   function pinViewY(viewY: number): void {
     const scriptOffset = toScriptOffset(rows, scrollYRef.current + viewY);
     positionRef.current = { scriptOffset, viewFraction: toViewY(scriptOffset) / viewHeight };
-    positionViewHeightRef.current = viewHeight;
+    positionViewSizeRef.current = viewSize;
   }
 
   function toViewY(scriptOffset: number): number {
@@ -80,9 +82,10 @@ export function useScriptScroll(
   }
 
   function restorePosition(): void {
-    // The distance from the top is kept, so that the text stays still when a bar below it changes height.
+    // The text stays still when a bar below it changes height, and keeps its fraction of the view in a rotation.
     const { scriptOffset, viewFraction } = positionRef.current;
-    const viewY = Math.min(viewFraction * positionViewHeightRef.current, viewHeight);
+    const isSameWidth = positionViewSizeRef.current.width === viewSize.width;
+    const viewY = viewFraction * (isSameWidth ? positionViewSizeRef.current.height : viewHeight);
     const scrollY = getScrollY({ scriptOffset, viewFraction: viewY / viewHeight });
     recordScrollY(scrollY);
     scrollRef.current?.scrollTo({ y: scrollY, animated: false });
@@ -90,7 +93,7 @@ export function useScriptScroll(
 
   function scrollToPosition(position: ScrollPosition): void {
     positionRef.current = position;
-    positionViewHeightRef.current = viewHeight;
+    positionViewSizeRef.current = viewSize;
     restorePosition();
     onPositionChange(position);
   }

@@ -10,9 +10,11 @@ import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
 import type { ShowRun } from '../hooks/useShowRun';
+import { LaterCalls } from './LaterCalls';
 import { NextCall } from './NextCall';
 import { SHOW_COLORS } from './showColors';
 
+const LATER_CALL_COUNT = 8;
 const BUTTON_HEIGHT = 60;
 /** The panel keeps this height for most calls, so that the page above it stays still. */
 const CALL_MIN_HEIGHT = 112;
@@ -80,8 +82,17 @@ export function ShowPanel({
         { paddingBottom: bottom + spacing.md },
       ]}
     >
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.call}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.call, isSidePane && styles.sideCall]}
+      >
         {renderCall()}
+        {isSidePane && (
+          <LaterCalls
+            scriptFile={scriptFile}
+            calls={calls.slice(callIndex + 2, callIndex + 2 + LATER_CALL_COUNT)}
+          />
+        )}
       </ScrollView>
       <View style={styles.buttons}>
         <Touchable
@@ -119,6 +130,7 @@ const styles = StyleSheet.create({
   bottomPanel: { maxHeight: '50%', borderTopWidth: 1 },
   sidePanel: { width: '38%', maxWidth: 380, borderLeftWidth: 1 },
   call: { flexGrow: 1, minHeight: CALL_MIN_HEIGHT, justifyContent: 'flex-end', paddingVertical: spacing.md },
+  sideCall: { justifyContent: 'flex-start', gap: spacing.lg },
   restartButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { PageSelection } from '../../../domain/anchors/wordSelection';
 import { listAllCues, type ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
 import type { Standby } from '../../../domain/cues/standbys';
@@ -9,6 +9,7 @@ import type { RootStackParams } from '../../../shared/navigation/routes';
 import type { MarginItem, OpenScript } from '../../../shared/script/openScript';
 import type { SelectionListener } from '../../../shared/script/selectionGestures';
 import type { ScriptNavigation } from '../../../shared/script/useScriptNavigation';
+import { dismissToast } from '../../../shared/utils/toasts';
 import type { PlacementRequest, ScriptSheet } from '../types';
 import { useCueQueue, type CueQueue } from './useCueQueue';
 import { useScriptEdits } from './useScriptEdits';
@@ -59,6 +60,12 @@ export function useScriptEditor(
     initialCueIds: params.placeCueIds,
     showLocation: goToSelection,
   });
+  // A toast's Undo reverses the latest step, so the toast goes before another step can be taken.
+  const isStartingEdit = sheet !== null || cueQueue.queue !== null;
+  useEffect(() => {
+    if (isStartingEdit) dismissToast();
+  }, [isStartingEdit]);
+
   const placement = canEdit ? requestedPlacement : null;
   const queue = canEdit ? cueQueue.queue : null;
 
