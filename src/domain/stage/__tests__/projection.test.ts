@@ -1,0 +1,100 @@
+import fc from 'fast-check';
+import { sampleArc } from '../arcs';
+import { getDistance, rotatePoint } from '../geometry';
+import { getFloorRect } from '../planScene';
+import { applyZoom, fitStage, NO_ZOOM, toScreenPoint, toStagePoint, updateZoom } from '../projection';
+import { near, PROJECTION, STAGE } from './stageFixtures';
+
+const SEEDED = { seed: 4 };
+
+const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
+const anyPoint = fc.record({ x: between(-100, 100), y: between(-100, 100) });
+const anyStage = fc.record({ stageWidth: between(1, 200), stageDepth: between(1, 200) });
+const anyCanvas = fc.record({ width: between(100, 1400), height: between(100, 1400) });
+const anyZoom = fc.record({ x: between(-3000, 0), y: between(-3000, 0), scale: between(1, 8) });
+const anyProjection = fc
+  .tuple(anyStage, anyCanvas, fc.boolean())
+  .map(([stage, canvas, isPerformerView]) => fitStage(stage, canvas, { isPerformerView }));
+
+test('a stage point survives the trip to the screen and back, under any zoom and view', () => {
+  fc.assert(
+    fc.property(anyProjection, anyZoom, anyPoint, (fitted, zoom, point) => {
+      const projection = applyZoom(fitted, zoom);
+      expect(toStagePoint(toScreenPoint(point, projection), projection)).toEqual(near(point.x, point.y));
+    }),
+    SEEDED,
+  );
+});
+
+test('a zoomed projection agrees with transforming the fitted canvas', () => {
+  fc.assert(
+    fc.property(anyProjection, anyZoom, anyPoint, (fitted, zoom, point) => {
+      const { x, y } = toScreenPoint(point, fitted);
+      expect(toScreenPoint(point, applyZoom(fitted, zoom))).toEqual(
+        near(x * zoom.scale + zoom.x, y * zoom.scale + zoom.y),
+      );
+    }),
+    SEEDED,
+  );
+});
+
+test('the whole floor fits on the canvas', () => {
+  fc.assert(
+    fc.property(anyProjection, (projection) => {
+      const { x, y, width, height } = getFloorRect(projection);
+      expect(Math.min(x, y, projection.width - x - width, projection.height - y - height)).toBeGreaterThan(0);
+    }),
+    SEEDED,
+  );
+});
+
+test('performer’s view is the audience’s turned 180° about the centre of the canvas', () => {
+  fc.assert(
+    fc.property(anyStage, anyCanvas, anyPoint, (stage, canvas, point) => {
+      const { x, y } = toScreenPoint(point, fitStage(stage, canvas));
+      const turned = toScreenPoint(point, fitStage(stage, canvas, { isPerformerView: true }));
+      expect(turned).toEqual(near(canvas.width - x, canvas.height - y));
+    }),
+    SEEDED,
+  );
+});
+
+test('stage left is on the right of the screen, and upstage is above', () => {
+  const center = toScreenPoint({ x: 0, y: STAGE.plan.stageDepth / 2 }, PROJECTION);
+  expect(toScreenPoint({ x: 1, y: 5 }, PROJECTION)).toEqual({ x: center.x + 40, y: center.y - 40 });
+});
+
+test('a pinch keeps the stage point between the fingers still', () => {
+  fc.assert(
+    fc.property(anyProjection, between(0, 1), between(0, 1), between(1, 20), (fitted, left, top, factor) => {
+      const focus = { x: left * fitted.width, y: top * fitted.height };
+      const { x, y } = toStagePoint(focus, fitted);
+      const zoom = updateZoom(NO_ZOOM, fitted, focus, focus, factor);
+      expect(toStagePoint(focus, applyZoom(fitted, zoom))).toEqual(near(x, y));
+    }),
+    SEEDED,
+  );
+});
+
+test('zooming fully out fits the stage again', () => {
+  fc.assert(
+    fc.property(anyCanvas, anyZoom, anyPoint, (canvas, zoom, focus) => {
+      expect(updateZoom(zoom, canvas, focus, focus, 0)).toEqual({ ...near(0, 0), scale: 1 });
+    }),
+    SEEDED,
+  );
+});
+
+test('a rotation is reversed by its negative', () => {
+  fc.assert(
+    fc.property(anyPoint, between(-360, 360), (point, degrees) => {
+      expect(rotatePoint(rotatePoint(point, degrees), -degrees)).toEqual(near(point.x, point.y));
+    }),
+    SEEDED,
+  );
+});
+
+test.each([1, -1])('an arc bulges to the side of its middle point (%i)', (side) => {
+  const points = sampleArc({ x: -1, y: 0 }, { x: 0, y: side }, { x: 1, y: 0 });
+  expect(Math.min(...points.map((point) => getDistance(point, { x: 0, y: side })))).toBeCloseTo(0);
+});

@@ -1,0 +1,136 @@
+import fc from 'fast-check';
+import { IDLE_TOUCH_STATE, reduceTouchInput, type TouchInput, type TouchOutput } from '../touchTracker';
+
+const finger = (id: number, x: number, time = 0): TouchInput => ({
+  type: 'down',
+  id,
+  point: { x, y: 0 },
+  isPen: false,
+  time,
+});
+const pen = (id: number, x: number, time = 0): TouchInput => ({
+  type: 'down',
+  id,
+  point: { x, y: 0 },
+  isPen: true,
+  time,
+});
+const move = (id: number, x: number): TouchInput => ({ type: 'move', id, point: { x, y: 0 } });
+const lift = (id: number, time = 0): TouchInput => ({ type: 'up', id, time });
+const PRESSURE: TouchInput = { type: 'pressure', pressure: 0.8 };
+
+function track(inputs: TouchInput[], acceptsFinger = true): TouchOutput[] {
+  let state = IDLE_TOUCH_STATE;
+  return inputs.flatMap((input) => {
+    const transition = reduceTouchInput(state, input, () => acceptsFinger);
+    state = transition.state;
+    return transition.outputs;
+  });
+}
+
+/** For example "start 10": the type, and the x of a tool event. */
+function summarize(outputs: TouchOutput[]): string[] {
+  return outputs.map((output) => ('point' in output ? `${output.type} ${output.point.x}` : output.type));
+}
+
+test('a finger that the tool accepts drives it', () => {
+  expect(summarize(track([finger(0, 10), move(0, 50), lift(0)]))).toEqual(['start 10', 'move 50', 'end 50']);
+});
+
+test('a finger that the tool declines pans', () => {
+  expect(track([finger(0, 10), move(0, 50), lift(0)], false)).toEqual([
+    { type: 'navigate', from: { x: 10, y: 0 }, to: { x: 50, y: 0 }, scaleFactor: 1 },
+  ]);
+});
+
+test('a finger that trembles is a tap', () => {
+  expect(summarize(track([finger(0, 10), move(0, 12), lift(0)]))).toEqual(['start 10', 'end 10', 'tap 10']);
+});
+
+test('a second finger cancels the tool and pinches', () => {
+  expect(track([finger(0, 0), finger(1, 100), move(1, 200)]).slice(1)).toMatchObject([
+    { type: 'cancel' },
+    { type: 'navigate', from: { x: 50 }, to: { x: 100 }, scaleFactor: 2 },
+  ]);
+});
+
+test('the finger that remains after a pinch does not draw', () => {
+  expect(summarize(track([finger(0, 0), finger(1, 100), lift(1), move(0, 50), lift(0)])).slice(2)).toEqual([
+    'navigate',
+  ]);
+});
+
+test('a pen drives the tool where a finger would pan, with its pressure', () => {
+  expect(track([pen(0, 10), PRESSURE, move(0, 50)], false).at(-1)).toMatchObject({
+    type: 'move',
+    isPen: true,
+    pressure: 0.8,
+  });
+});
+
+test('a palm that lands after the pen is ignored, even once the pen has lifted', () => {
+  const inputs = [
+    pen(0, 10),
+    finger(1, 200),
+    move(1, 260),
+    move(0, 50),
+    lift(0),
+    PRESSURE,
+    move(1, 300),
+    lift(1),
+  ];
+  expect(summarize(track(inputs))).toEqual(['start 10', 'move 50', 'end 50']);
+});
+
+test('a palm that lands before the pen is undone when the pen reports pressure', () => {
+  const inputs = [
+    finger(0, 200),
+    finger(1, 10),
+    move(0, 220),
+    PRESSURE,
+    move(1, 50),
+    move(0, 260),
+    lift(1),
+    lift(0),
+  ];
+  expect(summarize(track(inputs))).toEqual([
+    'start 200',
+    'cancel 200',
+    'navigate',
+    'revertNavigation',
+    'start 10',
+    'move 50',
+    'end 50',
+  ]);
+});
+
+test('the pen draws again beside a palm that stays down', () => {
+  const inputs = [pen(0, 10), finger(1, 200), lift(0), finger(0, 70, 5000), PRESSURE, move(0, 90)];
+  expect(summarize(track(inputs)).slice(-2)).toEqual(['start 70', 'move 90']);
+});
+
+test('a hand that brushes the screen as the pen lifts is ignored', () => {
+  const inputs = [pen(0, 10), move(0, 50), lift(0, 1000), finger(0, 200, 1100), move(0, 260), lift(0)];
+  expect(summarize(track(inputs))).toEqual(['start 10', 'move 50', 'end 50']);
+});
+
+test('every start is closed exactly once, whatever the touches', () => {
+  const id = fc.integer({ min: 0, max: 2 });
+  const anyInput = fc.oneof(
+    fc
+      .tuple(id, fc.boolean(), fc.nat(2000))
+      .map(([pointerId, isPen, time]) => [lift(pointerId, time), (isPen ? pen : finger)(pointerId, 0, time)]),
+    fc.tuple(id, fc.nat(300)).map(([pointerId, x]) => [move(pointerId, x)]),
+    id.map((pointerId) => [lift(pointerId)]),
+    fc.constant([PRESSURE]),
+  );
+  fc.assert(
+    fc.property(fc.array(anyInput, { maxLength: 30 }), (inputs) => {
+      const types = track([...inputs.flat(), { type: 'cancel' }])
+        .map(({ type }) => type)
+        .filter((type) => ['start', 'move', 'end', 'cancel'].includes(type));
+      expect(types.join('')).toMatch(/^(start(move)*(end|cancel))*$/);
+    }),
+    { seed: 4, numRuns: 500 },
+  );
+});
