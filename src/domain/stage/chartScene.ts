@@ -87,7 +87,7 @@ export function buildMarkerParts(
   const disc = { shape: buildPerformerShape(subject, markerRadius, palette), rotation: 0 };
   if (facing === null) return [disc];
   const tip = buildFacingShape(subject.color, markerRadius, palette);
-  return [{ shape: tip, rotation: toScreenAngle(facing, projection) }, disc];
+  return [disc, { shape: tip, rotation: toScreenAngle(facing, projection) }];
 }
 
 /** Returns one path of circles per colour. */

@@ -6,7 +6,7 @@ import { normalizeDegrees, type Size } from './geometry';
 import type { Palette } from './palettes';
 import {
   buildCirclePath,
-  buildPolygonPath,
+  buildPolylinePath,
   buildRectPath,
   buildText,
   CHARACTER_WIDTH,
@@ -39,7 +39,7 @@ export function getMarkerRadius(
   performerCount: number,
 ): number {
   const areaSide = Math.sqrt(stageWidth * stageDepth) * scale;
-  const radius = Math.min(0.046 * areaSide, (0.3 * areaSide) / Math.sqrt(Math.max(1, performerCount)));
+  const radius = Math.min(0.043 * areaSide, (0.3 * areaSide) / Math.sqrt(Math.max(1, performerCount)));
   return Math.round(clamp(radius, MIN_RADIUS, MAX_RADIUS));
 }
 
@@ -64,14 +64,13 @@ export function buildPerformerShape(performer: Performer, radius: number, palett
   };
 }
 
-/** The tip that shows where a performer faces. Unrotated, it points down the screen. */
+/** The tip that shows where a performer faces. Unrotated, it points down the screen. Its open side covers the disc's edge. */
 export function buildFacingShape(color: string, radius: number, palette: Palette): MarkerShape {
-  const corners = [
-    { x: -0.55 * radius, y: 0.7 * radius },
-    { x: 0.55 * radius, y: 0.7 * radius },
+  const path = buildPolylinePath([
+    { x: -0.5 * radius, y: 0.86 * radius },
     { x: 0, y: 1.5 * radius },
-  ];
-  const path = buildPolygonPath(corners);
+    { x: 0.5 * radius, y: 0.86 * radius },
+  ]);
   return {
     key: `facing:${color}`,
     width: 3 * radius + 2,

@@ -43,7 +43,7 @@ function PlaybackCanvas({
 
   const lastIndex = Math.max(0, getTransitionCount(chartIds.length) - 1);
   const liveIndex = useDerivedValue(() => clamp(Math.floor(progress.get()), 0, lastIndex));
-  const [currentIndex, setCurrentIndex] = useState(() => liveIndex.get());
+  const [currentIndex, setCurrentIndex] = useState<number | null>(null);
   useAnimatedReaction(
     () => liveIndex.get(),
     (index) => scheduleOnRN(setCurrentIndex, index),
@@ -60,7 +60,7 @@ function PlaybackCanvas({
     return posesBySubjectId;
   });
 
-  const routes = transitions[currentIndex] ?? {};
+  const routes = (currentIndex !== null && transitions[currentIndex]) || {};
   const paths = stage.performers.flatMap(({ id, color }): PathPrimitive[] => {
     if (!routes[id]?.followsStroke) return [];
     const path = buildPolylinePath(routes[id].points.map((point) => toScreenPoint(point, projection)));

@@ -37,6 +37,7 @@ export const PlanLayer = memo(function PlanLayer({
         {!backdrop && scene.backdrop && (
           <SceneImageView
             productionId={productionId}
+            hasPlaceholder={projection.detail === 'full'}
             image={{ ...scene.backdrop, x: scene.backdrop.x - x, y: scene.backdrop.y - y }}
           />
         )}

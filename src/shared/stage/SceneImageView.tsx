@@ -15,9 +15,11 @@ const MIN_PLACEHOLDER_TEXT_WIDTH = 140;
 export function SceneImageView({
   productionId,
   image,
+  hasPlaceholder = true,
 }: {
   productionId: string;
   image: SceneImage;
+  hasPlaceholder?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const { uri, status } = useStoredFile(productionId, image.fileKey);
@@ -38,7 +40,7 @@ export function SceneImageView({
   }
   return (
     <View style={[frame, styles.placeholder]}>
-      {status !== 'loading' && (
+      {hasPlaceholder && status !== 'loading' && (
         <View style={styles.badge}>
           <Icon name="cloud-outline" size={12} color={colors.text} />
           {width >= MIN_PLACEHOLDER_TEXT_WIDTH && (

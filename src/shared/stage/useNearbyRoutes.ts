@@ -1,5 +1,4 @@
 import { useQueries } from '@tanstack/react-query';
-import { useMemo } from 'react';
 import { readChartContents } from '../../database/repositories/stageData';
 import { getEntityTopics } from '../../database/topics';
 import type { StageSize } from '../../domain/stage/geometry';
@@ -40,17 +39,13 @@ export function getTransitionCount(chartCount: number): number {
 export function useNearbyRoutes(
   productionId: string,
   chartIds: readonly string[],
-  currentIndex: number,
+  currentIndex: number | null,
   stage: StageSize,
 ): Record<number, Transition | undefined> {
   const store = useStore();
   const transitionCount = getTransitionCount(chartIds.length);
-  const indexes = useMemo(
-    () =>
-      NEARBY_OFFSETS.map((offset) => currentIndex + offset).filter(
-        (index) => index >= 0 && index < transitionCount,
-      ),
-    [currentIndex, transitionCount],
+  const indexes = (currentIndex === null ? [] : NEARBY_OFFSETS.map((offset) => currentIndex + offset)).filter(
+    (index) => index >= 0 && index < transitionCount,
   );
   return useQueries({
     queries: indexes.map((index) => {

@@ -19,6 +19,45 @@ export interface StageTool {
   handleEvent: (event: ToolEvent, projection: Projection) => void;
 }
 
+/** `dispatchInput` is a worklet. */
+function createTouchGesture(dispatchInput: (input: TouchInput) => void): PanGesture {
+  // A pan, because no other gesture reports a stylus's pressure.
+  return Gesture.Pan()
+    .minDistance(0)
+    .withTestId('stageGesture')
+    .onTouchesDown(({ changedTouches, pointerType }) => {
+      'worklet';
+      const isPen = pointerType === PointerType.STYLUS;
+      for (const { id, x, y } of changedTouches) {
+        dispatchInput({ type: 'down', id, point: { x, y }, isPen, time: Date.now() });
+      }
+    })
+    .onTouchesMove(({ changedTouches }) => {
+      'worklet';
+      for (const { id, x, y } of changedTouches) dispatchInput({ type: 'move', id, point: { x, y } });
+    })
+    .onTouchesUp(({ changedTouches }) => {
+      'worklet';
+      for (const { id, x, y } of changedTouches) {
+        // A touch can lift at a point that no move reported.
+        dispatchInput({ type: 'move', id, point: { x, y } });
+        dispatchInput({ type: 'up', id, time: Date.now() });
+      }
+    })
+    .onTouchesCancelled(() => {
+      'worklet';
+      dispatchInput({ type: 'cancel' });
+    })
+    .onUpdate(({ stylusData }) => {
+      'worklet';
+      if (stylusData) dispatchInput({ type: 'pressure', pressure: stylusData.pressure });
+    })
+    .onFinalize(() => {
+      'worklet';
+      dispatchInput({ type: 'cancel' });
+    });
+}
+
 /** One gesture for a stage: it pans, zooms, ignores a palm, and passes the rest to `tool`. */
 export function useStageGesture(
   { fittedProjection, liveZoom, settleZoom }: StageViewport,
@@ -52,36 +91,6 @@ export function useStageGesture(
       if (hasEnded && liveZoom.get() !== startZoom.get()) scheduleOnRN(settleZoom, liveZoom.get());
     };
 
-    // A pan, because no other gesture reports a stylus's pressure.
-    return Gesture.Pan()
-      .minDistance(0)
-      .withTestId('stageGesture')
-      .onTouchesDown(({ changedTouches, pointerType }) => {
-        'worklet';
-        const isPen = pointerType === PointerType.STYLUS;
-        for (const { id, x, y } of changedTouches) {
-          dispatchInput({ type: 'down', id, point: { x, y }, isPen, time: Date.now() });
-        }
-      })
-      .onTouchesMove(({ changedTouches }) => {
-        'worklet';
-        for (const { id, x, y } of changedTouches) dispatchInput({ type: 'move', id, point: { x, y } });
-      })
-      .onTouchesUp(({ changedTouches }) => {
-        'worklet';
-        for (const { id } of changedTouches) dispatchInput({ type: 'up', id, time: Date.now() });
-      })
-      .onTouchesCancelled(() => {
-        'worklet';
-        dispatchInput({ type: 'cancel' });
-      })
-      .onUpdate(({ stylusData }) => {
-        'worklet';
-        if (stylusData) dispatchInput({ type: 'pressure', pressure: stylusData.pressure });
-      })
-      .onFinalize(() => {
-        'worklet';
-        dispatchInput({ type: 'cancel' });
-      });
+    return createTouchGesture(dispatchInput);
   }, [fittedProjection, liveZoom, settleZoom, touchState, startZoom, acceptsFinger, handleEvent]);
 }

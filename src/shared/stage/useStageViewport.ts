@@ -1,5 +1,6 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { Size, StageSize } from '../../domain/stage/geometry';
 import {
   applyZoom,
@@ -36,14 +37,20 @@ export function useStageViewport(
     [stageWidth, stageDepth, width, height, isPerformerView],
   );
   const zoomBy = useCallback(
-    (scaleFactor: number) => {
-      const center = { x: width / 2, y: height / 2 };
-      const zoom = updateZoom(liveZoom.get(), { width, height }, center, center, scaleFactor);
-      liveZoom.set(zoom);
-      settleZoom(zoom);
-    },
+    (scaleFactor: number) =>
+      scheduleOnUI(() => {
+        'worklet';
+        const center = { x: width / 2, y: height / 2 };
+        const zoom = updateZoom(liveZoom.get(), { width, height }, center, center, scaleFactor);
+        liveZoom.set(zoom);
+        scheduleOnRN(settleZoom, zoom);
+      }),
     [liveZoom, width, height],
   );
+  // A zoom that covered the old canvas may leave part of a resized one empty.
+  useEffect(() => {
+    if (liveZoom.get().scale > 1) zoomBy(1);
+  }, [liveZoom, zoomBy]);
   return useMemo(
     () => ({
       fittedProjection,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
-import { hasAngle, listOnstagePlacements } from '../hooks/placementActions';
+import { hasAngle, listOnstagePlacements } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useEditorPreferences } from '../hooks/useEditorPreferences';
 import { panelStyles } from '../styles/panelStyles';

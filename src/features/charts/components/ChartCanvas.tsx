@@ -33,6 +33,7 @@ export function ChartCanvas({
   const { data, selection, dragState, isAdjusting } = editor;
   const { productionId, stage, placements, previousPlacements, strokes } = data;
   const { selectedIds } = selection;
+  const { canvasRef, positions } = dragState;
   const { isPerformerView, hasOutlines, isSnapping, isFingerDrawing } = useEditorPreferences();
   const viewport = useStageViewport(stage.plan, size, isPerformerView);
   const { projection, fittedProjection, settledZoom } = viewport;
@@ -79,13 +80,13 @@ export function ChartCanvas({
         {...{ productionId, subject, x, y, rotation, facing, sceneStyle, fittedProjection }}
         isSelected={selectedIds.includes(subject.id)}
         zoomScale={settledZoom.scale}
-        dragPositions={dragState.positions}
+        dragPositions={positions}
       />
     ));
   }
 
   return (
-    <Animated.View ref={dragState.canvasRef} collapsable={false}>
+    <Animated.View ref={canvasRef} collapsable={false}>
       <StageViewportView viewport={viewport} tool={stageTool} label={t('charts.canvas')}>
         <SettledLayer viewport={viewport}>
           <PlanLayer productionId={productionId} plan={stage.plan} projection={projection} />

@@ -6,10 +6,9 @@ import type { Chart } from '../../../domain/entities';
 import { pickChangedFields } from '../../../domain/fields';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { parseCountRange } from '../../../domain/stage/chartDetails';
-import { Button } from '../../../shared/components/Button';
 import { FieldError } from '../../../shared/components/FieldError';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { Notice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
 import { TextField } from '../../../shared/components/TextField';
 import { spacing } from '../../../shared/constants/theme';
 import { useSave } from '../../../shared/hooks/useSave';
@@ -41,32 +40,30 @@ export function ChartDetailsSheet({ productionId, chart, onClose }: ChartDetails
     onChangeText: (text) => setTexts({ ...texts, [name]: text }),
   });
 
-  async function submit(): Promise<void> {
+  async function saveDetails(): Promise<boolean> {
     setHasSubmitted(true);
-    if ('error' in counts) return;
+    if ('error' in counts) return false;
     const fields = pickChangedFields(chart, {
       title: texts.title.trim(),
       sceneTitle: texts.sceneTitle.trim(),
     });
     const hasNewCounts = Object.keys(pickChangedFields(chart, counts.range)).length > 0;
     const changes = hasNewCounts ? { ...fields, ...counts.range } : fields;
-    if (await save((store) => updateChart(store, productionId, chart.id, changes))) onClose();
+    return save((store) => updateChart(store, productionId, chart.id, changes));
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('charts.details.title')}
       onClose={onClose}
-      hasUnsavedChanges={Object.keys(pickChangedFields(initialTexts, texts)).length > 0}
-      footer={<Button label={t('common.save')} onPress={submit} />}
+      hasChanges={Object.keys(pickChangedFields(initialTexts, texts)).length > 0}
+      onSave={saveDetails}
     >
       <TextField
         label={t('charts.details.chartTitle')}
         placeholder={t('charts.details.titlePlaceholder')}
         maxCodePoints={TEXT_LIMITS.chart.title}
         autoFocus={chart.title === ''}
-        returnKeyType="done"
-        onSubmitEditing={submit}
         {...getFieldProps('title')}
       />
       <TextField
@@ -98,7 +95,7 @@ export function ChartDetailsSheet({ productionId, chart, onClose }: ChartDetails
           {hasSubmitted && 'error' in counts && <FieldError message={t(`charts.details.${counts.error}`)} />}
         </View>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

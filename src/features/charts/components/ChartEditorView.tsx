@@ -5,7 +5,7 @@ import type { ChartTool } from '../../../domain/stage/chartGesture';
 import type { MenuItem } from '../../../shared/components/MenuSheet';
 import { Sheet } from '../../../shared/components/Sheet';
 import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
-import { getPresence } from '../hooks/placementActions';
+import { getPresence } from '../utils/placementActions';
 import { useChartEditor } from '../hooks/useChartEditor';
 import type { ChartEditorData } from '../hooks/useChartEditorData';
 import { useTrayHandlers } from '../hooks/useTrayHandlers';

@@ -5,7 +5,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import { getChartTitle } from '../../../shared/stage/stageText';
-import { describeCounts } from '../hooks/chartText';
+import { describeCounts } from '../utils/chartText';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useChartUndo } from '../hooks/useChartUndo';
 

@@ -15,6 +15,7 @@ interface EditorLayoutProps {
   sidePane?: ReactNode;
 }
 
+/** Every layout is the same tree under different styles, so that turning the device closes no sheet. */
 export function EditorLayout({
   header,
   links,
@@ -24,32 +25,23 @@ export function EditorLayout({
   sidePane,
 }: EditorLayoutProps): ReactElement {
   const layout = useEditorLayout();
-  const hasSidePane = useWindowDimensions().width >= SIDE_PANE_MIN_WIDTH && layout === 'tablet' && sidePane;
-  if (layout === 'landscape') {
-    return (
-      <View style={styles.columns}>
-        <View style={styles.controlPane}>
+  const isLandscape = layout === 'landscape';
+  const hasSidePane = useWindowDimensions().width >= SIDE_PANE_MIN_WIDTH && layout === 'tablet';
+  const barStyle = isLandscape && styles.landscapeBar;
+  return (
+    <View style={styles.columns}>
+      <View style={styles.main}>
+        <View style={barStyle}>
           {header}
           {links}
-          <View style={styles.paneControls}>{controls}</View>
+        </View>
+        <View style={isLandscape ? styles.landscapeCanvas : styles.main}>{canvas}</View>
+        <View style={[barStyle, isLandscape && styles.landscapeControls]}>
+          <View style={styles.controls}>{controls}</View>
           {modeBar}
         </View>
-        {canvas}
       </View>
-    );
-  }
-  return (
-    <>
-      {header}
-      <View style={styles.columns}>
-        <View style={styles.main}>
-          {links}
-          {canvas}
-          <View style={styles.controls}>{controls}</View>
-        </View>
-        {hasSidePane ? <View style={styles.sidePane}>{sidePane}</View> : null}
-      </View>
-      {modeBar}
-    </>
+      {hasSidePane && sidePane ? <View style={styles.sidePane}>{sidePane}</View> : null}
+    </View>
   );
 }

@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
-import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
-import { Path } from 'react-native-svg';
+import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { ChartGesture } from '../../../domain/stage/chartGesture';
 import { buildGuidePath, buildLiveStrokePath, buildToolPath } from '../../../domain/stage/gesturePaths';
 import type { HitTarget } from '../../../domain/stage/hitTesting';
 import type { Projection } from '../../../domain/stage/projection';
 import { getStrokeWidth } from '../../../domain/stage/strokeShapes';
 import { colors } from '../../../shared/constants/theme';
+import { LivePath } from '../../../shared/stage/LivePath';
 import { SvgLayer } from '../../../shared/stage/SvgLayer';
 import { useEditorPreferences } from '../hooks/useEditorPreferences';
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
-
-/** react-native-svg keeps the previous path when it is given an empty one. */
-const EMPTY_PATH = 'M0 0';
 
 interface GestureOverlayProps {
   gesture: SharedValue<ChartGesture | null>;
@@ -36,41 +31,18 @@ export function GestureOverlay({
     useEditorPreferences((preferences) => preferences.penWidth),
     projection,
   );
-  const guideProps = useAnimatedProps(() => {
+  const guidePath = useDerivedValue(() => {
     const current = gesture.get();
-    const position =
-      current?.type === 'drag' && current.hasMoved ? current.positions[current.anchorId]! : guideTarget;
-    return { d: buildGuidePath(position, projection) || EMPTY_PATH };
+    const isDragging = current?.type === 'drag' && current.hasMoved;
+    return buildGuidePath(isDragging ? current.positions[current.anchorId]! : guideTarget, projection);
   });
-  const toolProps = useAnimatedProps(() => ({
-    d: buildToolPath(gesture.get(), handleTarget, projection) || EMPTY_PATH,
-  }));
-  const strokeProps = useAnimatedProps(() => ({
-    d: buildLiveStrokePath(gesture.get(), strokeWidth, projection) || EMPTY_PATH,
-  }));
+  const toolPath = useDerivedValue(() => buildToolPath(gesture.get(), handleTarget, projection));
+  const strokePath = useDerivedValue(() => buildLiveStrokePath(gesture.get(), strokeWidth, projection));
   return (
     <SvgLayer size={projection}>
-      <AnimatedPath
-        animatedProps={guideProps}
-        fill="none"
-        stroke={colors.accent}
-        strokeWidth={1.25}
-        strokeDasharray={[3, 3]}
-      />
-      <AnimatedPath
-        animatedProps={toolProps}
-        fill={colors.accentTint}
-        stroke={colors.accent}
-        strokeWidth={1.5}
-      />
-      <AnimatedPath
-        animatedProps={strokeProps}
-        fill="none"
-        stroke={strokeColor}
-        strokeWidth={strokeWidth}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      <LivePath path={guidePath} stroke={colors.accent} strokeWidth={1.25} strokeDasharray={[2, 4]} />
+      <LivePath path={toolPath} fill={colors.accentTint} stroke={colors.accent} strokeWidth={1.5} />
+      <LivePath path={strokePath} stroke={strokeColor} strokeWidth={strokeWidth} />
     </SvgLayer>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Sheet } from '../../../shared/components/Sheet';
-import { getPresence } from '../hooks/placementActions';
+import { getPresence } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { panelStyles as styles } from '../styles/panelStyles';
 import { AdjustRow } from './AdjustRow';

@@ -7,7 +7,7 @@ import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { Sheet } from '../../../shared/components/Sheet';
 import { spacing } from '../../../shared/constants/theme';
-import { getPresence, listOnstagePlacements } from '../hooks/placementActions';
+import { getPresence, listOnstagePlacements } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { ActionTile, FormationIcon } from './ActionTile';
 import { ApplyOptions } from './ApplyOptions';

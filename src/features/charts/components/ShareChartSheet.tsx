@@ -14,7 +14,7 @@ import { useSession } from '../../../shared/hooks/useSession';
 import { useScoreLinks } from '../../../shared/score/useScoreLinks';
 import { getChartCaption } from '../../../shared/stage/stageText';
 import { StaticChart } from '../../../shared/stage/StaticChart';
-import { describeCounts } from '../hooks/chartText';
+import { describeCounts } from '../utils/chartText';
 
 interface ShareChartSheetProps {
   productionId: string;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -7,7 +7,7 @@ import { isPerformer } from '../../../domain/stage/stageData';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { BAR_MAX_FONT_SCALE, colors } from '../../../shared/constants/theme';
-import { getPresence } from '../hooks/placementActions';
+import { getPresence } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useEditorPreferences } from '../hooks/useEditorPreferences';
 import type { ChartSubject } from '../hooks/useSelection';
@@ -81,6 +81,11 @@ function WingTray({
 /** Each tray is under its own side of the stage. */
 export function WingTrays(props: TrayProps): ReactElement {
   const isPerformerView = useEditorPreferences((preferences) => preferences.isPerformerView);
+  const { hasTrays } = props.editor.dragState;
+  useEffect(() => {
+    hasTrays.set(true);
+    return () => hasTrays.set(false);
+  }, [hasTrays]);
   const wings: Wing[] = isPerformerView
     ? ['offstageLeft', 'offstageRight']
     : ['offstageRight', 'offstageLeft'];

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
-import { createPlacementActions, listOnstagePlacements, type PlacementActions } from './placementActions';
+import {
+  createPlacementActions,
+  listOnstagePlacements,
+  type PlacementActions,
+} from '../utils/placementActions';
 import type { ChartEditorData } from './useChartEditorData';
 import { useChartEdits, type ChartEdits } from './useChartEdits';
 import { useDragState, type DragState } from './useDragState';

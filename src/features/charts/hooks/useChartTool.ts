@@ -1,4 +1,3 @@
-import { selectionAsync } from 'expo-haptics';
 import { useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -14,6 +13,7 @@ import type { Point } from '../../../domain/stage/geometry';
 import type { Wing } from '../../../domain/stage/placementEdits';
 import type { Projection } from '../../../domain/stage/projection';
 import type { ToolEvent } from '../../../domain/stage/touchTracker';
+import { playSnapHaptic } from '../../../shared/stage/playSnapHaptic';
 import type { StageTool } from '../../../shared/stage/useStageGesture';
 import { findWingAtCanvasPoint, type DragState } from './useDragState';
 import { registerStylus } from './useEditorPreferences';
@@ -25,11 +25,6 @@ export interface GestureHandlers {
   onProgress: (gesture: ChartGesture | null) => void;
   /** Saves the gesture. `wing` is the tray that markers were dropped on. */
   onRelease: (gesture: ChartGesture, wing: Wing | null) => Promise<void>;
-}
-
-function playSnapHaptic(): void {
-  // A device without a vibration motor rejects the call.
-  selectionAsync().catch(() => undefined);
 }
 
 function countErasedStrokes(gesture: ChartGesture): number {

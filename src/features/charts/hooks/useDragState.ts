@@ -15,6 +15,8 @@ import type { Projection } from '../../../domain/stage/projection';
 export interface DragState {
   canvasRef: AnimatedRef<View>;
   trayRefs: Record<Wing, AnimatedRef<View>>;
+  /** Whether the wing trays are mounted, and so can be measured. */
+  hasTrays: SharedValue<boolean>;
   /** The canvas's projection, once it is laid out. */
   projection: SharedValue<Projection | null>;
   /** The stage positions of the markers being dragged, by subject id. */
@@ -28,6 +30,7 @@ export function useDragState(): DragState {
   const canvasRef = useAnimatedRef<View>();
   const offstageLeft = useAnimatedRef<View>();
   const offstageRight = useAnimatedRef<View>();
+  const hasTrays = useSharedValue(false);
   const projection = useSharedValue<Projection | null>(null);
   const positions = useSharedValue<Record<string, Point> | null>(null);
   const hoveredWing = useSharedValue<Wing | null>(null);
@@ -36,12 +39,13 @@ export function useDragState(): DragState {
     () => ({
       canvasRef,
       trayRefs: { offstageLeft, offstageRight },
+      hasTrays,
       projection,
       positions,
       hoveredWing,
       trayDragPoint,
     }),
-    [canvasRef, offstageLeft, offstageRight, projection, positions, hoveredWing, trayDragPoint],
+    [canvasRef, offstageLeft, offstageRight, hasTrays, projection, positions, hoveredWing, trayDragPoint],
   );
 }
 
@@ -55,8 +59,9 @@ export function toViewPoint(viewRef: AnimatedRef<View>, windowPoint: Point): Poi
   return x >= 0 && x <= frame.width && y >= 0 && y <= frame.height ? { x, y } : null;
 }
 
-export function findWingAtWindowPoint({ trayRefs }: DragState, windowPoint: Point): Wing | null {
+export function findWingAtWindowPoint({ trayRefs, hasTrays }: DragState, windowPoint: Point): Wing | null {
   'worklet';
+  if (!hasTrays.get()) return null;
   if (toViewPoint(trayRefs.offstageLeft, windowPoint)) return 'offstageLeft';
   return toViewPoint(trayRefs.offstageRight, windowPoint) ? 'offstageRight' : null;
 }

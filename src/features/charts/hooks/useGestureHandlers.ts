@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { createId } from '../../../domain/ids';
 import type { ChartGesture, GestureContext } from '../../../domain/stage/chartGesture';
-import type { SceneStyle } from '../../../domain/stage/chartScene';
-import type { Point } from '../../../domain/stage/geometry';
+import { getMarkerPoint, type SceneStyle } from '../../../domain/stage/chartScene';
+import { getDistance, type Point } from '../../../domain/stage/geometry';
 import {
   buildHitTargets,
   findSubjectsInRect,
@@ -16,7 +16,7 @@ import { toStagePoint } from '../../../domain/stage/projection';
 import { isOnstage } from '../../../domain/stage/stageData';
 import { findStrokeOwnerId, splitStrokePoints, tidyArrow } from '../../../domain/stage/strokeDrafts';
 import { useSession } from '../../../shared/hooks/useSession';
-import { getPresence } from './placementActions';
+import { getPresence } from '../utils/placementActions';
 import type { ChartEditor } from './useChartEditor';
 import type { GestureHandlers } from './useChartTool';
 import { useEditorPreferences } from './useEditorPreferences';
@@ -67,10 +67,13 @@ export function useGestureHandlers(
     if (tool !== 'move' && tool !== 'view') return;
     if (handleTarget && isOnHandle(handleTarget, point, projection)) return;
     const { selected, isMultiple } = selection;
-    if (tool === 'move' && !isMultiple && selected.length === 1 && !isOnstage(selected[0]!.placement)) {
-      return placeSelected(point);
-    }
     const target = findTarget(targets, point, projection);
+    const isPlacing =
+      tool === 'move' && !isMultiple && selected.length === 1 && !isOnstage(selected[0]!.placement);
+    // Someone can be placed right beside a performer, but a tap on the performer selects them.
+    const isOnPerformer =
+      target?.isPerformer && getDistance(getMarkerPoint(target, projection), point) <= target.halfWidth;
+    if (isPlacing && !isOnPerformer) return placeSelected(point);
     if (target) selection.pick(target.subjectId);
     else if (!isMultiple) selection.clear();
   }

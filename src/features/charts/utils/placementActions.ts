@@ -13,8 +13,8 @@ import {
   type PlacementPatch,
 } from '../../../domain/stage/placementEdits';
 import { isOnstage, type StagePlan } from '../../../domain/stage/stageData';
-import type { ChartEdits } from './useChartEdits';
-import type { ChartSubject, Selection } from './useSelection';
+import type { ChartEdits } from '../hooks/useChartEdits';
+import type { ChartSubject, Selection } from '../hooks/useSelection';
 
 /** What the buttons do. Those that take no subjects act on the selected subjects that are onstage. */
 export interface PlacementActions {

@@ -3,7 +3,7 @@ import type { ChartCountRange } from '../../../domain/stage/chartDetails';
 import { clampToStage } from '../../../domain/stage/geometry';
 import type { StagePlan } from '../../../domain/stage/stageData';
 import { describePosition } from '../../../shared/stage/describePosition';
-import type { ChartSubject } from './useSelection';
+import type { ChartSubject } from '../hooks/useSelection';
 
 /** "counts 9–16", "count 9", or null if the chart has no counts. */
 export function describeCounts(
