@@ -1,12 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
 import { readStageData } from '../../src/database/repositories/stageData';
-import { interpolatePoint, type Point } from '../../src/domain/stage/geometry';
+import type { Point } from '../../src/domain/stage/geometry';
 import { fitStage, toScreenPoint } from '../../src/domain/stage/projection';
 import type { StagePlan } from '../../src/domain/stage/stageData';
+import { Finger } from '../support/Finger';
 import type { TestProduction } from '../support/fixtures';
 
 const DEFAULT_STAGE = { stageWidth: 10, stageDepth: 8 };
-const DRAG_STEP_COUNT = 5;
 
 export function getCanvas(page: Page): Locator {
   return page.getByRole('group', { name: 'Plan of the stage' });
@@ -21,7 +21,7 @@ export function chooseTool(page: Page, name: string): Promise<void> {
 }
 
 /** Converts metres on the default stage to page coordinates, with no zoom and outside the Backdrop tool. */
-export async function toPagePoint(page: Page, stagePoint: Point): Promise<Point> {
+async function toPagePoint(page: Page, stagePoint: Point): Promise<Point> {
   const box = (await getCanvas(page).boundingBox())!;
   const { x, y } = toScreenPoint(stagePoint, fitStage(DEFAULT_STAGE, box));
   return { x: box.x + x, y: box.y + y };
@@ -34,23 +34,18 @@ export async function getBackdropPoint(page: Page, xFraction: number, yFraction:
 }
 
 export async function dragFinger(page: Page, from: Point, to: Point): Promise<void> {
-  const session = await page.context().newCDPSession(page);
-  await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [from] });
-  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-    const point = interpolatePoint(from, to, step / DRAG_STEP_COUNT);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
-  }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
+  const finger = await Finger.attach(page);
+  await finger.drag(from, to);
 }
 
 export async function dragOnStage(page: Page, from: Point, to: Point): Promise<void> {
   await dragFinger(page, await toPagePoint(page, from), await toPagePoint(page, to));
 }
 
+/** Uses the mouse: a browser follows a touch with a click, which would land on a sheet that the touch opened. */
 export async function tapOnStage(page: Page, stagePoint: Point): Promise<void> {
   const { x, y } = await toPagePoint(page, stagePoint);
-  await page.touchscreen.tap(x, y);
+  await page.mouse.click(x, y);
 }
 
 /** Returns the plan as the server has it. */

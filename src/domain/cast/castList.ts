@@ -42,20 +42,30 @@ export function parseCastList(text: string): string[] {
   return splitEntries(text).map(parseEntry).filter(Boolean);
 }
 
-/** Gives each name that is not yet in `cast` a label of its own and the least used colour. */
+/** Trims `draft`, and replaces an empty label or colour with one that sets the performer apart from `others`. */
+export function completePerformer(
+  draft: PerformerFields,
+  others: readonly PerformerFields[],
+): PerformerFields {
+  const usedLabels = others.map(({ label }) => label);
+  const usedColors = others.map(({ color }) => color);
+  return {
+    name: draft.name.trim(),
+    label: draft.label.trim() || suggestLabel(draft.name, usedLabels),
+    color: draft.color || suggestColor(usedColors),
+  };
+}
+
+/** Returns a performer for each name that is not yet in `cast`. */
 export function buildNewPerformers(
   names: readonly string[],
   cast: readonly PerformerFields[],
 ): PerformerFields[] {
   const existingNames = new Set(cast.map(({ name }) => name.toLowerCase()));
-  const labels = cast.map(({ label }) => label);
-  const colors = cast.map(({ color }) => color);
-  return names
-    .filter((name) => !existingNames.has(name.toLowerCase()))
-    .map((name) => {
-      const performer = { name, label: suggestLabel(name, labels), color: suggestColor(colors) };
-      labels.push(performer.label);
-      colors.push(performer.color);
-      return performer;
-    });
+  const performers = [...cast];
+  for (const name of names) {
+    if (existingNames.has(name.toLowerCase())) continue;
+    performers.push(completePerformer({ name, label: '', color: '' }, performers));
+  }
+  return performers.slice(cast.length);
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { createPerformers, updatePerformer } from '../../../database/repositories/subjects';
-import type { PerformerFields } from '../../../domain/cast/castList';
-import { suggestColor } from '../../../domain/cast/performerColors';
-import { suggestLabel } from '../../../domain/cast/performerLabels';
+import { listRows } from '../../../database/visibleRows';
+import { completePerformer, type PerformerFields } from '../../../domain/cast/castList';
 import type { Performer } from '../../../domain/entities';
 import { pickChangedFields } from '../../../domain/fields';
 import { useSave } from '../../../shared/hooks/useSave';
@@ -37,16 +36,7 @@ export function usePerformerForm(
   const [isNameMissing, setIsNameMissing] = useState(false);
 
   const others = cast.filter(({ id }) => id !== performer?.id);
-  const fields = {
-    name: draft.name.trim(),
-    label:
-      draft.label.trim() ||
-      suggestLabel(
-        draft.name,
-        others.map(({ label }) => label),
-      ),
-    color: draft.color || suggestColor(others.map(({ color }) => color)),
-  };
+  const fields = completePerformer(draft, others);
 
   async function submit(): Promise<boolean> {
     setIsNameMissing(fields.name === '');
@@ -58,7 +48,11 @@ export function usePerformerForm(
     }
     // Emptied before the write, so that the next name can be typed at once and a second tap adds nobody.
     setDraft(EMPTY_DRAFT);
-    const isSaved = await save((store) => createPerformers(store, productionId, [fields]));
+    const isSaved = await save(async (store) => {
+      // Read again, because `cast` may not yet include the performer added a moment ago.
+      const savedCast = await listRows(store, 'performer', productionId);
+      await createPerformers(store, productionId, [completePerformer(draft, savedCast)]);
+    });
     if (!isSaved) setDraft(draft);
     return isSaved;
   }
