@@ -1,6 +1,5 @@
 import { createPerformers } from '../../src/database/repositories/subjects';
-import { expectMarkerAt, getCenter, toPagePoint } from '../charts/chartFixtures';
-import { Finger } from '../support/Finger';
+import { dragFinger, expectMarkerAt, getCenter, toPagePoint } from '../charts/chartFixtures';
 import { expect, test } from '../support/fixtures';
 
 test('a new chart starts with the last positions, and moving in it leaves the first unchanged', async ({
@@ -12,15 +11,16 @@ test('a new chart starts with the last positions, and moving in it leaves the fi
   ]);
   const device = await production.open('Charts');
   const { page } = device;
-  const finger = await Finger.attach(page);
   await device.tapButton('Add the first chart');
 
-  await finger.drag(
+  await dragFinger(
+    page,
     await getCenter(page.getByRole('button', { name: 'Mara' })),
     await toPagePoint(page, -2, 3),
   );
   await expectMarkerAt(page, 'Mara', -2, 3);
-  await finger.drag(
+  await dragFinger(
+    page,
     await getCenter(page.getByRole('button', { name: 'Tobias' })),
     await toPagePoint(page, 2, 5),
   );
@@ -31,7 +31,7 @@ test('a new chart starts with the last positions, and moving in it leaves the fi
   await expectMarkerAt(page, 'Mara', -2, 3);
   await expectMarkerAt(page, 'Tobias', 2, 5);
 
-  await finger.drag(await toPagePoint(page, -2, 3), await toPagePoint(page, 3, 1));
+  await dragFinger(page, await toPagePoint(page, -2, 3), await toPagePoint(page, 3, 1));
   await expectMarkerAt(page, 'Mara', 3, 1);
 
   await device.tapButton('Previous chart');

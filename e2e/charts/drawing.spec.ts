@@ -5,6 +5,7 @@ import { Finger } from '../support/Finger';
 import { expect, test, type TestProduction } from '../support/fixtures';
 import {
   chooseTool,
+  dragFinger,
   expectMarkerAt,
   getCenter,
   getMarker,
@@ -82,8 +83,8 @@ test('a palm that lands after the pen does not disturb its stroke', async ({ pro
 test('with no stylus, one finger draws a path that belongs to the performer it starts from', async ({
   production,
 }) => {
-  const { page, finger, maraId } = await openDrawing(production);
-  await finger.drag(await toPagePoint(page, -3, 6), await toPagePoint(page, 2, 2));
+  const { page, maraId } = await openDrawing(production);
+  await dragFinger(page, await toPagePoint(page, -3, 6), await toPagePoint(page, 2, 2));
 
   const [stroke] = await waitForStoredStrokes(production, 1);
   expectEnds(stroke!, [-3, 6, 2, 2]);
@@ -99,18 +100,22 @@ test('two fingers zoom without drawing, and a stroke then lands under the finger
   await expectMarkerAt(page, 'Mara', -4.5, 6);
   await expectMarkerAt(page, 'Tobias', 1.5, 6);
 
-  await finger.drag(await getCenter(getMarker(page, 'Mara')), await getCenter(getMarker(page, 'Tobias')));
+  await dragFinger(
+    page,
+    await getCenter(getMarker(page, 'Mara')),
+    await getCenter(getMarker(page, 'Tobias')),
+  );
   const [stroke] = await waitForStoredStrokes(production, 1);
   expectEnds(stroke!, [-3, 6, 0, 6]);
 });
 
 test('the eraser removes the arrow that it crosses, and undo restores it', async ({ production }) => {
-  const { page, finger } = await openDrawing(production, 'Arrow');
-  await finger.drag(await toPagePoint(page, -3, 2), await toPagePoint(page, 3, 2));
+  const { page } = await openDrawing(production, 'Arrow');
+  await dragFinger(page, await toPagePoint(page, -3, 2), await toPagePoint(page, 3, 2));
   await waitForStoredStrokes(production, 1);
 
   await chooseTool(page, 'Erase');
-  await finger.drag(await toPagePoint(page, 0, 4), await toPagePoint(page, 0, 0.5));
+  await dragFinger(page, await toPagePoint(page, 0, 4), await toPagePoint(page, 0, 0.5));
   await waitForStoredStrokes(production, 0);
   await page.getByRole('button', { name: 'Undo' }).tap();
   await expect(getStrokePaths(page)).toHaveCount(2);

@@ -8,6 +8,7 @@ import { Finger } from '../support/Finger';
 import { expect, test } from '../support/fixtures';
 import {
   chooseTool,
+  dragFinger,
   expectMarkerAt,
   getCenter,
   getMarker,
@@ -62,7 +63,7 @@ test('a marker dropped on a tray exits to that wing', async ({ production }) => 
   await seedChart(production, { Mara: { x: 0, y: 2 } });
   const { page } = await openChart(production);
   const tray = page.getByRole('group', { name: 'Off left' });
-  await (await Finger.attach(page)).drag(await toPagePoint(page, 0, 2), await getCenter(tray));
+  await dragFinger(page, await toPagePoint(page, 0, 2), await getCenter(tray));
 
   await expect(tray.getByRole('button', { name: 'Mara' })).toBeVisible();
   await expect(getMarker(page, 'Mara')).toBeHidden();
@@ -82,7 +83,7 @@ test('a group selected across the floor forms a line, in one undo step', async (
   await seedChart(production, { Ada: { x: -2, y: 2 }, Bea: { x: 0.5, y: 6 }, Cy: { x: 2, y: 3 } });
   const device = await openChart(production);
   const { page } = device;
-  await (await Finger.attach(page)).drag(await toPagePoint(page, -4, 7.5), await toPagePoint(page, 4, 0.5));
+  await dragFinger(page, await toPagePoint(page, -4, 7.5), await toPagePoint(page, 4, 0.5));
   await expect(page.getByText('3 selected')).toBeVisible();
   await device.tapButton('Arrange and more');
   await device.tapButton('Line');
@@ -120,7 +121,7 @@ test('undo returns to the chart that it changes', async ({ production }) => {
   await insertChart(production.store, production.id, 'end');
   const device = await openChart(production);
   const { page } = device;
-  await (await Finger.attach(page)).drag(await toPagePoint(page, 0, 2), await toPagePoint(page, 3, 3));
+  await dragFinger(page, await toPagePoint(page, 0, 2), await toPagePoint(page, 3, 3));
   await device.tapButton('Next chart');
   await expect(page.getByRole('heading', { name: 'Chart 2' })).toBeVisible();
   await device.tapButton('Undo');
@@ -148,7 +149,7 @@ test('scenery turns by its knob', async ({ production }) => {
   const { page } = await openChart(production);
   await tapStage(page, 1, 4);
   await expect(page.getByTestId('positionReadout')).toBeVisible();
-  await (await Finger.attach(page)).drag(await toPagePoint(page, 0, 2.8), await toPagePoint(page, -2, 4));
+  await dragFinger(page, await toPagePoint(page, 0, 2.8), await toPagePoint(page, -2, 4));
 
   await expect
     .poll(async () => {
@@ -204,7 +205,7 @@ test('scrubbing moves a performer along their drawn path', async ({ production }
 test('a viewer cannot move a marker', async ({ production }) => {
   await seedChart(production, { Mara: { x: 0, y: 2 } });
   const { page } = await openChart(production, 'Chart 1', { account: await production.addMember('viewer') });
-  await (await Finger.attach(page)).drag(await toPagePoint(page, 0, 2), await toPagePoint(page, 3, 5));
+  await dragFinger(page, await toPagePoint(page, 0, 2), await toPagePoint(page, 3, 5));
   await tapStage(page, 0, 2);
 
   await expect(page.getByTestId('positionReadout')).toContainText('2 m upstage');

@@ -2,10 +2,10 @@ import { insertChart, updateChart } from '../../src/database/repositories/charts
 import { setBackdrop } from '../../src/database/repositories/groundPlan';
 import { createId } from '../../src/domain/ids';
 import { checkScreen } from '../support/checkScreen';
-import { Finger } from '../support/Finger';
 import { expect, test } from '../support/fixtures';
 import {
   chooseTool,
+  dragFinger,
   getCanvas,
   getCenter,
   getMarker,
@@ -80,7 +80,7 @@ test('a cast of 60 under a long title', async ({ production }) => {
   await checkScreen(page, 'chart-editor-unplaced');
   await device.tapButton('Place all');
   await expect(getCanvas(page).getByRole('img')).toHaveCount(60);
-  await (await Finger.attach(page)).drag(await toPagePoint(page, -5.2, -0.5), await toPagePoint(page, 5, 3));
+  await dragFinger(page, await toPagePoint(page, -5.2, -0.5), await toPagePoint(page, 5, 3));
   await checkScreen(page, 'chart-editor-60');
   await device.tapButton('Select from a list');
   await checkScreen(page, 'chart-select-list');
