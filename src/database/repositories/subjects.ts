@@ -3,7 +3,7 @@ import { createId } from '../../domain/ids';
 import { commitAction } from '../commitAction';
 import type { LocalStore } from '../LocalStore';
 
-export type SubjectEntity = 'performer' | 'setItem';
+type SubjectEntity = 'performer' | 'setItem';
 
 /** Returns the new ids, in the order of `performers`. */
 export async function createPerformers(

@@ -22,7 +22,7 @@ const DEFAULT_HALF_WIDTHS: Record<LengthUnit, number> = { m: 1, ft: 3 * METERS_P
 const ARC_HEIGHT_RATIO = 0.25;
 const MIN_SHAPE_METERS = 0.01;
 
-export function encodePoints(points: readonly Point[]): number[] {
+function encodePoints(points: readonly Point[]): number[] {
   'worklet';
   return points.flatMap(({ x, y }) => [roundMeters(x), roundMeters(y)]);
 }

@@ -1,6 +1,6 @@
 import type { NumberLine } from '../entities';
 
-export interface NumberLineTick {
+interface NumberLineTick {
   /** Metres from the centre line. */
   x: number;
   /** Signed in both label styles: positive is stage left. */

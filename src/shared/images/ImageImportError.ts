@@ -1,4 +1,4 @@
-export type ImageImportFailureReason =
+type ImageImportFailureReason =
   | 'permissionDenied'
   | 'tooManyBytes'
   | 'tooManyPixels'

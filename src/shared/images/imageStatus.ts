@@ -3,7 +3,7 @@ import type { IconName } from '../components/Icon';
 import type { Tone } from '../constants/tones';
 import type { StoredFile } from '../hooks/useStoredFile';
 
-export interface ImageStatus {
+interface ImageStatus {
   icon: IconName;
   tone: Tone;
   message: string;

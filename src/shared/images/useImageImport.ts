@@ -13,7 +13,7 @@ const DOCUMENT_MIME_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'image/hei
 type ImageSource = 'photos' | 'files';
 
 /** A stored file that no row refers to yet, and its size in pixels. */
-export interface ImportedImage extends Size {
+interface ImportedImage extends Size {
   fileKey: string;
 }
 

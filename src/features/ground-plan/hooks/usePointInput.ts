@@ -3,7 +3,7 @@ import type { Point } from '../../../domain/stage/geometry';
 import type { LengthRange } from '../../../domain/stage/lengths';
 import { useLengthInput, type LengthInput } from '../../../shared/hooks/useLengthInput';
 
-export interface PointInput {
+interface PointInput {
   x: LengthInput;
   y: LengthInput;
   hasChanged: boolean;
