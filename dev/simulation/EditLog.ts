@@ -4,6 +4,7 @@ import type { ApiSchemas, ChangeCode } from '../../src/api/types';
 import { readPushBatch, type PendingChange } from '../../src/database/pendingChanges';
 import { listRejectedActions } from '../../src/database/rejectedChanges';
 import type { FieldValues } from '../../src/database/rowCodec';
+import type { ServerRow } from '../../src/database/serverRows';
 import { readStoredRows, type StoredRow } from '../../src/database/storedRows';
 import type { TestDevice } from '../testing/TestDevice';
 
@@ -37,6 +38,8 @@ function describeEdit({ change, outcome, seenVersion }: Edit): string {
 /** Records every edit that a device accepted, and checks that none was lost silently. */
 export class EditLog {
   private readonly edits = new Map<string, Edit>();
+  /** Each state of a row that a push returned, because a later edit can hide a loss from the final state. */
+  private readonly rowSnapshots: { productionId: string; rowKey: string; row: ServerRow }[] = [];
   private outcomeCount = 0;
 
   /** Call it after each edit, before the device's next request. */
@@ -56,6 +59,7 @@ export class EditLog {
     for (const { changeId, code, row } of results) {
       const edit = this.edits.get(changeId);
       if (!edit) continue;
+      if (row) this.rowSnapshots.push({ productionId: edit.change.productionId, rowKey: edit.rowKey, row });
       if (code === 'role_read_only') edit.wasRefusedByRole = true;
       if (!FINAL_CODES.includes(code)) continue;
       edit.outcome ??= { code, rowVersion: row?.version ?? 0, index: this.outcomeCount++ };
@@ -77,6 +81,15 @@ export class EditLog {
   /** Returns how each edit ended, and throws if one is unaccounted for. */
   async verifyEdits(productionId: string, serverRows: Record<string, StoredRow>): Promise<string[]> {
     const edits = this.listEdits(productionId);
+    for (const { rowKey, row } of this.rowSnapshots.filter(
+      (snapshot) => snapshot.productionId === productionId,
+    )) {
+      const earlierEdits = edits.filter(
+        (edit) => edit.rowKey === rowKey && edit.outcome && edit.outcome.rowVersion <= row.version,
+      );
+      for (const edit of earlierEdits)
+        if (edit.outcome?.code === 'applied') verifyAppliedEdit(edit, earlierEdits, row);
+    }
     const endings: string[] = [];
     for (const edit of edits) {
       const rowEdits = edits.filter((other) => other.rowKey === edit.rowKey);
@@ -112,7 +125,7 @@ function verifyConcurrentWinner(edit: Edit, rowEdits: Edit[]): void {
 }
 
 /** Each value must be the server's, unless that comes from an edit that the server processed later. */
-function verifyAppliedEdit(edit: Edit, rowEdits: Edit[], row: StoredRow | undefined): string {
+function verifyAppliedEdit(edit: Edit, rowEdits: Edit[], row: ServerRow | undefined): string {
   if (!row && edit.change.op === 'delete') return 'present';
   assert.ok(row, `the row of an applied edit is missing: ${describeEdit(edit)}`);
   const finalValues: FieldValues = { ...row.fields, isDeleted: row.isDeleted };

@@ -16,6 +16,8 @@ import { verifyConvergence } from './verifyConvergence';
 
 const STEP_COUNT = 70;
 const ACCOUNT_COUNT = 3;
+/** The smallest page that the server sends. Each simulated stroke fills one. */
+const PAGE_BYTES = 16 * 1024;
 const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
 
 interface Participant {
@@ -76,7 +78,8 @@ export class Simulation {
     const [owner, ...others] = this.participants as [Participant, ...Participant[]];
     await this.observer.manager.signIn(owner.account);
     const productionId = await this.addProduction();
-    for (const entity of this.contestedEntities) await this.editRow(owner.device, entity);
+    for (const entity of ['stroke' as const, ...this.contestedEntities])
+      await this.editRow(owner.device, entity);
     await owner.device.syncRows();
     for (const { device } of others.slice(0, ACCOUNT_COUNT - 1)) {
       await addMember(this.observer.session, device.manager, productionId, 'editor');
@@ -99,6 +102,7 @@ export class Simulation {
           ),
       ],
       [5, () => this.syncDuringOtherWork(participant)],
+      [3, () => this.editBetweenRetries(participant)],
       [2, () => Promise.all(this.participants.map((each) => this.sync(each, null)))],
       [6, () => this.crashDuring(device, 40, () => this.sync(participant, null))],
       [2, () => this.crashDuring(device, 14, () => this.editRow(device))],
@@ -161,7 +165,11 @@ export class Simulation {
 
   private async sync(participant: Participant, interceptor: Interceptor | null): Promise<void> {
     const { device, proxy, isOffline } = participant;
-    proxy.setInterceptor(isOffline ? async () => null : interceptor);
+    proxy.setInterceptor(async (exchange) => {
+      if (exchange.route === 'GET /sync') exchange.url.searchParams.set('maxBytes', String(PAGE_BYTES));
+      if (isOffline) return null;
+      return interceptor ? interceptor(exchange) : exchange.forward();
+    });
     try {
       await device.syncRowsAndFiles();
     } catch (error) {
@@ -192,6 +200,17 @@ export class Simulation {
       return reply;
     });
     await otherWork;
+  }
+
+  /** A push loses its response, and another device edits the same entity before the retry. */
+  private async editBetweenRetries(participant: Participant): Promise<void> {
+    const other = this.random.pickItem(this.participants);
+    const entity = this.random.pickItem<EntityName>(['production', ...this.contestedEntities]);
+    this.changeClock(participant.device);
+    await this.editRow(participant.device, entity);
+    await this.sync(participant, dropResponse);
+    await this.editRow(other.device, entity);
+    await this.sync(other, null);
   }
 
   private async crashDuring(

@@ -71,7 +71,7 @@ export const FIELD_BUILDERS: FieldBuilders = {
     chartId: await pickId('chart'),
     kind: 'freehand',
     subjectId: random.getBoolean() ? await pickId('performer') : null,
-    points: [random.getNumber(5), random.getNumber(8), 0.5],
+    points: Array.from({ length: 900 }, () => random.getFraction()),
     color: '#112233',
     width: 2,
     authorId: userId,
