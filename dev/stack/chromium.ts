@@ -8,6 +8,28 @@ const MACOS_PATHS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
+const DISABLED_FEATURES = [
+  // Each browser context would otherwise spend a second of CPU time preloading the address bar's pop-ups.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'InitialWebUI',
+  'WebUIReloadButton',
+  'PreloadTopChromeWebUI',
+  // This list replaces Playwright's own, so it repeats the entries that stop background traffic and flaky input.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 function findChromium(): string {
   const directories = (process.env.PATH ?? '').split(delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
@@ -23,6 +45,11 @@ function findChromium(): string {
 export function getChromiumLaunchOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+    args: [
+      '--disable-background-networking',
+      '--disable-component-update',
+      '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+    ],
   };
 }
