@@ -5,6 +5,7 @@ import { CastScreen } from '../features/cast/screens/CastScreen';
 import { ChartEditorScreen } from '../features/charts/screens/ChartEditorScreen';
 import { ChartsScreen } from '../features/charts/screens/ChartsScreen';
 import { CollaboratorsScreen } from '../features/collaborators/screens/CollaboratorsScreen';
+import { CueListScreen } from '../features/cue-list/screens/CueListScreen';
 import { GroundPlanScreen } from '../features/ground-plan/screens/GroundPlanScreen';
 import { ExportScreen } from '../features/export/screens/ExportScreen';
 import { ProductionHomeScreen } from '../features/productions/screens/ProductionHomeScreen';
@@ -14,6 +15,9 @@ import { ScoreSectionsScreen } from '../features/score/screens/ScoreSectionsScre
 import { ScriptScreen } from '../features/script/screens/ScriptScreen';
 import { AnchorReviewScreen } from '../features/script-drafts/screens/AnchorReviewScreen';
 import { ScriptDraftsScreen } from '../features/script-drafts/screens/ScriptDraftsScreen';
+import { SubjectTrackScreen } from '../features/tracks/screens/SubjectTrackScreen';
+import { TracksScreen } from '../features/tracks/screens/TracksScreen';
+import { ProductionValidationScreen } from '../features/validation/screens/ProductionValidationScreen';
 import type { RootStackParams, ScreenProps } from '../shared/navigation/routes';
 
 /** The screens that show one production, by route name. */
@@ -24,13 +28,17 @@ export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentTy
   Charts: ChartsScreen,
   AnchorReview: AnchorReviewScreen,
   Collaborators: CollaboratorsScreen,
+  CueList: CueListScreen,
   GroundPlan: GroundPlanScreen,
   Export: ExportScreen,
   ProductionHome: ProductionHomeScreen,
+  ProductionValidation: ProductionValidationScreen,
   RejectedChanges: RejectedChangesScreen,
   Score: ScoreScreen,
   ScoreSections: ScoreSectionsScreen,
   Script: ScriptScreen,
   ShowMode: ShowModeScreen,
   ScriptDrafts: ScriptDraftsScreen,
+  SubjectTrack: SubjectTrackScreen,
+  Tracks: TracksScreen,
 };

@@ -7,7 +7,11 @@ import type { LocalStore } from '../LocalStore';
 import { buildAnchorChanges } from './anchors';
 import { readNextCueOrderKey } from './cues';
 
-function buildRowChanges(change: CueImportChange, scriptFileId: string | null, orderKey: number): RowChange[] {
+function buildRowChanges(
+  change: CueImportChange,
+  scriptFileId: string | null,
+  orderKey: number,
+): RowChange[] {
   if (change.kind === 'missing') return [{ entity: 'cue', id: change.cue.id, op: 'delete' }];
   const { page } = change;
   const anchor =

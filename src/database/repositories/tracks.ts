@@ -50,7 +50,9 @@ async function readScriptLinks(
   const filter = { scriptFileId: scriptFile.id, anchorId: links.flatMap(({ anchorId }) => anchorId ?? []) };
   const locations = indexLocations(await listRows(reader, 'anchorPosition', productionId, filter));
   for (const [chartId, chartLinks] of groupBy(links, (link) => link.chartId)) {
-    const [first] = chartLinks.flatMap(({ anchorId }) => locations.get(anchorId ?? '') ?? []).sort(compareSelections);
+    const [first] = chartLinks
+      .flatMap(({ anchorId }) => locations.get(anchorId ?? '') ?? [])
+      .sort(compareSelections);
     if (!first) continue;
     scriptLinks.set(chartId, { pageLabel: getPageLabel(scriptFile, first.page), quoteText: first.quoteText });
   }
@@ -65,7 +67,10 @@ async function readScoreRows(
 ): Promise<Map<string, ScoreRows>> {
   const timelines = [...(await readTimelines(reader, productionId, sectionIds))];
   const barIds = timelines.flatMap(([, { bars }]) => bars.map((bar) => bar.id));
-  const cells = await listRows(reader, 'scoreCell', productionId, { barId: barIds, performerId: performerIds });
+  const cells = await listRows(reader, 'scoreCell', productionId, {
+    barId: barIds,
+    performerId: performerIds,
+  });
   const cellsByBarId = groupBy(cells, ({ barId }) => barId);
   return new Map(
     timelines.map(([sectionId, timeline]) => {

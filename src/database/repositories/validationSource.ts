@@ -32,13 +32,14 @@ export async function readValidationSource(
   productionId: string,
   scriptFileId: string | null,
 ): Promise<ValidationSource> {
-  const [annotations, charts, performers, setItems, positionsByChartId, setItemPlacements] = await Promise.all([
-    readScriptAnnotations(reader, productionId, scriptFileId),
-    listNumberedCharts(reader, productionId),
-    listRows(reader, 'performer', productionId),
-    listRows(reader, 'setItem', productionId),
-    readPerformerPositions(reader, productionId),
-    listRows(reader, 'placement', productionId, { subjectType: 'set' }),
-  ]);
+  const [annotations, charts, performers, setItems, positionsByChartId, setItemPlacements] =
+    await Promise.all([
+      readScriptAnnotations(reader, productionId, scriptFileId),
+      listNumberedCharts(reader, productionId),
+      listRows(reader, 'performer', productionId),
+      listRows(reader, 'setItem', productionId),
+      readPerformerPositions(reader, productionId),
+      listRows(reader, 'placement', productionId, { subjectType: 'set' }),
+    ]);
   return { annotations, charts, performers, setItems, positionsByChartId, setItemPlacements };
 }

@@ -36,7 +36,10 @@ export function parseTypeCell(
   const name = normalizeName(cell);
   const type = cell === '' ? inferCueType(number) : TYPES_BY_NAME.get(name);
   if (!type) {
-    throw new CueListError(cell === '' ? 'missing_type' : 'unknown_type', { rowNumber, value: cell || number });
+    throw new CueListError(cell === '' ? 'missing_type' : 'unknown_type', {
+      rowNumber,
+      value: cell || number,
+    });
   }
   const needsPrefix = OTHER_DEPARTMENTS.includes(name) && /^(?:[\d.]|[a-z]$)/i.test(number);
   return { type, number: needsPrefix ? `${cell} ${number}` : number };

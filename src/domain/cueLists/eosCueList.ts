@@ -49,7 +49,11 @@ interface EosCue {
 
 function countLines(text: string, endIndex: number): number {
   let lineCount = 1;
-  for (let index = text.indexOf('\n'); index >= 0 && index < endIndex; index = text.indexOf('\n', index + 1)) {
+  for (
+    let index = text.indexOf('\n');
+    index >= 0 && index < endIndex;
+    index = text.indexOf('\n', index + 1)
+  ) {
     lineCount++;
   }
   return lineCount;
@@ -69,7 +73,9 @@ export function findEosSection(text: string): CsvSource | null {
 }
 
 function createRowReader(header: CsvHeader): (row: CsvRow) => EosRow {
-  const columns = Object.entries(COLUMN_NAMES).map(([key, name]) => [key, findColumn(header, [name])] as const);
+  const columns = Object.entries(COLUMN_NAMES).map(
+    ([key, name]) => [key, findColumn(header, [name])] as const,
+  );
   const idIndex = findColumn(header, [COLUMN_NAMES.id]);
   return (row) => {
     assertRowAligned(row, header, idIndex);
@@ -137,7 +143,9 @@ export function parseEosCueList(section: CsvSource): CueListFile {
     if (LIST_TARGET_TYPES.includes(targetType)) {
       labelsByList.set(parseDeskNumber(row.id || row.listNumber, row.rowNumber), row.label);
     } else if (CUE_TARGET_TYPES.includes(targetType)) {
-      const listNumber = row.listNumber ? parseDeskNumber(row.listNumber, row.rowNumber) : DEFAULT_LIST_NUMBER;
+      const listNumber = row.listNumber
+        ? parseDeskNumber(row.listNumber, row.rowNumber)
+        : DEFAULT_LIST_NUMBER;
       addCueRow(
         getOrCreate(cuesByList, listNumber, () => new Map()),
         row,

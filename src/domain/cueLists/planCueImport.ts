@@ -53,7 +53,10 @@ interface CueImportTarget {
 
 /** Also finds a page that is written "p. 12", or "12.0" by a spreadsheet's number format. */
 function findPage(scriptFile: LabelledPages, label: string): number | null {
-  const bareLabel = label.replace(/^(?:page|pg|p)\.?\s*(?=\d)/i, '').replace(/[.,]0+$/, '');
+  const bareLabel = label
+    .normalize('NFKC')
+    .replace(/^(?:page|pg|p)\.?\s*(?=\d)/i, '')
+    .replace(/[.,]0+$/, '');
   return findPageByLabel(scriptFile, label) ?? findPageByLabel(scriptFile, bareLabel);
 }
 
@@ -111,7 +114,13 @@ export function planCueImport(
       }
     } else if (otherRowNumber === undefined) {
       const isAutoFollow = importedCue.isAutoFollow ?? false;
-      added.push({ kind: 'added', key, cue: { type, number, text, standbyText, isAutoFollow }, page, pageLabel });
+      added.push({
+        kind: 'added',
+        key,
+        cue: { type, number, text, standbyText, isAutoFollow },
+        page,
+        pageLabel,
+      });
     } else {
       throw new CueListError('duplicate_number', { rowNumber, otherRowNumber, value: number });
     }

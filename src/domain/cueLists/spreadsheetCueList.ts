@@ -20,7 +20,10 @@ const COLUMN_NAMES = {
     ['cuenumber', 'qnumber'],
     ['number', 'cue', 'q', 'lq', 'lx', 'sq', 'lqnumber', 'lxnumber', 'sqnumber', 'lightcue', 'soundcue'],
   ],
-  type: [['type', 'cuetype'], ['department', 'dept']],
+  type: [
+    ['type', 'cuetype'],
+    ['department', 'dept'],
+  ],
   text: [['description', 'cuedescription', 'desc'], ['label'], ['name', 'cuename'], ['action'], ['text']],
   standbyText: [['standby', 'standbytext']],
   autoFollow: [['autofollow']],

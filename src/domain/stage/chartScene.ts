@@ -54,7 +54,7 @@ export interface SceneStyle {
 }
 
 /** Metres. A smaller move leaves no outline. */
-const MIN_MOVE_DISTANCE = 0.05;
+export const MIN_MOVE_DISTANCE = 0.05;
 /** The alpha, in hexadecimal, of the performers around a highlighted subject. */
 const DIMMED_ALPHA = '47';
 

@@ -8,7 +8,10 @@ export interface RunSheetScene {
 }
 
 /** Merges `tracks` in chart order, and leaves out the scenes in which nothing changes. */
-export function buildRunSheet(charts: readonly TrackChart[], tracks: readonly SubjectTrack[]): RunSheetScene[] {
+export function buildRunSheet(
+  charts: readonly TrackChart[],
+  tracks: readonly SubjectTrack[],
+): RunSheetScene[] {
   const scenes: RunSheetScene[] = [];
   for (const [chartIndex, { sceneTitle }] of charts.entries()) {
     if (scenes.at(-1)?.sceneTitle !== sceneTitle) scenes.push({ sceneTitle, entries: [] });

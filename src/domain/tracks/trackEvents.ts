@@ -1,10 +1,8 @@
 import type { Placement, StagePresence } from '../entities';
+import { MIN_MOVE_DISTANCE } from '../stage/chartScene';
 import { getDistance, normalizeDegrees } from '../stage/geometry';
 import { getAngle, type Wing } from '../stage/placementEdits';
 import { isOnstage } from '../stage/stageData';
-
-/** Metres. A smaller difference between two charts is not a move. */
-const MIN_MOVE_DISTANCE = 0.05;
 
 /**
  * `preset` is a position on stage in the first chart, and `wait` is an appearance in a wing.

@@ -27,7 +27,8 @@ function findLongestAscendingRun(values: readonly number[]): number[] {
     return tailIndexes[low - 1];
   });
   const indexes: number[] = [];
-  for (let index = tailIndexes.at(-1); index !== undefined; index = previousIndexes[index]) indexes.push(index);
+  for (let index = tailIndexes.at(-1); index !== undefined; index = previousIndexes[index])
+    indexes.push(index);
   return indexes.reverse();
 }
 

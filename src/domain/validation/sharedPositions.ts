@@ -21,7 +21,8 @@ function findGroups(positions: readonly PerformerPosition[]): string[][] {
       const other = sortedPositions[otherIndex]!;
       const offsetX = other[1] - position[1];
       if (offsetX >= SHARED_POSITION_DISTANCE) break;
-      if (isGrouped[otherIndex] || Math.hypot(offsetX, other[2] - position[2]) >= SHARED_POSITION_DISTANCE) continue;
+      if (isGrouped[otherIndex] || Math.hypot(offsetX, other[2] - position[2]) >= SHARED_POSITION_DISTANCE)
+        continue;
       isGrouped[otherIndex] = true;
       performerIds.push(other[0]);
     }

@@ -1,1 +1,117 @@
-export const cueList = {} as const;
+export const cueList = {
+  title: 'Cue list',
+  cueCount_one: '{{count}} cue',
+  cueCount_other: '{{count}} cues',
+  filteredCount: '{{shownCount}} of {{count}} cues',
+  search: {
+    label: 'Search cues',
+    placeholder: 'Number, description or cue line',
+    noMatchTitle: 'No matching cues',
+    noMatchMessage: 'Try a number such as LQ 24, a word of the description, or fewer filters.',
+    reset: 'Show all cues',
+  },
+  unplacedFilter: 'Not placed',
+  empty: {
+    title: 'No cues yet',
+    message: 'Import a cue list from a spreadsheet or an ETC Eos desk, or add cues in the script.',
+    viewerMessage: 'Cues appear here as soon as someone who can edit adds them.',
+    openScript: 'Open the script',
+  },
+  groups: { unplaced: 'Not in the script yet', orphaned: 'Not in this draft' },
+  pageOnly: 'Not on a word yet',
+  placeNext: 'Place next cue · {{count}} left',
+  undoImport: 'Undo the import',
+  importUndone: 'Import undone',
+  import: {
+    open: 'Import a cue list',
+    title: 'Import cues',
+    chooseFile: 'Choose a CSV file',
+    chooseAnotherFile: 'Choose another file',
+    changeFile: 'Change',
+    spreadsheetTitle: 'From a spreadsheet',
+    spreadsheetHint:
+      'Save it as CSV UTF-8, with columns headed Type, Number, Description and Page. Only Number is required.',
+    eosTitle: 'From an ETC Eos desk',
+    eosHint: 'Export the show as CSV, with its cues. Labels and follows come with them.',
+    updateTitle: 'A newer list',
+    updateHint:
+      'You see every change first. Placed cues stay placed, and nothing is deleted unless you tick it.',
+    list: 'Cue list',
+    listName: 'List {{number}}',
+    type: 'Type of the cues with no prefix',
+    summary: { added: 'Added', relabelled: 'Relabelled', missing: 'Missing', unchanged: 'Unchanged' },
+    headings: { added: 'Added', relabelled: 'Relabelled', missing: 'Missing from this file' },
+    selectAll: { added: 'Add all', relabelled: 'Update all', missing: 'Delete all of these' },
+    upToDate: 'The book already matches this file.',
+    ignoredColumns: 'Columns that are not imported: {{titles}}.',
+    noScript:
+      'There is no script yet, so the cues arrive without their pages. Import this file again later to add them.',
+    unknownPages_one: '{{count}} cue names a page that the script does not have. It arrives unplaced.',
+    unknownPages_other: '{{count}} cues name pages that the script does not have. They arrive unplaced.',
+    unknownPage: 'No page “{{label}}” in the script',
+    previousText: 'Was: {{text}}',
+    newStandby: 'Standby: {{text}}',
+    nowAutoFollow: 'Becomes an auto-follow',
+    nowCalled: 'No longer an auto-follow',
+    newPage: 'Goes to page {{label}}',
+    kept: 'Kept',
+    deleted: 'Will be deleted',
+    add_one: 'Import {{count}} cue',
+    add_other: 'Import {{count}} cues',
+    apply_zero: 'Nothing to change',
+    apply_one: 'Apply {{count}} change',
+    apply_other: 'Apply {{count}} changes',
+    done: 'Cue list imported',
+    failed: '{{cause}} Nothing was imported.',
+  },
+  importErrors: {
+    unreadable: 'The file could not be opened. Save a copy to this device, then choose that.',
+    too_large:
+      'This file is larger than {{megabyteLimit}} MB. From a desk, export the cues without their levels.',
+    too_many_cues: 'This list has more than {{cueLimit}} cues. Split it into smaller files.',
+    undecodable:
+      'This is not a UTF-8 CSV file. Open it in a spreadsheet and save it as “CSV UTF-8”, then try again.',
+    missing_header: 'No row of column titles was found. Give the column of cue numbers the title Number.',
+    ambiguous_columns:
+      'Row {{rowNumber}} has more than one column for the same thing: {{value}}. Rename all but one.',
+    no_cues: 'This file has no cues. If it comes from a desk, export it again with the cues included.',
+    unclosed_quote:
+      'Row {{rowNumber}} has a quotation mark that is not closed. Remove it, or save the file from a spreadsheet.',
+    extra_cells:
+      'Row {{rowNumber}} has more cells than there are column titles. Put quotation marks around any cell with a comma in it.',
+    incomplete_export: 'This desk export stops before its end. Export it again.',
+    missing_number: 'Row {{rowNumber}} has no cue number. Give it one, or delete the row.',
+    ambiguous_number:
+      'Row {{rowNumber}} has the number “{{value}}”, whose comma could mean two things. Use a point for a point cue.',
+    invalid_number:
+      'Row {{rowNumber}} has “{{value}}” where a cue number belongs. Format the column as text, and type the number again.',
+    number_too_long:
+      'Row {{rowNumber}} has a cue number of more than {{numberLimit}} characters. Shorten it.',
+    duplicate_number:
+      'Rows {{otherRowNumber}} and {{rowNumber}} are both cue {{value}}. Renumber one of them.',
+    missing_type: 'Row {{rowNumber}} gives no type for cue {{value}}. Enter Light, Sound or Other.',
+    unknown_type: 'Row {{rowNumber}} has the type “{{value}}”. Enter Light, Sound or Other.',
+    text_too_long: 'Row {{rowNumber}} has a text of more than {{textLimit}} characters. Shorten it.',
+    invalid_auto_follow: 'Row {{rowNumber}} has “{{value}}” under Auto-follow. Enter Yes or No.',
+  },
+  export: {
+    open: 'Export the cue list',
+    title: 'Export cue list',
+    format: 'Format',
+    formats: { pdf: 'PDF', csv: 'CSV' },
+    hints: {
+      pdf: 'A printable table in calling order.',
+      csv: 'Opens in any spreadsheet, and can be imported again.',
+    },
+    filtered: 'Only the cues that match your search and filters are exported: {{summary}}.',
+    action: 'Export {{format}}',
+    failed: 'The file could not be shared. Check that this device has free space, then try again.',
+  },
+  print: {
+    cue: 'Cue',
+    page: 'Page',
+    timing: 'Cue line',
+    text: 'Description',
+    standby: 'Standby',
+  },
+} as const;

@@ -105,12 +105,17 @@ export function layOutTable(
 }
 
 /** A document of one or more tables, each starting a new sheet. */
-export function buildTableDocument(
+export async function buildTableDocument(
   titles: Pick<PrintDocument, 'productionTitle' | 'title'>,
-  tables: readonly PrintTable[],
+  tables: Iterable<PrintTable>,
   geometry: SheetGeometry,
-): PrintDocument {
-  const sheets = tables.flatMap((table) => layOutTable(table, geometry));
+): Promise<PrintDocument> {
+  const sheets: Sheet[] = [];
+  for (const table of tables) {
+    sheets.push(...layOutTable(table, geometry));
+    // Lets the interface respond between tables.
+    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+  }
   return {
     ...titles,
     sheetCount: sheets.length,

@@ -1,0 +1,111 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EMPTY_CUE_FILTER, filterCues } from '../../../domain/cueLists/filterCues';
+import { listAllCues } from '../../../domain/cues/scriptAnnotations';
+import { IconButton } from '../../../shared/components/IconButton';
+import { LoadingState } from '../../../shared/components/LoadingState';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { useCanEdit } from '../../../shared/hooks/useCanEdit';
+import { useIsKeyboardVisible } from '../../../shared/hooks/useIsKeyboardVisible';
+import { useUndo } from '../../../shared/hooks/useUndo';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { useDisplayedScript } from '../../../shared/pdf/useDisplayedScript';
+import { useScriptAnnotations } from '../../../shared/script/useScriptAnnotations';
+import { showToast } from '../../../shared/utils/toasts';
+import { CueBrowser } from '../components/CueBrowser';
+import { CueExportSheet } from '../components/CueExportSheet';
+import { CueListBar } from '../components/CueListBar';
+import { ImportSheet } from '../components/ImportSheet';
+import { NoCuesState } from '../components/NoCuesState';
+import { describeCueCount } from '../cueText';
+import { cueListStyles as styles } from '../styles/cueListStyles';
+
+export function CueListScreen({ route }: ScreenProps<'CueList'>): ReactElement {
+  const { t } = useTranslation();
+  const { productionId } = route.params;
+  const canEdit = useCanEdit(productionId);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const history = useUndo(productionId, 'cueList');
+  const script = useDisplayedScript(productionId);
+  const scriptFile = script?.scriptFile ?? null;
+  const annotations = useScriptAnnotations(productionId, script && script.scriptFile.id);
+  const [filter, setFilter] = useState(EMPTY_CUE_FILTER);
+  const [sheet, setSheet] = useState<'import' | 'export' | null>(null);
+  const allCues = useMemo(() => (annotations ? listAllCues(annotations) : []), [annotations]);
+  const cues = useMemo(() => filterCues(allCues, filter), [allCues, filter]);
+  const hasBar = canEdit && allCues.length > 0 && !isKeyboardVisible;
+
+  function undoImport(): void {
+    history.undo();
+    showToast({
+      message: t('cueList.importUndone'),
+      action: { label: t('common.redo'), onPress: history.redo },
+    });
+  }
+
+  function finishImport(): void {
+    setSheet(null);
+    setFilter(EMPTY_CUE_FILTER);
+    showToast({ message: t('cueList.import.done') });
+  }
+
+  function renderContent(): ReactElement {
+    if (!annotations) return <LoadingState />;
+    if (allCues.length === 0)
+      return <NoCuesState productionId={productionId} onImport={() => setSheet('import')} />;
+    return (
+      <CueBrowser
+        productionId={productionId}
+        scriptFile={scriptFile}
+        cues={cues}
+        filter={filter}
+        onChangeFilter={setFilter}
+        hasBottomInset={!hasBar}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('cueList.title')}
+        subtitle={allCues.length > 0 ? describeCueCount(t, cues.length, allCues.length) : undefined}
+        right={
+          <>
+            {canEdit && history.canUndo && (
+              <IconButton icon="arrow-undo-outline" label={t('cueList.undoImport')} onPress={undoImport} />
+            )}
+            <IconButton
+              icon="share-outline"
+              label={t('cueList.export.open')}
+              isDisabled={cues.length === 0}
+              onPress={() => setSheet('export')}
+            />
+          </>
+        }
+      />
+      <View style={styles.column}>{renderContent()}</View>
+      {hasBar && <CueListBar productionId={productionId} cues={cues} onImport={() => setSheet('import')} />}
+      {sheet === 'import' && canEdit && (
+        <ImportSheet
+          productionId={productionId}
+          scriptFile={scriptFile}
+          existingCues={allCues}
+          onImported={finishImport}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet === 'export' && (
+        <CueExportSheet
+          productionId={productionId}
+          scriptFile={scriptFile}
+          cues={cues}
+          totalCueCount={allCues.length}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}
