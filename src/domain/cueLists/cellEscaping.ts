@@ -1,6 +1,7 @@
 // A spreadsheet keeps a cell as text if it starts with an apostrophe.
 
 const FORMULA = /^[\s'=+\-@]/;
+const ERROR_VALUE = /^#(?:N\/A|[A-Z/0]+[!?])$/;
 const BOOLEAN = /^(?:true|false)$/i;
 /** Numbers, times and amounts, apart from short whole numbers, which a spreadsheet leaves as they are. */
 const NUMERIC_VALUE = /^(?![1-9]\d{0,8}$)(?=\D*\d)[\d\s.,:/%()$£€e+-]+(?:[ap]m)?$/i;
@@ -10,7 +11,15 @@ const NUMERIC_DATE = /^(?:\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d{4})/;
 /** An import reads this comma in a cue number as a decimal point, unless the cell is escaped. */
 const COMMA_BETWEEN_DIGITS = /\d,\d/;
 
-const ESCAPED_PATTERNS = [FORMULA, BOOLEAN, NUMERIC_VALUE, WRITTEN_DATE, NUMERIC_DATE, COMMA_BETWEEN_DIGITS];
+const ESCAPED_PATTERNS = [
+  FORMULA,
+  ERROR_VALUE,
+  BOOLEAN,
+  NUMERIC_VALUE,
+  WRITTEN_DATE,
+  NUMERIC_DATE,
+  COMMA_BETWEEN_DIGITS,
+];
 
 function needsEscaping(text: string): boolean {
   return ESCAPED_PATTERNS.some((pattern) => pattern.test(text));
@@ -29,7 +38,7 @@ export function unescapeCell(cell: string): string {
   return isEscapedCell(cell) ? cell.slice(1) : cell;
 }
 
-/** Whether `cell` has a form that a spreadsheet gives to a number which it took for a date. */
-export function isDateCell(cell: string): boolean {
-  return WRITTEN_DATE.test(cell) || NUMERIC_DATE.test(cell);
+/** Whether `cell` is what a spreadsheet leaves of a number that it misread: a date or an error value. */
+export function isMisreadCell(cell: string): boolean {
+  return WRITTEN_DATE.test(cell) || NUMERIC_DATE.test(cell) || ERROR_VALUE.test(cell);
 }

@@ -1,11 +1,10 @@
 import { LIMITS, TEXT_LIMITS } from '../limits';
 import { countCodePoints } from '../text';
-import { isDateCell, isEscapedCell, unescapeCell } from './cellEscaping';
+import { isMisreadCell, isEscapedCell, unescapeCell } from './cellEscaping';
 import { CueListError } from './CueListError';
 
 /** "1,234" may be a thousand or a point cue, and "1,2,3" may be three cues. */
 const AMBIGUOUS_COMMA = /(?:^|\D)[1-9]\d{0,2},\d{3}(?!\d)|\d,\d+,\d/;
-const SPREADSHEET_ERROR = /^#(?:N\/A|[A-Z/0]+[!?])$/;
 
 function isLongerThan(text: string, maxLength: number): boolean {
   return text.length > maxLength && countCodePoints(text) > maxLength;
@@ -13,7 +12,7 @@ function isLongerThan(text: string, maxLength: number): boolean {
 
 function normalizeNumberCell(cell: string, rowNumber: number): string {
   const details = { rowNumber, value: cell };
-  if (isDateCell(cell) || SPREADSHEET_ERROR.test(cell)) throw new CueListError('invalid_number', details);
+  if (isMisreadCell(cell)) throw new CueListError('invalid_number', details);
   if (AMBIGUOUS_COMMA.test(cell)) throw new CueListError('ambiguous_number', details);
   return cell.replace(/\s/g, ' ').replace(/(\d),(?=\d)/, '$1.');
 }

@@ -12,7 +12,7 @@ const MAX_QUOTED_VALUE_LENGTH = 60;
 
 export function describeImportError(t: TFunction, error: unknown): string {
   if (!(error instanceof CueListError)) return t('cueList.importErrors.unreadable');
-  const { rowNumber, otherRowNumber, value = '' } = error.details;
+  const { rowNumber = '', otherRowNumber = '', value = '' } = error.details;
   return t(`cueList.importErrors.${error.code}`, {
     rowNumber,
     otherRowNumber,

@@ -22,7 +22,7 @@ export interface IssueContext {
 function formatNames(t: TFunction, names: readonly string[]): string {
   if (names.length <= 1) return names.join('');
   if (names.length <= MAX_LISTED_COUNT) {
-    return t('validation.issues.listPair', { names: names.slice(0, -1).join(', '), lastName: names.at(-1) });
+    return t('validation.issues.listPair', { names: names.slice(0, -1).join(', '), lastName: names.at(-1)! });
   }
   const listedNames = names.slice(0, MAX_LISTED_COUNT).join(', ');
   return t('validation.issues.listWithRest', { names: listedNames, count: names.length - MAX_LISTED_COUNT });

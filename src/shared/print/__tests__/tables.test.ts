@@ -52,7 +52,7 @@ test('never ends a sheet with a heading', () => {
 
 test('starts each table on a sheet of its own', async () => {
   const tables = [createTable(createRows(1), 'Odile'), createTable(createRows(1), 'Ferris')];
-  const document = buildTableDocument({ productionTitle: 'Show', title: 'Tracks' }, tables, GEOMETRY);
+  const document = await buildTableDocument({ productionTitle: 'Show', title: 'Tracks' }, tables, GEOMETRY);
   expect((await document.drawSheets(0, document.sheetCount)).map((sheet) => sheet.label)).toEqual([
     'Odile',
     'Ferris',
