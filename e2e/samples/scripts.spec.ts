@@ -45,7 +45,7 @@ async function showPage(device: PreviewDevice, page: number): Promise<Locator> {
 async function addCue(device: PreviewDevice, pageImage: Locator, point: PagePoint): Promise<void> {
   const box = (await pageImage.boundingBox())!;
   await device.page.touchscreen.tap(box.x + point.x * box.width, box.y + point.y * box.height);
-  await device.tapButton('Light cue');
+  await device.tapButton('Light');
   await device.fillField('Number', CUE_NUMBER);
   await device.tapButton('Add cue');
   await waitUntilSheetCloses(device.page);
@@ -97,7 +97,11 @@ for (const { file, path, expected } of listSamples(/\.pdf$/)) {
         .replace(/\p{P}+$/u, '');
       expect.soft(location.page).toBe(page);
       expect.soft(quotedWord !== '').toBe(expected.hasTextLayer);
-      expect.soft(sampleText?.text ?? '').toContain(quotedWord);
+      // A short sample text can be part of a longer run with no spaces.
+      const [shorterText, longerText] = [quotedWord, sampleText?.text ?? ''].sort(
+        (a, b) => a.length - b.length,
+      );
+      expect.soft(longerText).toContain(shorterText);
     });
 
     await test.step('export', async () => {
