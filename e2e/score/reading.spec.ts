@@ -7,8 +7,8 @@ import { expectSynced, getCell, openScore } from './scorePage';
 test('performers and counts stay pinned while the grid scrolls', async ({ production }) => {
   await createTestScore(production.store, production.id, { performerCount: 50, barCount: 200 });
   const { page } = await openScore(production);
-  await page.getByTestId('rowScroller').evaluate((element) => element.scrollTo(0, 39 * 48));
-  await page.getByTestId('countScroller').evaluate((element) => element.scrollTo(1200 * 72, 0));
+  await page.getByTestId('rowScroller').evaluate((element) => (element.scrollTop = 39 * 48));
+  await page.getByTestId('countScroller').evaluate((element) => (element.scrollLeft = 1200 * 72));
 
   await expect(getCell(page, 'Dancer 40', 151, 1)).toBeInViewport();
   await expect(page.getByRole('button', { name: 'Select this bar for Dancer 40' })).toBeInViewport();

@@ -39,8 +39,8 @@ export interface ScoreEditorState {
   shouldFocusField: boolean;
   /** The highlighted global count while counting along. */
   playingCount: number | null;
-  /** The first global count of the bar at the grid's left edge. */
-  currentBarStart: number;
+  /** The counts of the bar at the grid's left edge. */
+  currentBarRange: CountRange;
   /** A count that the grid has yet to put at its left edge. Its bar may still be loading. */
   scrollTarget: { barId: string; count: number } | null;
 }
@@ -63,7 +63,7 @@ export class ScoreEditor {
       draftText: null,
       shouldFocusField: false,
       playingCount: null,
-      currentBarStart: 1,
+      currentBarRange: getSingleCountRange(1),
       scrollTarget: null,
     }));
   }
@@ -113,11 +113,11 @@ export class ScoreEditor {
     this.setSelection(createSelection([cell.rowKey], range, cell), 'edit', !span);
   }
 
-  /** Selects `barRange` in one row. While a range is being selected, adds or removes that row instead. */
-  pressRow(rowKey: string, barRange: CountRange, nextMode: 'edit' | 'range'): void {
-    const { selection, mode } = this.state.getState();
+  /** Selects the bar in view for one row. While a range is being selected, adds or removes that row instead. */
+  pressRow(rowKey: string, nextMode: 'edit' | 'range'): void {
+    const { selection, mode, currentBarRange } = this.state.getState();
     if (!selection || mode !== 'range')
-      return this.setSelection(createSelection([rowKey], barRange), nextMode);
+      return this.setSelection(createSelection([rowKey], currentBarRange), nextMode);
     const otherRowKeys = selection.rowKeys.filter((other) => other !== rowKey);
     this.selectRows(selection.rowKeys.includes(rowKey) ? otherRowKeys : [...otherRowKeys, rowKey], rowKey);
   }
@@ -214,8 +214,8 @@ export class ScoreEditor {
 
   /** Counting starts at the selection, or at the bar in view. */
   startCounting(): void {
-    const { selection, currentBarStart } = this.state.getState();
-    const playingCount = selection?.range.start ?? currentBarStart;
+    const { selection, currentBarRange } = this.state.getState();
+    const playingCount = (selection?.range ?? currentBarRange).start;
     this.setSelection(null);
     this.state.setState({ playingCount });
   }

@@ -65,6 +65,11 @@ export function getRangeFrame(
   return { left: (start - 1) * columnWidth, width: (end - start + 1) * columnWidth };
 }
 
+/** Converts 0-based column indexes, with an exclusive end, to global counts. */
+export function getColumnCounts([startIndex, endIndex]: [number, number]): CountRange {
+  return { start: startIndex + 1, end: endIndex };
+}
+
 export function listCounts({ start, end }: CountRange): number[] {
   return Array.from({ length: end - start + 1 }, (_, index) => start + index);
 }

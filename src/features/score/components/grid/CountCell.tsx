@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import type { ScoreSpan } from '../../../../domain/counts/spans';
-import { Touchable } from '../../../../shared/components/Touchable';
-import { colors } from '../../../../shared/constants/theme';
+
+import { colors, radii } from '../../../../shared/constants/theme';
 import { useGridGeometry } from '../../state/gridContext';
 import { useOpenScore } from '../../state/scoreContext';
 import type { GridRow } from '../../utils/gridRows';
@@ -16,7 +16,7 @@ interface CountCellProps {
   span: ScoreSpan | undefined;
 }
 
-/** The touch target of one count in one row. */
+/** The touch target of one count in one row. It is transparent, so it shows a press with a tint. */
 export const CountCell = memo(function CountCell({
   row,
   globalCount,
@@ -27,13 +27,15 @@ export const CountCell = memo(function CountCell({
   const { columnWidth, rowHeight } = useGridGeometry();
   const cell = { rowKey: row.key, globalCount };
   return (
-    <Touchable
+    <Pressable
+      role="button"
       testID="countCell"
       aria-label={`${row.name}, ${positionLabel}${span ? `: ${span.text}` : ''}`}
       onPress={() => editor.pressCell(cell, span)}
       onLongPress={canEdit ? () => editor.extendSelection(cell) : undefined}
-      style={[
+      style={({ pressed }) => [
         styles.cell,
+        pressed && styles.pressedCell,
         {
           left: (globalCount - 1) * columnWidth,
           top: row.index * rowHeight,
@@ -46,5 +48,6 @@ export const CountCell = memo(function CountCell({
 });
 
 const styles = StyleSheet.create({
-  cell: { position: 'absolute', borderRightWidth: StyleSheet.hairlineWidth, borderRightColor: colors.border },
+  cell: { position: 'absolute', borderRadius: radii.sm },
+  pressedCell: { backgroundColor: colors.accentTint },
 });

@@ -1,13 +1,16 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { listBarsInRange, type TimelineBar } from '../../../../domain/counts/timeline';
+import { listBarsInRange, type CountRange, type TimelineBar } from '../../../../domain/counts/timeline';
 import type { GridViewport } from '../../hooks/useGridViewport';
+import type { IndexRange } from '../../hooks/useScrollAxis';
 import { useGridGeometry } from '../../state/gridContext';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
-import { buildGridRows } from '../../utils/gridRows';
+import { buildGridRows, type GridRow } from '../../utils/gridRows';
+import { getColumnCounts } from '../../utils/scoreLayout';
 import { BarCells } from './BarCells';
+import { BarMoves } from './BarMoves';
 import { RowHeader } from './RowHeader';
 import { SelectionOutline } from './SelectionOutline';
 import { UnsavedMoves } from './UnsavedMoves';
@@ -17,76 +20,71 @@ const PREFETCH_COUNTS = 6;
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
-/** The rows. Their headers scroll with them vertically, and only the cells scroll horizontally. */
-export function GridBody({
-  viewport,
-  currentBar,
-}: {
-  viewport: GridViewport;
-  currentBar: TimelineBar;
-}): ReactElement {
+function useRowSlice(rows: GridRow[], [startIndex, endIndex]: IndexRange): GridRow[] {
+  return useMemo(() => rows.slice(startIndex, endIndex), [rows, startIndex, endIndex]);
+}
+
+function clipToBar({ start, end }: CountRange, bar: TimelineBar): CountRange {
+  return { start: Math.max(start, bar.start), end: Math.min(end, bar.end) };
+}
+
+/**
+ * The rows. Their headers scroll with them vertically, and only the cells scroll horizontally. Moves are
+ * drawn as they scroll in; the touch targets over them, which cost more, mount once the scroll is at rest.
+ */
+export function GridBody({ viewport }: { viewport: GridViewport }): ReactElement {
   const { t } = useTranslation();
-  const { performers, editor, canEdit } = useOpenScore();
+  const { performers } = useOpenScore();
   const { columnWidth, rowHeight, rowHeaderWidth, viewportWidth } = useGridGeometry();
   const timeline = useEditorState((state) => state.timeline);
   const rowKeys = useEditorState((state) => state.rowKeys);
-  const { verticalRef, horizontalRef, handleVerticalScroll, handleHorizontalScroll } = viewport;
-  const { start, end } = viewport.mountedCounts;
-  const [firstRowIndex, endRowIndex] = viewport.mountedRows;
+  const { verticalRef, horizontalRef, columns, rows } = viewport;
 
+  const hasDrawn = useDeferredValue(true, false);
   const allRows = useMemo(() => buildGridRows(t, rowKeys, performers), [t, rowKeys, performers]);
-  const rows = useMemo(
-    () => allRows.slice(firstRowIndex, endRowIndex),
-    [allRows, firstRowIndex, endRowIndex],
-  );
-  const selectRow = useCallback(
-    (rowKey: string) => editor.pressRow(rowKey, currentBar, canEdit ? 'range' : 'edit'),
-    [editor, currentBar, canEdit],
-  );
+  const drawnRows = useRowSlice(allRows, rows.mountedRange);
+  const touchableRows = useRowSlice(allRows, rows.restingRange);
+  const drawnCounts = getColumnCounts(columns.mountedRange);
+  const touchableCounts = getColumnCounts(columns.restingRange);
+  const readCounts = { start: drawnCounts.start - PREFETCH_COUNTS, end: drawnCounts.end + PREFETCH_COUNTS };
 
   // The last bar can scroll to the left edge, where it becomes the current bar.
-  const width = Math.max(
-    timeline.countTotal * columnWidth,
-    (timeline.bars.at(-1)!.start - 1) * columnWidth + viewportWidth,
-  );
+  const lastBarLeft = (timeline.bars.at(-1)!.start - 1) * columnWidth;
+  const width = Math.max(timeline.countTotal * columnWidth, lastBarLeft + viewportWidth);
   const height = rowKeys.length * rowHeight;
   return (
     <ScrollView
       ref={verticalRef}
       testID="rowScroller"
-      onScroll={handleVerticalScroll}
+      onScroll={rows.handleScroll}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       keyboardShouldPersistTaps="always"
       indicatorStyle="white"
       contentContainerStyle={{ height }}
     >
-      {rows.map((row) => (
-        <RowHeader key={row.key} row={row} onPress={selectRow} />
+      {drawnRows.map((row) => (
+        <RowHeader key={row.key} row={row} />
       ))}
       <Animated.ScrollView
         ref={horizontalRef}
         testID="countScroller"
         horizontal
-        onScroll={handleHorizontalScroll}
+        onScroll={columns.handleScroll}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         style={[styles.cells, { left: rowHeaderWidth }]}
       >
         <View style={{ width, height }}>
-          {listBarsInRange(timeline, { start: start - PREFETCH_COUNTS, end: end + PREFETCH_COUNTS }).map(
-            (bar) => (
-              <BarCells
-                key={bar.id}
-                bar={bar}
-                rows={rows}
-                start={Math.max(start, bar.start)}
-                end={Math.min(end, bar.end)}
-              />
-            ),
-          )}
-          <UnsavedMoves rows={rows} />
+          {listBarsInRange(timeline, readCounts).map((bar) => (
+            <BarMoves key={bar.id} bar={bar} rows={drawnRows} {...clipToBar(drawnCounts, bar)} />
+          ))}
+          <UnsavedMoves rows={drawnRows} />
           <SelectionOutline />
+          {hasDrawn &&
+            listBarsInRange(timeline, touchableCounts).map((bar) => (
+              <BarCells key={bar.id} bar={bar} rows={touchableRows} {...clipToBar(touchableCounts, bar)} />
+            ))}
         </View>
       </Animated.ScrollView>
     </ScrollView>

@@ -58,7 +58,13 @@ export const MoveBlock = memo(function MoveBlock({
     <View
       aria-hidden
       testID="moveBlock"
-      style={[styles.block, isOpenAtStart && styles.openStart, isOpenAtEnd && styles.openEnd, blockStyle]}
+      style={[
+        styles.block,
+        end > start && styles.clipped,
+        isOpenAtStart && styles.openStart,
+        isOpenAtEnd && styles.openEnd,
+        blockStyle,
+      ]}
     >
       {start === end ? label : <StickyLabel {...frame}>{label}</StickyLabel>}
     </View>
@@ -66,7 +72,8 @@ export const MoveBlock = memo(function MoveBlock({
 });
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', justifyContent: 'center', overflow: 'hidden', borderRadius: radii.sm },
+  block: { position: 'absolute', justifyContent: 'center', borderRadius: radii.sm },
+  clipped: { overflow: 'hidden' },
   openStart: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
   openEnd: { borderTopRightRadius: 0, borderBottomRightRadius: 0 },
   text: { paddingHorizontal: 6, lineHeight: 16 },

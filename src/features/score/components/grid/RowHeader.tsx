@@ -5,18 +5,13 @@ import { AppText } from '../../../../shared/components/AppText';
 import { Touchable } from '../../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../../shared/constants/theme';
 import { useGridGeometry } from '../../state/gridContext';
-import { useEditorState } from '../../state/scoreContext';
+import { useEditorState, useOpenScore } from '../../state/scoreContext';
 import type { GridRow } from '../../utils/gridRows';
 import { RowAvatar } from '../RowAvatar';
 
-export const RowHeader = memo(function RowHeader({
-  row,
-  onPress,
-}: {
-  row: GridRow;
-  onPress: (rowKey: string) => void;
-}): ReactElement {
+export const RowHeader = memo(function RowHeader({ row }: { row: GridRow }): ReactElement {
   const { t } = useTranslation();
+  const { editor, canEdit } = useOpenScore();
   const { rowHeight, rowHeaderWidth, hasNames } = useGridGeometry();
   const isSelected = useEditorState(
     (state) => state.playingCount === null && !!state.selection?.rowKeys.includes(row.key),
@@ -25,7 +20,7 @@ export const RowHeader = memo(function RowHeader({
     <View style={[styles.row, { top: row.index * rowHeight, height: rowHeight }]}>
       <Touchable
         aria-label={t('score.grid.selectRow', { name: row.name })}
-        onPress={() => onPress(row.key)}
+        onPress={() => editor.pressRow(row.key, canEdit ? 'range' : 'edit')}
         style={[styles.header, isSelected && styles.selectedHeader, { width: rowHeaderWidth }]}
       >
         <RowAvatar performer={row.performer} />

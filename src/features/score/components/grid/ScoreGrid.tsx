@@ -12,7 +12,7 @@ import { useIsTablet } from '../../../../shared/hooks/useIsTablet';
 import { useGridViewport } from '../../hooks/useGridViewport';
 import { GridContext } from '../../state/gridContext';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
-import { getGridMetrics } from '../../utils/scoreLayout';
+import { getColumnCounts, getGridMetrics } from '../../utils/scoreLayout';
 import { BarChips } from './BarChips';
 import { ChartLane } from './ChartLane';
 import { CountHeader } from './CountHeader';
@@ -43,11 +43,12 @@ export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProp
     width: viewportWidth,
     height: (bodySize ?? windowSize).height,
   });
-  const { scrollX, mountedCounts, scrollToCount, revealCell, pageToCount } = viewport;
+  const { scrollX, columns, scrollToCount, revealCell, pageToCount } = viewport;
   const geometry = useMemo(() => ({ ...metrics, viewportWidth, scrollX }), [metrics, viewportWidth, scrollX]);
-  const currentBar = getBarPosition(timeline, Math.min(viewport.firstCount, timeline.countTotal)).bar;
+  const mountedCounts = getColumnCounts(columns.mountedRange);
+  const currentBar = getBarPosition(timeline, Math.min(columns.firstIndex + 1, timeline.countTotal)).bar;
 
-  useEffect(() => editor.state.setState({ currentBarStart: currentBar.start }), [editor, currentBar]);
+  useEffect(() => editor.state.setState({ currentBarRange: currentBar }), [editor, currentBar]);
 
   useEffect(() => {
     const bar = scrollTarget && findBar(timeline, scrollTarget.barId);
@@ -93,7 +94,7 @@ export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProp
             if (layout.width > 0) setBodySize({ width: layout.width, height: layout.height });
           }}
         >
-          <GridBody viewport={viewport} currentBar={currentBar} />
+          <GridBody viewport={viewport} />
           {performers.length === 0 && <NoPerformersState top={metrics.rowHeight} />}
         </View>
       </View>

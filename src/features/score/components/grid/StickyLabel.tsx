@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { clamp } from '../../../../domain/numbers';
 import { useGridGeometry } from '../../state/gridContext';
 
@@ -15,9 +15,9 @@ interface StickyLabelProps {
 /** Stays at the left edge of the viewport while its parent scrolls past. */
 export function StickyLabel({ left, width, style, children }: StickyLabelProps): ReactElement {
   const { scrollX, columnWidth, viewportWidth } = useGridGeometry();
-  const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: clamp(scrollX.get() - left, 0, width - columnWidth) }],
-  }));
+  // Derived first, so that the style is updated only while this label is at the edge.
+  const translateX = useDerivedValue(() => clamp(scrollX.get() - left, 0, width - columnWidth));
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: translateX.get() }] }));
   return (
     <Animated.View style={[{ maxWidth: viewportWidth }, style, animatedStyle]}>{children}</Animated.View>
   );
