@@ -2,7 +2,7 @@ import { createTestScore } from '../../dev/testing/scoreFixtures';
 import { insertChart } from '../../src/database/repositories/charts';
 import { listScoreLinks } from '../../src/database/repositories/scoreLinks';
 import { expect, test } from '../support/fixtures';
-import { expectSynced, getCell, openScore } from './scorePage';
+import { ABOVE_KEYBOARD, expectSynced, getCell, openScore } from './scorePage';
 
 test('performers and counts stay pinned while the grid scrolls', async ({ production }) => {
   await createTestScore(production.store, production.id, { performerCount: 50, barCount: 200 });
@@ -55,6 +55,16 @@ test('a linked chart opens from its counts and leads back to them', async ({ pro
   await device.tapButton(/Bar 2/);
   await expect(getCell(page, 'Dancer 1', 2, 1)).toBeInViewport();
   await expect(page.getByText('count 9', { exact: true })).toBeVisible();
+});
+
+test('the chart picker stays open while its keyboard covers the tools', async ({ production }) => {
+  await createTestScore(production.store, production.id);
+  const device = await openScore(production);
+  await device.tapButton('Select this bar for Dancer 1');
+  await device.tapButton('Chart');
+  await device.page.setViewportSize(ABOVE_KEYBOARD);
+  await expect(device.page.locator('[aria-label="Copy"]')).toHaveCount(0);
+  await expect(device.page.getByRole('heading', { name: 'Link a chart' })).toBeVisible();
 });
 
 test('a chart is unlinked', async ({ demo }) => {

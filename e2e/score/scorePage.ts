@@ -3,6 +3,9 @@ import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
 import { TEST_SECTION_TITLE } from '../../dev/testing/scoreFixtures';
 import { expect, type TestProduction } from '../support/fixtures';
 
+/** A 360 × 640 phone with its keyboard up. */
+export const ABOVE_KEYBOARD = { width: 360, height: 340 };
+
 export async function openScore(
   production: TestProduction,
   options?: Parameters<TestProduction['open']>[1],

@@ -1,12 +1,9 @@
 import { createTestScore } from '../../dev/testing/scoreFixtures';
 import { expect, test } from '../support/fixtures';
-import { expectSynced, getCell, getMoveField, openScore, typeAtCell } from './scorePage';
+import { ABOVE_KEYBOARD, expectSynced, getCell, getMoveField, openScore, typeAtCell } from './scorePage';
 
 const EIGHT = ['Step', 'Touch', 'Step', 'Touch', 'Kick', 'Ball change', 'Turn', 'Pose'];
 const STORED_EIGHT = EIGHT.map((text, index) => `${index + 1}-${index + 1} ${text}`);
-
-/** A 360 × 640 phone with its keyboard up. */
-const ABOVE_KEYBOARD = { width: 360, height: 340 };
 
 test('one eight is typed once for 40 dancers', async ({ production }) => {
   const score = await createTestScore(production.store, production.id, { performerCount: 40 });

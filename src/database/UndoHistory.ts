@@ -1,7 +1,7 @@
 import type { RowChange } from '../domain/entities';
 
 /** Each area of the app has its own history, so that undo never changes something out of sight. */
-export type UndoScope = 'groundPlan' | 'cast' | 'charts' | 'script' | 'score' | 'cueList';
+export type UndoScope = 'groundPlan' | 'cast' | 'charts' | 'script' | 'score' | `score:${string}` | 'cueList';
 export type UndoDirection = 'undo' | 'redo';
 
 const MAX_STEP_COUNT = 200;

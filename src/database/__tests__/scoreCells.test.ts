@@ -6,7 +6,7 @@ import { areRangesOverlapping } from '../../domain/counts/timeline';
 import { applyUndoStep, commitAction } from '../commitAction';
 import { readPhrase, readScoreRows, writeMove, writePhrase } from '../repositories/scoreCells';
 import { readSectionContent } from '../repositories/scoreContent';
-import { readTimeline } from '../repositories/scoreTimelines';
+import { getSectionUndoScope, readTimeline } from '../repositories/scoreTimelines';
 
 async function openScore(performerCount = 3) {
   const { store, productionId } = await openTestProduction();
@@ -79,7 +79,7 @@ test('an eight applied to 40 dancers is undone in one step', async () => {
   await writePhrase(store, productionId, { rowKeys: score.performerIds, cellRange }, phrase!);
   expect(await score.listMoves(score.performerIds[39])).toHaveLength(8);
 
-  await applyUndoStep(store, productionId, 'score', 'undo');
+  await applyUndoStep(store, productionId, getSectionUndoScope(score.sectionId), 'undo');
   expect(Object.keys((await readSectionContent(store, productionId, score.sectionId)).rows)).toEqual([
     dancer,
   ]);

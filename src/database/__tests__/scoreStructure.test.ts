@@ -12,6 +12,7 @@ import {
   listSectionSummaries,
   updateSection,
 } from '../repositories/scoreSections';
+import { getSectionUndoScope } from '../repositories/scoreTimelines';
 import { getRow } from '../visibleRows';
 
 const acceptRemoval = async () => true;
@@ -64,7 +65,7 @@ describe('deleting a bar', () => {
     const { store, productionId, score, dancer, bars } = await openScore();
     await score.writeMove([dancer], 11, 12, 'Kick');
     await editBar(store, productionId, bars[1], { isDeleted: true }, acceptRemoval);
-    await applyUndoStep(store, productionId, 'score', 'undo');
+    await applyUndoStep(store, productionId, getSectionUndoScope(score.sectionId), 'undo');
     expect(await score.listMoves(dancer)).toEqual(['11-12 Kick']);
   });
 });

@@ -7,8 +7,9 @@ import { LIMITS } from '../../domain/limits';
 import { createOrderKey } from '../../domain/orderKeys';
 import { commitAction } from '../commitAction';
 import type { LocalStore } from '../LocalStore';
+import type { UndoScope } from '../UndoHistory';
 import { listCellsAroundRange } from './scoreCells';
-import { readTimeline } from './scoreTimelines';
+import { getSectionUndoScope, readTimeline } from './scoreTimelines';
 
 export type BarDetails = Pick<ScoreBar, 'countTotal' | 'label'>;
 export type EditedBar = ScoreBar & { isDeleted?: boolean };
@@ -36,6 +37,7 @@ export function buildBarCreation({ id, sectionId, orderKey, countTotal, label }:
 }
 
 interface BarEdit {
+  undoScope: UndoScope;
   timeline: Timeline;
   /** All bars in their next order. An unchanged bar is the same object as in `timeline`. */
   nextBars: EditedBar[];
@@ -48,7 +50,7 @@ interface BarEdit {
 export async function commitBarEdit(
   store: LocalStore,
   productionId: string,
-  { timeline, nextBars, confirmTextRemoval, otherChanges = [] }: BarEdit,
+  { undoScope, timeline, nextBars, confirmTextRemoval, otherChanges = [] }: BarEdit,
 ): Promise<boolean> {
   const barsById = indexById(timeline.bars);
   const changedBars = nextBars.filter((bar) => bar !== barsById.get(bar.id));
@@ -72,7 +74,7 @@ export async function commitBarEdit(
 
   await commitAction(store, {
     productionId,
-    undoScope: 'score',
+    undoScope,
     changes: [...otherChanges, ...barChanges, ...changes],
   });
   return true;
@@ -92,7 +94,11 @@ export async function insertBar(
   const index = nextBar ? nextBar.barNumber - 1 : bars.length;
   const bar = buildBars(section, 1, bars[index - 1]?.orderKey, nextBar?.orderKey)[0]!;
   const nextBars = [...bars.slice(0, index), bar, ...bars.slice(index)];
-  await commitBarEdit(store, productionId, { timeline, nextBars });
+  await commitBarEdit(store, productionId, {
+    undoScope: getSectionUndoScope(section.id),
+    timeline,
+    nextBars,
+  });
   return bar.id;
 }
 
@@ -106,5 +112,10 @@ export async function editBar(
 ): Promise<boolean> {
   const timeline = await readTimeline(store, productionId, sectionId);
   const nextBars = timeline.bars.map((bar) => (bar.id === id ? { ...bar, ...edit } : bar));
-  return commitBarEdit(store, productionId, { timeline, nextBars, confirmTextRemoval });
+  return commitBarEdit(store, productionId, {
+    undoScope: getSectionUndoScope(sectionId),
+    timeline,
+    nextBars,
+    confirmTextRemoval,
+  });
 }

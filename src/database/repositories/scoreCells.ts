@@ -15,7 +15,7 @@ import { commitAction } from '../commitAction';
 import type { LocalStore, SqlReader } from '../LocalStore';
 import { buildSelectList } from '../rowCodec';
 import { listRows } from '../visibleRows';
-import { readTimeline } from './scoreTimelines';
+import { getSectionUndoScope, readTimeline } from './scoreTimelines';
 
 /** Some counts of some rows. */
 export interface ScoreArea {
@@ -131,7 +131,7 @@ async function replaceRange(
   if (!content) return false;
   const { timeline, cells, range } = content;
   const changes = planRangeReplacement(timeline, cells, range, buildRows(range));
-  await commitAction(store, { productionId, undoScope: 'score', changes });
+  await commitAction(store, { productionId, undoScope: getSectionUndoScope(cellRange.sectionId), changes });
   return true;
 }
 

@@ -7,7 +7,7 @@ import { commitAction } from '../commitAction';
 import type { LocalStore, SqlReader } from '../LocalStore';
 import { getEntityTopics } from '../topics';
 import { listRows } from '../visibleRows';
-import { readTimelines } from './scoreTimelines';
+import { getSectionUndoScope, readTimelines } from './scoreTimelines';
 
 /** A chart's link to the score, on the counts that its range has now. */
 export interface ScoreLink extends CountRange {
@@ -83,7 +83,7 @@ export function linkChartToScore(
   const fields = { chartId, anchorId: null, scoreCellRange };
   return commitAction(store, {
     productionId,
-    undoScope: 'score',
+    undoScope: getSectionUndoScope(scoreCellRange.sectionId),
     changes: [{ entity: 'chartLink', id: createId(), op: 'create', fields }],
   });
 }
@@ -96,15 +96,15 @@ export function moveScoreLink(
 ): Promise<void> {
   return commitAction(store, {
     productionId,
-    undoScope: 'score',
+    undoScope: getSectionUndoScope(scoreCellRange.sectionId),
     changes: [{ entity: 'chartLink', id: linkId, op: 'update', fields: { scoreCellRange } }],
   });
 }
 
-export function deleteScoreLink(store: LocalStore, productionId: string, linkId: string): Promise<void> {
+export function deleteScoreLink(store: LocalStore, productionId: string, link: ScoreLink): Promise<void> {
   return commitAction(store, {
     productionId,
-    undoScope: 'score',
-    changes: [{ entity: 'chartLink', id: linkId, op: 'delete' }],
+    undoScope: getSectionUndoScope(link.sectionId),
+    changes: [{ entity: 'chartLink', id: link.id, op: 'delete' }],
   });
 }

@@ -5,6 +5,7 @@ import { createId } from '../../domain/ids';
 import { createOrderKey } from '../../domain/orderKeys';
 import { commitAction } from '../commitAction';
 import type { LocalStore, SqlReader } from '../LocalStore';
+import type { UndoScope } from '../UndoHistory';
 import { listRows } from '../visibleRows';
 import { buildBarCreation, buildBars, commitBarEdit, type ConfirmTextRemoval } from './scoreBars';
 import { readSectionContent } from './scoreContent';
@@ -71,6 +72,7 @@ export async function updateSection(
   section: ScoreSection,
   { barCount, ...fields }: Partial<SectionDetails>,
   confirmTextRemoval: ConfirmTextRemoval,
+  undoScope: UndoScope = 'score',
 ): Promise<boolean> {
   const timeline = await readTimeline(store, productionId, section.id);
   const nextSection = { ...section, ...fields };
@@ -82,6 +84,7 @@ export async function updateSection(
   });
   const addedBars = buildBars(nextSection, nextBarCount - editedBars.length, editedBars.at(-1)?.orderKey);
   return commitBarEdit(store, productionId, {
+    undoScope,
     timeline,
     nextBars: [...editedBars, ...addedBars],
     confirmTextRemoval,

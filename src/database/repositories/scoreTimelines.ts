@@ -3,6 +3,12 @@ import { buildTimeline, type Timeline } from '../../domain/counts/timeline';
 import type { ScoreBar } from '../../domain/entities';
 import type { SqlReader } from '../LocalStore';
 import { buildSelectList } from '../rowCodec';
+import type { UndoScope } from '../UndoHistory';
+
+/** Each section has its own undo history. The scope `score` is that of the list of sections. */
+export function getSectionUndoScope(sectionId: string): UndoScope {
+  return `score:${sectionId}`;
+}
 
 /** Returns a timeline for each of `sectionIds`. */
 export async function readTimelines(

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applyUndoStep } from '../../../database/commitAction';
+import { getSectionUndoScope } from '../../../database/repositories/scoreTimelines';
 import type { UndoDirection } from '../../../database/UndoHistory';
 import { IconButton } from '../../../shared/components/IconButton';
 import { MenuSheet, type MenuItem } from '../../../shared/components/MenuSheet';
@@ -19,12 +20,13 @@ export function ScoreHeader({ onOpenFilter, onEditSection }: ScoreHeaderProps): 
   const { productionId, section, performers, canEdit, editor } = useOpenScore();
   const timeline = useEditorState((state) => state.timeline);
   const hasDraft = useEditorState((state) => state.draftText !== null);
-  const { canUndo, canRedo } = useUndo(productionId, 'score');
+  const undoScope = getSectionUndoScope(section.id);
+  const { canUndo, canRedo } = useUndo(productionId, undoScope);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   // The draft is saved first, so that it is the step that is undone.
   function applyStep(direction: UndoDirection): void {
-    void editor.runAfterDraft((store) => applyUndoStep(store, productionId, 'score', direction));
+    void editor.runAfterDraft((store) => applyUndoStep(store, productionId, undoScope, direction));
   }
 
   const viewerItems: MenuItem[] = [

@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { ScoreLink } from '../../../database/repositories/scoreLinks';
+import { getSectionUndoScope } from '../../../database/repositories/scoreTimelines';
 import type { TimelineBar } from '../../../domain/counts/timeline';
 import type { Size } from '../../../domain/stage/geometry';
 import { Button } from '../../../shared/components/Button';
@@ -81,6 +82,7 @@ export function ScoreWorkspace({ links }: { links: ScoreLink[] }): ReactElement 
         <SectionFormSheet
           productionId={productionId}
           section={{ ...section, barCount }}
+          undoScope={getSectionUndoScope(section.id)}
           onClose={closeSheet}
         />
       )}

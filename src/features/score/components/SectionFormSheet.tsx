@@ -5,6 +5,7 @@ import {
   updateSection,
   type SectionDetails,
 } from '../../../database/repositories/scoreSections';
+import type { UndoScope } from '../../../database/UndoHistory';
 import type { ScoreSection } from '../../../domain/entities';
 import { pickChangedFields } from '../../../domain/fields';
 import { LIMITS, TEXT_LIMITS } from '../../../domain/limits';
@@ -22,6 +23,8 @@ interface SectionFormSheetProps {
   productionId: string;
   /** Omitted for a new section. */
   section?: ScoreSection & SectionDetails;
+  /** The history that an edit joins, if not that of the list of sections. */
+  undoScope?: UndoScope;
   onCreated?: (sectionId: string) => void;
   onClose: () => void;
 }
@@ -29,6 +32,7 @@ interface SectionFormSheetProps {
 export function SectionFormSheet({
   productionId,
   section,
+  undoScope,
   onCreated,
   onClose,
 }: SectionFormSheetProps): ReactElement {
@@ -54,7 +58,8 @@ export function SectionFormSheet({
     setIsSaving(true);
     await save(async (store) => {
       if (section) {
-        if (await updateSection(store, productionId, section, changedDetails, confirmTextRemoval)) onClose();
+        if (await updateSection(store, productionId, section, changedDetails, confirmTextRemoval, undoScope))
+          onClose();
       } else {
         const sectionId = await createSection(store, productionId, details);
         onClose();

@@ -4,6 +4,7 @@ import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, useScrollOffset, type AnimatedRef, type SharedValue } from 'react-native-reanimated';
 import { clamp } from '../../../domain/numbers';
 import type { Size } from '../../../domain/stage/geometry';
+import { useEditorState } from '../state/scoreContext';
 import type { GridMetrics } from '../utils/scoreLayout';
 import { useScrollAxis, type ScrollAxis } from './useScrollAxis';
 
@@ -11,6 +12,7 @@ export interface GridViewport {
   horizontalRef: AnimatedRef<Animated.ScrollView>;
   verticalRef: RefObject<ScrollView | null>;
   scrollX: SharedValue<number>;
+  contentSize: Size;
   columns: ScrollAxis;
   rows: ScrollAxis;
   /** Puts the count at the left edge. */
@@ -21,7 +23,7 @@ export interface GridViewport {
   revealCell: (globalCount: number, rowIndex: number) => void;
 }
 
-/** `size` is that of the scrolling cells, without the pinned headers. */
+/** The second argument is the size of the scrolling cells, without the pinned headers. */
 export function useGridViewport(
   { columnWidth, rowHeight }: GridMetrics,
   { width, height }: Size,
@@ -29,8 +31,16 @@ export function useGridViewport(
   const horizontalRef = useAnimatedRef<Animated.ScrollView>();
   const verticalRef = useRef<ScrollView>(null);
   const scrollX = useScrollOffset(horizontalRef);
-  const columns = useScrollAxis(horizontalRef, 'x', columnWidth, width);
-  const rows = useScrollAxis(verticalRef, 'y', rowHeight, height);
+  const timeline = useEditorState((state) => state.timeline);
+  const rowCount = useEditorState((state) => state.rowKeys.length);
+  // The last bar can scroll to the left edge, where it becomes the current bar.
+  const lastBarLeft = ((timeline.bars.at(-1)?.start ?? 1) - 1) * columnWidth;
+  const contentSize = {
+    width: Math.max(timeline.countTotal * columnWidth, lastBarLeft + width),
+    height: rowCount * rowHeight,
+  };
+  const columns = useScrollAxis(horizontalRef, 'x', columnWidth, width, contentSize.width);
+  const rows = useScrollAxis(verticalRef, 'y', rowHeight, height, contentSize.height);
   const { getOffset: getX, scrollTo: scrollToX } = columns;
   const { getOffset: getY, scrollTo: scrollToY } = rows;
 
@@ -59,5 +69,15 @@ export function useGridViewport(
     [getX, getY, scrollToX, scrollToY, columnWidth, rowHeight, width, height],
   );
 
-  return { horizontalRef, verticalRef, scrollX, columns, rows, scrollToCount, pageToCount, revealCell };
+  return {
+    horizontalRef,
+    verticalRef,
+    scrollX,
+    contentSize,
+    columns,
+    rows,
+    scrollToCount,
+    pageToCount,
+    revealCell,
+  };
 }

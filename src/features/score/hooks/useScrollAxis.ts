@@ -1,5 +1,6 @@
 import { startTransition, useCallback, useEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import { clamp } from '../../../domain/numbers';
 
 /** Items that are mounted beyond each edge of the viewport. */
 const OVERSCAN = 2;
@@ -27,6 +28,7 @@ export function useScrollAxis(
   axis: 'x' | 'y',
   itemLength: number,
   viewportLength: number,
+  contentLength: number,
 ): ScrollAxis {
   const offsetRef = useRef(0);
   const restTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -34,25 +36,24 @@ export function useScrollAxis(
   const [restingIndex, setRestingIndex] = useState(0);
   useEffect(() => () => clearTimeout(restTimerRef.current), []);
 
-  // A change of text size or of layout puts other items at the same offset.
-  useEffect(() => {
-    setFirstIndex(Math.round(offsetRef.current / itemLength));
-    setRestingIndex(Math.round(offsetRef.current / itemLength));
-  }, [itemLength]);
+  const maxOffset = Math.max(0, contentLength - viewportLength);
 
   const getOffset = useCallback(() => offsetRef.current, []);
 
   const scrollTo = useCallback(
-    (offset: number) => {
-      if (offset === offsetRef.current) return;
+    (requestedOffset: number) => {
+      const offset = clamp(requestedOffset, 0, maxOffset);
+      if (offset !== offsetRef.current) scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });
       offsetRef.current = offset;
-      scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });
       clearTimeout(restTimerRef.current);
       setFirstIndex(Math.round(offset / itemLength));
       setRestingIndex(Math.round(offset / itemLength));
     },
-    [scrollViewRef, axis, itemLength],
+    [scrollViewRef, axis, itemLength, maxOffset],
   );
+
+  // A change of any length can put other items at the same offset, or the offset beyond the end.
+  useEffect(() => scrollTo(offsetRef.current), [scrollTo]);
 
   // Mounting is a transition, so that it yields to the next frame of the scroll.
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {

@@ -133,14 +133,14 @@ export class ScoreEditor {
     );
   }
 
-  /** Changes who the selected counts belong to. The draft goes with them. */
+  /** Selects the same counts in other rows. */
   selectRows(selectedRowKeys: string[], focusRowKey?: string): void {
-    const { selection, rowKeys } = this.state.getState();
+    const { selection, rowKeys, mode } = this.state.getState();
     const orderedRowKeys = rowKeys.filter((rowKey) => selectedRowKeys.includes(rowKey));
     if (!selection || orderedRowKeys.length === 0) return this.setSelection(null);
     const rowKey = focusRowKey ?? orderedRowKeys.find((key) => key === selection.focus.rowKey);
     const focus = rowKey === undefined ? undefined : { ...selection.focus, rowKey };
-    this.state.setState({ selection: createSelection(orderedRowKeys, selection.range, focus) });
+    this.setSelection(createSelection(orderedRowKeys, selection.range, focus), mode);
   }
 
   /** Selects the count before or after the selection. Returns false at an end of the section. */

@@ -87,7 +87,7 @@ export function ChartLinkSheet({ selection, links, onClose }: ChartLinkSheetProp
               title={t('score.links.remove')}
               isDestructive
               hasChevron={false}
-              onPress={() => saveAndClose((store) => deleteScoreLink(store, productionId, link.id))}
+              onPress={() => saveAndClose((store) => deleteScoreLink(store, productionId, link))}
             />
           </RowGroup>
         );

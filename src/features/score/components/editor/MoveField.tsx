@@ -20,20 +20,24 @@ import {
 import type { SelectedMove } from '../../hooks/useSelectedMove';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
 import type { ScoreSelection } from '../../state/selection';
+import type { ScoreLayout } from '../../utils/scoreLayout';
 
 const MAX_LENGTH = TEXT_LIMITS.scoreCell.text;
 const COUNTER_MIN_LENGTH = 180;
 
-/** Longer text gets a taller field. */
-const ONE_LINE_MAX_LENGTH = 22;
+/** Longer text gets a taller field, except in landscape with the keyboard up, where the grid needs the height. */
+function getOneLineMaxLength({ isWide, hasTools }: ScoreLayout): number {
+  if (!isWide) return 22;
+  return hasTools ? 32 : MAX_LENGTH;
+}
 
-export function MoveField({
-  selection,
-  move,
-}: {
+interface MoveFieldProps {
   selection: ScoreSelection;
   move: SelectedMove;
-}): ReactElement {
+  layout: ScoreLayout;
+}
+
+export function MoveField({ selection, move, layout }: MoveFieldProps): ReactElement {
   const { t } = useTranslation();
   const { editor } = useOpenScore();
   const inputRef = useRef<TextInput>(null);
@@ -83,7 +87,7 @@ export function MoveField({
           )
         }
         containerStyle={styles.field}
-        style={[styles.input, length > ONE_LINE_MAX_LENGTH && styles.tallInput]}
+        style={[styles.input, length > getOneLineMaxLength(layout) && styles.tallInput]}
       />
       <Touchable
         aria-label={t(isAtEnd ? 'common.done' : 'score.editor.next')}

@@ -23,11 +23,8 @@ interface SelectionPanelProps {
 }
 
 /** One column on a phone, and two when wide. The tree is the same in both, so that the field keeps its focus. */
-export function SelectionPanel({
-  selection,
-  links,
-  layout: { isWide, hasTools },
-}: SelectionPanelProps): ReactElement {
+export function SelectionPanel({ selection, links, layout }: SelectionPanelProps): ReactElement {
+  const { isWide, hasTools } = layout;
   const { canEdit } = useOpenScore();
   const isRange = useEditorState((state) => state.mode === 'range');
   const move = useSelectedMove(selection);
@@ -39,7 +36,7 @@ export function SelectionPanel({
     return isRange ? (
       <RangeSteppers selection={selection} />
     ) : (
-      <MoveField selection={selection} move={move} />
+      <MoveField selection={selection} move={move} layout={layout} />
     );
   }
 
@@ -58,10 +55,8 @@ export function SelectionPanel({
             <MoveShortcuts selection={selection} move={move} />
           </View>
         )}
-        {canEdit && hasTools && (
-          <View style={partStyle}>
-            <SelectionTools selection={selection} links={links} />
-          </View>
+        {canEdit && (
+          <SelectionTools selection={selection} links={links} isHidden={!hasTools} style={partStyle} />
         )}
       </View>
     </BottomBar>

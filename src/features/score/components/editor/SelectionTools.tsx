@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ScoreLink } from '../../../../database/repositories/scoreLinks';
 import { ToolButton } from '../../../../shared/components/ToolButton';
 import { colors } from '../../../../shared/constants/theme';
@@ -10,13 +10,15 @@ import type { ScoreSelection } from '../../state/selection';
 import { PerformerPickerSheet } from '../PerformerPickerSheet';
 import { ChartLinkSheet } from './ChartLinkSheet';
 
-export function SelectionTools({
-  selection,
-  links,
-}: {
+interface SelectionToolsProps {
   selection: ScoreSelection;
   links: ScoreLink[];
-}): ReactElement {
+  /** Hides the buttons only: a keyboard that opens in one of the sheets must not close that sheet. */
+  isHidden: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
+export function SelectionTools({ selection, links, isHidden, style }: SelectionToolsProps): ReactElement {
   const { t } = useTranslation();
   const { editor, performers } = useOpenScore();
   const isRange = useEditorState((state) => state.mode === 'range');
@@ -25,28 +27,36 @@ export function SelectionTools({
   const otherPerformers = performers.filter(({ id }) => !selection.rowKeys.includes(id));
 
   return (
-    <View style={styles.tools}>
-      <ToolButton
-        icon={isRange ? 'create-outline' : 'scan-outline'}
-        iconColor={colors.accent}
-        label={t(isRange ? 'score.tools.type' : 'score.tools.select')}
-        onPress={() => editor.setSelection(selection, isRange ? 'edit' : 'range', isRange)}
-      />
-      <ToolButton icon="copy-outline" label={t('score.tools.copy')} onPress={copySelection} />
-      <ToolButton
-        icon="clipboard-outline"
-        label={t('score.tools.paste')}
-        isDisabled={!pastePhrase}
-        onPress={() => pastePhrase?.()}
-      />
-      <ToolButton icon="backspace-outline" label={t('score.tools.clear')} onPress={clearSelection} />
-      <ToolButton
-        icon="people-outline"
-        label={t('score.tools.apply')}
-        isDisabled={otherPerformers.length === 0}
-        onPress={() => setOpenSheet('apply')}
-      />
-      <ToolButton icon="link-outline" label={t('score.tools.chart')} onPress={() => setOpenSheet('chart')} />
+    <>
+      {!isHidden && (
+        <View style={[styles.tools, style]}>
+          <ToolButton
+            icon={isRange ? 'create-outline' : 'scan-outline'}
+            iconColor={colors.accent}
+            label={t(isRange ? 'score.tools.type' : 'score.tools.select')}
+            onPress={() => editor.setSelection(selection, isRange ? 'edit' : 'range', isRange)}
+          />
+          <ToolButton icon="copy-outline" label={t('score.tools.copy')} onPress={copySelection} />
+          <ToolButton
+            icon="clipboard-outline"
+            label={t('score.tools.paste')}
+            isDisabled={!pastePhrase}
+            onPress={() => pastePhrase?.()}
+          />
+          <ToolButton icon="backspace-outline" label={t('score.tools.clear')} onPress={clearSelection} />
+          <ToolButton
+            icon="people-outline"
+            label={t('score.tools.apply')}
+            isDisabled={otherPerformers.length === 0}
+            onPress={() => setOpenSheet('apply')}
+          />
+          <ToolButton
+            icon="link-outline"
+            label={t('score.tools.chart')}
+            onPress={() => setOpenSheet('chart')}
+          />
+        </View>
+      )}
       {openSheet === 'apply' && (
         <PerformerPickerSheet
           title={t('score.tools.applyTitle')}
@@ -60,7 +70,7 @@ export function SelectionTools({
       {openSheet === 'chart' && (
         <ChartLinkSheet selection={selection} links={links} onClose={() => setOpenSheet(null)} />
       )}
-    </View>
+    </>
   );
 }
 

@@ -35,10 +35,10 @@ function clipToBar({ start, end }: CountRange, bar: TimelineBar): CountRange {
 export function GridBody({ viewport }: { viewport: GridViewport }): ReactElement {
   const { t } = useTranslation();
   const { performers } = useOpenScore();
-  const { columnWidth, rowHeight, rowHeaderWidth, viewportWidth } = useGridGeometry();
+  const { rowHeaderWidth } = useGridGeometry();
   const timeline = useEditorState((state) => state.timeline);
   const rowKeys = useEditorState((state) => state.rowKeys);
-  const { verticalRef, horizontalRef, columns, rows } = viewport;
+  const { verticalRef, horizontalRef, contentSize, columns, rows } = viewport;
 
   const hasDrawn = useDeferredValue(true, false);
   const allRows = useMemo(() => buildGridRows(t, rowKeys, performers), [t, rowKeys, performers]);
@@ -48,10 +48,6 @@ export function GridBody({ viewport }: { viewport: GridViewport }): ReactElement
   const touchableCounts = getColumnCounts(columns.restingRange);
   const readCounts = { start: drawnCounts.start - PREFETCH_COUNTS, end: drawnCounts.end + PREFETCH_COUNTS };
 
-  // The last bar can scroll to the left edge, where it becomes the current bar.
-  const lastBarLeft = (timeline.bars.at(-1)!.start - 1) * columnWidth;
-  const width = Math.max(timeline.countTotal * columnWidth, lastBarLeft + viewportWidth);
-  const height = rowKeys.length * rowHeight;
   return (
     <ScrollView
       ref={verticalRef}
@@ -60,7 +56,7 @@ export function GridBody({ viewport }: { viewport: GridViewport }): ReactElement
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
       keyboardShouldPersistTaps="always"
       indicatorStyle="white"
-      contentContainerStyle={{ height }}
+      contentContainerStyle={{ height: contentSize.height }}
     >
       {drawnRows.map((row) => (
         <RowHeader key={row.key} row={row} />
@@ -75,7 +71,7 @@ export function GridBody({ viewport }: { viewport: GridViewport }): ReactElement
         showsHorizontalScrollIndicator={false}
         style={[styles.cells, { left: rowHeaderWidth }]}
       >
-        <View style={{ width, height }}>
+        <View style={contentSize}>
           {listBarsInRange(timeline, readCounts).map((bar) => (
             <BarMoves key={bar.id} bar={bar} rows={drawnRows} {...clipToBar(drawnCounts, bar)} />
           ))}
