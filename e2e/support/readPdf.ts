@@ -1,5 +1,14 @@
 import { readFile } from 'node:fs/promises';
-import { getDocument, OPS, VerbosityLevel, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { dirname, join } from 'node:path';
+import {
+  getDocument,
+  OPS,
+  VerbosityLevel,
+  type PDFDocumentProxy,
+  type PDFPageProxy,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+const PDFJS_DIRECTORY = dirname(require.resolve('pdfjs-dist/package.json'));
 
 /** In points from the top left of the sheet. */
 export interface PrintedBox {
@@ -34,9 +43,14 @@ export interface PrintedGraphics {
   highlights: PrintedBox[];
 }
 
-async function openPdf(path: string): ReturnType<typeof getDocument>['promise'] {
-  return getDocument({ data: new Uint8Array(await readFile(path)), verbosity: VerbosityLevel.ERRORS })
-    .promise;
+export async function openPdf(path: string): Promise<PDFDocumentProxy> {
+  return getDocument({
+    data: new Uint8Array(await readFile(path)),
+    cMapUrl: `${join(PDFJS_DIRECTORY, 'cmaps')}/`,
+    standardFontDataUrl: `${join(PDFJS_DIRECTORY, 'standard_fonts')}/`,
+    wasmUrl: `${join(PDFJS_DIRECTORY, 'wasm')}/`,
+    verbosity: VerbosityLevel.ERRORS,
+  }).promise;
 }
 
 async function readSheet(page: PDFPageProxy): Promise<PrintedSheet> {
