@@ -55,6 +55,7 @@ export interface SceneStyle {
 
 /** Metres. A smaller move leaves no outline. */
 export const MIN_MOVE_DISTANCE = 0.05;
+const OUTLINE_RADIUS_RATIO = 0.8;
 /** The alpha, in hexadecimal, of the performers around a highlighted subject. */
 const DIMMED_ALPHA = '47';
 
@@ -104,25 +105,58 @@ function buildCirclePathsByColor(
   }));
 }
 
-/** Outlines where each performer who has since moved or left stood in the previous chart. */
+/** Where each performer who has since moved or left stood in the previous chart. */
+function listPreviousPositions(
+  performers: readonly Performer[],
+  placements: readonly Placement[],
+  previousPlacements: readonly Placement[],
+): { subject: Performer; placement: Placement }[] {
+  const placementsBySubjectId = indexBySubjectId(placements);
+  return listOnstage(performers, previousPlacements).filter(({ subject, placement }) => {
+    const current = placementsBySubjectId.get(subject.id);
+    return !isOnstage(current) || getDistance(current, placement) >= MIN_MOVE_DISTANCE;
+  });
+}
+
+function buildOutline(path: string, color: string): PathPrimitive {
+  return { type: 'path', path, stroke: `${color}99`, strokeWidth: 1, dashes: [2, 3] };
+}
+
+/** Outlines the previous positions with one path per colour. */
 export function buildPreviousOutlines(
   performers: readonly Performer[],
   placements: readonly Placement[],
   previousPlacements: readonly Placement[],
   { projection, markerRadius }: SceneStyle,
 ): PathPrimitive[] {
-  const placementsBySubjectId = indexBySubjectId(placements);
-  const moved = listOnstage(performers, previousPlacements).filter(({ subject, placement }) => {
-    const current = placementsBySubjectId.get(subject.id);
-    return !isOnstage(current) || getDistance(current, placement) >= MIN_MOVE_DISTANCE;
+  const moved = listPreviousPositions(performers, placements, previousPlacements);
+  return buildCirclePathsByColor(moved, markerRadius * OUTLINE_RADIUS_RATIO, projection).map(
+    ({ color, path }) => buildOutline(path, color),
+  );
+}
+
+/** The same outlines as markers, for a renderer that stores each shape once. */
+export function buildPreviousMarkers(
+  performers: readonly Performer[],
+  placements: readonly Placement[],
+  previousPlacements: readonly Placement[],
+  { projection, markerRadius }: SceneStyle,
+): SceneMarker[] {
+  const path = buildCirclePath({ x: 0, y: 0 }, markerRadius * OUTLINE_RADIUS_RATIO);
+  const size = { width: 2 * markerRadius, height: 2 * markerRadius };
+  return listPreviousPositions(performers, placements, previousPlacements).map(({ subject, placement }) => {
+    const shape = {
+      key: `outline:${subject.color}`,
+      ...size,
+      image: null,
+      primitives: [buildOutline(path, subject.color)],
+    };
+    return {
+      subjectId: subject.id,
+      ...getMarkerPoint(placement, projection),
+      parts: [{ shape, rotation: 0 }],
+    };
   });
-  return buildCirclePathsByColor(moved, markerRadius * 0.8, projection).map(({ color, path }) => ({
-    type: 'path',
-    path,
-    stroke: `${color}99`,
-    strokeWidth: 1,
-    dashes: [2, 3],
-  }));
 }
 
 export function buildChartScene(

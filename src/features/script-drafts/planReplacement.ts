@@ -2,7 +2,7 @@ import { listUsedAnchors, readSourceLocations } from '../../database/repositorie
 import { listDrafts, type NewScriptFile } from '../../database/repositories/scriptFiles';
 import type { AnchorLocation } from '../../domain/anchors/anchorLocations';
 import { relocateAnchors } from '../../domain/anchors/relocation/relocateAnchors';
-import { createCheckpoint } from '../../domain/anchors/relocation/timeSlices';
+import { createCheckpoint } from '../../domain/timeSlices';
 import { groupBy } from '../../domain/collections';
 import type { PageWord } from '../../domain/pdfPages';
 import type { PdfClient } from '../../pdf/PdfClient';

@@ -101,8 +101,6 @@ export const pdfExport = {
     page: 'Page {{label}}',
     chart: 'Chart {{number}}',
     chartRange: 'Charts {{first}}–{{last}}',
-    count: 'Count {{start}}',
-    counts: 'Counts {{start}}–{{end}}',
     onQuote: 'on “{{text}}”',
     offstageRight: 'Off right: {{names}}',
     offstageLeft: 'Off left: {{names}}',

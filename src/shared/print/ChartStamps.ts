@@ -1,6 +1,8 @@
+import { getOrCreate } from '../../domain/collections';
 import type { Placement } from '../../domain/entities';
 import {
   buildChartScene,
+  buildPreviousMarkers,
   createSceneStyle,
   type SceneMarker,
   type SceneStyle,
@@ -9,7 +11,6 @@ import type { Size } from '../../domain/stage/geometry';
 import { buildPlanScene } from '../../domain/stage/planScene';
 import { fitStage, getSceneHeight } from '../../domain/stage/projection';
 import type { ChartContent, StageData } from '../../domain/stage/stageData';
-import { getOrCreate } from '../../domain/collections';
 import { i18n } from '../../i18n';
 import type { Box } from '../../pdf/compositionTypes';
 import { getStageLabels } from '../stage/stageText';
@@ -45,7 +46,13 @@ export class ChartStamps {
 
   drawChart(box: Box, content: ChartContent, previousPlacements: readonly Placement[] = []): Mark {
     const canvas = getOrCreate(this.canvases, `${box.width}x${box.height}`, () => this.createCanvas(box));
-    const scene = buildChartScene(this.stage, content, canvas.style, previousPlacements);
+    const scene = buildChartScene(this.stage, content, canvas.style);
+    const outlines = buildPreviousMarkers(
+      this.stage.performers,
+      content.placements,
+      previousPlacements,
+      canvas.style,
+    );
     const drawMarker = ({ x, y, parts }: SceneMarker): Mark[] =>
       parts.map(({ shape, rotation }) => {
         const stamp = getOrCreate(canvas.markerStamps, shape.key, () =>
@@ -56,6 +63,7 @@ export class ChartStamps {
     const marks = [
       drawStamp(canvas.planStamp, { x: 0, y: 0 }),
       ...scene.setItems.flatMap(drawMarker),
+      ...outlines.flatMap(drawMarker),
       ...scene.primitives.map(convertPath),
       ...scene.performers.flatMap(drawMarker),
     ];

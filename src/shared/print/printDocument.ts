@@ -1,6 +1,7 @@
 import type { FileStorageAdapter } from '../../adapters/fileStorage';
-import type { PrinterAdapter } from '../../adapters/printer';
+import type { PrinterAdapter, PrintJob } from '../../adapters/printer';
 import { createId } from '../../domain/ids';
+import { createCheckpoint } from '../../domain/timeSlices';
 import type { CompositionBatch } from '../../pdf/compositionTypes';
 import type { PdfClient } from '../../pdf/PdfClient';
 import { createAbortError } from '../../pdf/PdfError';
@@ -10,6 +11,8 @@ import { drawFooter, drawHeader, formatPrintDate, type PrintDocument } from './s
 
 /** Small enough to keep the app responsive, and large enough to outweigh starting the print engine. */
 const SHEETS_PER_BATCH = 50;
+/** One batch is composed while the next is printed and a third is drawn. */
+const MAX_BATCHES_IN_PROGRESS = 3;
 /** The share of the progress that saving the file takes. */
 const SAVE_PROGRESS_FRACTION = 0.1;
 
@@ -30,42 +33,40 @@ export interface PrintOptions {
   previewSheetCount?: number;
 }
 
-/** Returns a function that prints a range of sheets. Ranges must be printed and composed in order. */
-function createBatchPrinter(
+interface PreparedBatch {
+  job: PrintJob;
+  batch: CompositionBatch;
+}
+
+/** Returns a function that draws a range of sheets. Ranges must be drawn and composed in order. */
+function createBatchPreparer(
   document: PrintDocument,
-  printer: PrinterAdapter,
   { outputDirectory, signal }: PrintOptions,
-): (startIndex: number, endIndex: number) => Promise<CompositionBatch> {
+): (startIndex: number, endIndex: number) => Promise<PreparedBatch> {
   const encoder = new BatchEncoder();
   const printDate = formatPrintDate(new Date());
   return async (startIndex, endIndex) => {
-    const sheets = (await document.drawSheets(startIndex, endIndex)).map((sheet, index) => ({
-      ...sheet,
-      marks: [
-        ...drawHeader(document, sheet),
-        ...sheet.marks,
-        ...drawFooter(sheet.geometry, printDate, startIndex + index + 1, document.sheetCount),
-      ],
-    }));
+    const sheets = (await document.drawSheets(startIndex, endIndex, createCheckpoint(signal))).map(
+      (sheet, index) => ({
+        ...sheet,
+        marks: [
+          ...drawHeader(document, sheet),
+          ...sheet.marks,
+          ...drawFooter(sheet.geometry, printDate, startIndex + index + 1, document.sheetCount),
+        ],
+      }),
+    );
     if (signal.aborted) throw createAbortError();
     const { printedPages, ...drawings } = encoder.encodeBatch(sheets);
     const job = {
       ...renderPrintHtml(printedPages),
       outputPath: `${outputDirectory}/batch-${startIndex}.pdf`,
     };
-    await printer.printToFile(job);
-    return { ...drawings, printedPath: job.outputPath, printedWidth: job.widthPoints };
+    return { job, batch: { ...drawings, printedPath: job.outputPath, printedWidth: job.widthPoints } };
   };
 }
 
-/** Runs both operations to their end even if one fails, so that neither writes a file after the clean-up. */
-async function runTogether<Result>(first: Promise<Result>, second: Promise<unknown>): Promise<Result> {
-  await Promise.allSettled([first, second]);
-  await second;
-  return first;
-}
-
-/** Writes `document` as a PDF and returns its path. Rejects with the code `aborted` once `signal` aborts. */
+/** Writes `document` as a PDF and returns its path. Rejects once `signal` aborts. */
 export async function printDocument(
   document: PrintDocument,
   { printer, fileStorage, pdf }: PrintServices,
@@ -75,9 +76,20 @@ export async function printDocument(
   const sheetCount = Math.min(document.sheetCount, previewSheetCount ?? Infinity);
   const outputPath = `${outputDirectory}/${fileName}`;
   const compositionId = createId();
-  const printBatch = createBatchPrinter(document, printer, options);
+  const prepareBatch = createBatchPreparer(document, options);
 
-  async function composeBatch(batch: CompositionBatch, endIndex: number): Promise<void> {
+  /** Each step settles after the one before it. */
+  const steps: Promise<unknown>[] = [];
+  function addStep(step: Promise<unknown>): void {
+    // The failure is thrown later, where the step is awaited.
+    step.catch(() => undefined);
+    steps.push(step);
+  }
+
+  async function printBatch({ job, batch }: PreparedBatch, endIndex: number): Promise<void> {
+    const prerequisites = [steps.at(-1), printer.printToFile(job)];
+    await Promise.allSettled(prerequisites);
+    await Promise.all(prerequisites);
     await pdf.call('addCompositionBatch', { compositionId, ...batch }, { signal });
     await fileStorage.deleteFile(batch.printedPath);
     onProgress?.((endIndex / sheetCount) * (1 - SAVE_PROGRESS_FRACTION));
@@ -87,22 +99,22 @@ export async function printDocument(
   try {
     const title = `${document.productionTitle} · ${document.title}`;
     const isPreview = previewSheetCount !== undefined;
-    // The WebView composes one batch while the print engine prints the next.
-    let composing: Promise<unknown> = pdf.call(
-      'beginComposition',
-      { compositionId, title, source: document.source, isPreview },
-      { signal },
+    addStep(
+      pdf.call('beginComposition', { compositionId, title, source: document.source, isPreview }, { signal }),
     );
     for (let startIndex = 0; startIndex < sheetCount; startIndex += SHEETS_PER_BATCH) {
+      await steps.at(-MAX_BATCHES_IN_PROGRESS);
       const endIndex = Math.min(startIndex + SHEETS_PER_BATCH, sheetCount);
-      composing = composeBatch(await runTogether(printBatch(startIndex, endIndex), composing), endIndex);
+      addStep(printBatch(await prepareBatch(startIndex, endIndex), endIndex));
     }
-    await composing;
+    await steps.at(-1);
     await pdf.call('saveComposition', { compositionId, outputPath }, { signal });
     isSaved = true;
     return outputPath;
   } finally {
     if (!isSaved) {
+      // The printer cannot be stopped, and would write its file after the clean-up.
+      await Promise.allSettled(steps);
       // A WebView that cannot answer has no composition left to free.
       await pdf.call('discardComposition', { compositionId }).catch(() => undefined);
       await fileStorage.deleteDirectory(outputDirectory);

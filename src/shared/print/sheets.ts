@@ -1,3 +1,4 @@
+import type { Checkpoint } from '../../domain/timeSlices';
 import { i18n } from '../../i18n';
 import type { Bookmark, Box, SourceFile } from '../../pdf/compositionTypes';
 import { drawOverlayPath, drawText, getLinePath, type Mark } from './marks';
@@ -43,8 +44,10 @@ export interface PrintDocument {
   title: string;
   sheetCount: number;
   source?: SourceFile;
+  /** The user confirms these before printing starts. */
+  warnings?: string[];
   /** Called once for each batch, so that a long document is never in memory as a whole. */
-  drawSheets: (startIndex: number, endIndex: number) => Promise<Sheet[]>;
+  drawSheets: (startIndex: number, endIndex: number, checkpoint: Checkpoint) => Promise<Sheet[]>;
 }
 
 /** A portrait sheet has a margin for punched holes unless `punchSide` is null. */

@@ -1,3 +1,4 @@
+import { createCheckpoint } from '../../domain/timeSlices';
 import { i18n } from '../../i18n';
 import {
   createParagraph,
@@ -111,10 +112,10 @@ export async function buildTableDocument(
   geometry: SheetGeometry,
 ): Promise<PrintDocument> {
   const sheets: Sheet[] = [];
+  const checkpoint = createCheckpoint();
   for (const table of tables) {
     sheets.push(...layOutTable(table, geometry));
-    // Lets the interface respond between tables.
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    await checkpoint();
   }
   return {
     ...titles,

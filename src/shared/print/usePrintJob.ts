@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createId } from '../../domain/ids';
 import { useAdapters } from '../hooks/useAdapters';
+import { useConfirm } from '../hooks/useConfirm';
 import { useSession } from '../hooks/useSession';
 import { showToast } from '../utils/toasts';
 import { getExportFileName } from './fileNames';
@@ -9,8 +10,10 @@ import { printDocument } from './printDocument';
 import type { PrintDocument } from './sheets';
 import { usePrintServices } from './usePrintServices';
 
+const LONG_EXPORT_SHEET_COUNT = 200;
+
 export type PrintJobState =
-  /** The document is being built. No sheet shows yet, so that building can ask the user a question. */
+  /** The document is being built, or its warnings confirmed. No sheet shows yet. */
   | { status: 'preparing' }
   | { status: 'printing'; fraction: number }
   | { status: 'finished'; fileName: string; sheetCount: number; share: () => Promise<void> }
@@ -30,11 +33,25 @@ export function usePrintJob(productionId: string): PrintJob {
   const { t } = useTranslation();
   const { fileStorage, shareSheet } = useAdapters();
   const { files } = useSession();
+  const confirm = useConfirm();
   const services = usePrintServices();
   const [state, setState] = useState<PrintJobState | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
 
   useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function confirmWarnings({ sheetCount, warnings = [] }: PrintDocument): Promise<boolean> {
+    const isLong = sheetCount > LONG_EXPORT_SHEET_COUNT;
+    const messages = isLong
+      ? [...warnings, t('pdfExport.warnings.long', { limit: LONG_EXPORT_SHEET_COUNT })]
+      : warnings;
+    if (messages.length === 0) return true;
+    return confirm({
+      title: t('pdfExport.warnings.title', { count: sheetCount }),
+      message: messages.join('\n\n'),
+      confirmLabel: t('pdfExport.warnings.confirm'),
+    });
+  }
 
   async function shareFile(path: string, fileName: string): Promise<void> {
     try {
@@ -58,7 +75,7 @@ export function usePrintJob(productionId: string): PrintJob {
       const exportsDirectory = `${files.getCacheDirectory(productionId)}/exports`;
       await fileStorage.deleteDirectory(exportsDirectory);
       const document = await buildDocument();
-      if (!document) return close();
+      if (!document || !(await confirmWarnings(document))) return close();
       updateState({ status: 'printing', fraction: 0 });
       const fileName = getExportFileName(document, 'pdf', new Date());
       const path = await printDocument(document, services, {

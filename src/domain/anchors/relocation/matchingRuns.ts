@@ -1,6 +1,6 @@
 import { diffArrays } from 'diff';
 import type { IndexRange } from './scriptText';
-import type { Checkpoint } from './timeSlices';
+import type { Checkpoint } from '../../timeSlices';
 
 // A diff of two whole scripts takes minutes without a JIT, and cannot follow a moved scene. So long
 // runs are found first, from phrases that occur once in each draft, and only the gaps between them

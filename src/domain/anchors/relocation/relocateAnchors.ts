@@ -12,7 +12,7 @@ import {
 } from './anchorWords';
 import { findMatchingRuns } from './matchingRuns';
 import { readScriptText, Vocabulary, type IndexRange } from './scriptText';
-import type { Checkpoint } from './timeSlices';
+import type { Checkpoint } from '../../timeSlices';
 
 /** An anchor on blank paper follows a word without review if it is within this fraction of the page. */
 const MAX_ATTACHMENT_GAP = 0.04;

@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections';
 import type { PageWord } from '../../pdfPages';
-import type { Checkpoint } from './timeSlices';
+import type { Checkpoint } from '../../timeSlices';
 
 /** A header or footer is among this many lines at the top or bottom of its page. */
 const EDGE_LINE_COUNT = 2;

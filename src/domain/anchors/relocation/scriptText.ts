@@ -1,6 +1,6 @@
 import type { PageWord } from '../../pdfPages';
 import { removeRunningHeaders } from './runningHeaders';
-import type { Checkpoint } from './timeSlices';
+import type { Checkpoint } from '../../timeSlices';
 
 /** `end` is exclusive. */
 export interface IndexRange {

@@ -3,6 +3,7 @@ import { BookSeeder, createNames } from '../../../../dev/testing/BookSeeder';
 import { openTestProduction } from '../../../../dev/testing/openTestProduction';
 import { createTemporaryDirectory } from '../../../../dev/testing/temporaryDirectories';
 import { createId } from '../../../domain/ids';
+import { createCheckpoint } from '../../../domain/timeSlices';
 import { CUE_TYPES } from '../../../shared/constants/cueTypes';
 import type { TextMark } from '../../../shared/print/marks';
 import type { Sheet } from '../../../shared/print/sheets';
@@ -39,7 +40,7 @@ async function openBook() {
         range: { text: '', numbers: PAGES },
       },
     );
-    return document!.drawSheets(1, document!.sheetCount);
+    return document!.drawSheets(1, document!.sheetCount, createCheckpoint());
   }
   return { book, drawSheets };
 }

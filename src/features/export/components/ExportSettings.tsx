@@ -1,24 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { BottomBar } from '../../../shared/components/BottomBar';
-import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import type { DisplayedScript } from '../../../shared/pdf/useDisplayedScript';
-import { PrintJobSheet } from '../../../shared/print/PrintJobSheet';
-import { usePrintJob } from '../../../shared/print/usePrintJob';
 import { getOrientation } from '../document/exportOptions';
 import type { LabelledPages } from '../document/pageRanges';
 import { useExportDocument } from '../hooks/useExportDocument';
 import type { ExportForm } from '../hooks/useExportOptions';
 import { useExportRequest } from '../hooks/useExportRequest';
 import { usePreviewFile } from '../hooks/usePreviewFile';
-import { useStartExport } from '../hooks/useStartExport';
 import { styles } from '../styles/exportStyles';
 import { ContentPicker } from './ContentPicker';
+import { ExportButton } from './ExportButton';
 import { ExportPreview } from './ExportPreview';
 import { OptionFields } from './OptionFields';
 import { RangeField } from './RangeField';
@@ -49,8 +45,6 @@ export function ExportSettings({
   );
   const document = useExportDocument(productionId, request);
   const previewFile = usePreviewFile(productionId, document);
-  const job = usePrintJob(productionId);
-  const startExport = useStartExport(job);
 
   const { content } = options;
   const summary =
@@ -77,15 +71,9 @@ export function ExportSettings({
         <View style={isTablet ? styles.tabletOptions : styles.phoneOptions}>
           <ScrollContent contentContainerStyle={styles.fields}>
             <ContentPicker value={content} onChange={(value) => updateOptions({ content: value })} />
-            {document?.missingImageNames.length ? (
-              <Notice
-                icon="cloud-upload"
-                tone="warning"
-                message={t('pdfExport.missingImages.message', {
-                  names: document.missingImageNames.join(', '),
-                })}
-              />
-            ) : null}
+            {document?.warnings?.map((warning) => (
+              <Notice key={warning} icon="cloud-upload" tone="warning" message={warning} />
+            ))}
             {!isTablet && preview}
             <RangeField
               content={content}
@@ -102,19 +90,10 @@ export function ExportSettings({
               />
             ) : null}
           </ScrollContent>
-          <BottomBar>
-            <Button
-              label={t('pdfExport.start')}
-              icon="share-outline"
-              isDisabled={!request}
-              isBusy={job.state?.status === 'preparing'}
-              onPress={() => request && startExport(request)}
-            />
-          </BottomBar>
+          <ExportButton productionId={productionId} request={request} />
         </View>
         {isTablet && preview}
       </View>
-      <PrintJobSheet job={job} />
     </>
   );
 }

@@ -6,11 +6,11 @@ import { Chip } from '../../../shared/components/Chip';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
 import { CUE_COLORS, CUE_ICONS, CUE_TYPES } from '../../../shared/constants/cueTypes';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { PaperSizeField } from '../../../shared/print/PaperSizeField';
 import type { ExportForm } from '../hooks/useExportOptions';
 
 const CHARTS_PER_SHEET = [1, 2, 4, 6] as const;
 const SCRIPT_LAYOUTS = ['landscape', 'facing'] as const;
-const PAPER_SIZES = ['a4', 'letter'] as const;
 
 type OptionFieldsProps = Pick<ExportForm, 'options' | 'updateOptions'>;
 
@@ -72,12 +72,7 @@ export function OptionFields({ options, updateOptions }: OptionFieldsProps): Rea
           onChange={(chartsPerSheet) => updateOptions({ chartsPerSheet })}
         />
       )}
-      <SegmentedControl
-        label={t('pdfExport.paper.label')}
-        options={PAPER_SIZES.map((value) => ({ value, label: t(`pdfExport.paper.${value}`) }))}
-        value={options.paperSize}
-        onChange={(paperSize) => updateOptions({ paperSize })}
-      />
+      <PaperSizeField value={options.paperSize} onChange={(paperSize) => updateOptions({ paperSize })} />
     </>
   );
 }

@@ -24,6 +24,7 @@ const NAME_STYLE = { size: 8 };
 const NAME_GAP = 2.5;
 const MAX_NAME_WIDTH = 265;
 const ROW_HEIGHT = 13.5;
+const RULE_Y = 1;
 const TOP_PADDING = 5;
 /** A column holds entries up to this multiple of the median width. A wider entry takes more columns. */
 const MAX_COLUMN_WIDTH_RATIO = 1.3;
@@ -66,6 +67,7 @@ function createEntryStamp({ label, name, color }: Performer): Stamp {
 /** Names the performers of a sheet's charts, in a band of rows. */
 export class CastKey {
   private readonly entryStamps = new Map<string, Stamp>();
+  private readonly keyStamps = new Map<string, Stamp>();
   private readonly layoutsByWidth = new Map<number, KeyLayout>();
   private readonly titleStamp: Stamp;
   private readonly columnWidth: number;
@@ -89,13 +91,18 @@ export class CastKey {
 
   draw(performers: readonly Performer[], box: Box): Mark[] {
     if (performers.length === 0) return [];
-    const { scale } = this.getLayout(box.width);
-    return [
-      drawOverlayPath(getLinePath(box.x, box.y, box.x + box.width, box.y), THIN_RULE),
-      ...this.flowEntries(performers, box.width / scale).map(({ stamp, x, y }) =>
-        drawStamp(stamp, { x: box.x + x * scale, y: box.y + TOP_PADDING + y * scale, scale }),
-      ),
-    ];
+    const cacheKey = [box.width, ...performers.map(({ id }) => id)].join();
+    const stamp = getOrCreate(this.keyStamps, cacheKey, () => this.createKeyStamp(performers, box.width));
+    return [drawStamp(stamp, { x: box.x, y: box.y })];
+  }
+
+  private createKeyStamp(performers: readonly Performer[], width: number): Stamp {
+    const { scale, height } = this.getLayout(width);
+    const entries = this.flowEntries(performers, width / scale).map(({ stamp, x, y }) =>
+      drawStamp(stamp, { x: x * scale, y: TOP_PADDING + y * scale, scale }),
+    );
+    const rule = drawOverlayPath(getLinePath(0, RULE_Y, width, RULE_Y), THIN_RULE);
+    return { box: { x: 0, y: 0, width, height }, marks: [rule, ...entries] };
   }
 
   private getLayout(width: number): KeyLayout {

@@ -2,6 +2,7 @@ import type { SqlReader } from '../../../database/LocalStore';
 import { readChartContents } from '../../../database/repositories/stageData';
 import { clamp } from '../../../domain/numbers';
 import type { ChartContent } from '../../../domain/stage/stageData';
+import type { Checkpoint } from '../../../domain/timeSlices';
 import { i18n } from '../../../i18n';
 import type { Box } from '../../../pdf/compositionTypes';
 import {
@@ -72,20 +73,20 @@ export class ChartPanels {
     return this.stamps.getHeight(width) + getTotalHeight(captions);
   }
 
-  async drawSheets(sheets: readonly PlannedSheet[]): Promise<Sheet[]> {
+  async drawSheets(sheets: readonly PlannedSheet[], checkpoint: Checkpoint): Promise<Sheet[]> {
     const charts = sheets.flatMap(({ chartSlots = [] }) => chartSlots.map((slot) => slot.chart));
     const chartIds = new Set(
       charts.flatMap((chart) => [chart.id, this.getPreviousChartId(chart) ?? chart.id]),
     );
     const contents = await readChartContents(this.reader, this.source.production.id, [...chartIds]);
-    return sheets.map(({ chartSlots = [], keyBox, ...sheet }) => ({
-      ...sheet,
-      marks: [
-        ...sheet.marks,
-        ...chartSlots.flatMap((slot) => this.drawPanel(slot, contents)),
-        ...(keyBox ? this.drawKey(chartSlots, keyBox, contents) : []),
-      ],
-    }));
+    const drawnSheets: Sheet[] = [];
+    for (const { chartSlots = [], keyBox, ...sheet } of sheets) {
+      const panels = chartSlots.flatMap((slot) => this.drawPanel(slot, contents));
+      const key = keyBox ? this.drawKey(chartSlots, keyBox, contents) : [];
+      drawnSheets.push({ ...sheet, marks: [...sheet.marks, ...panels, ...key] });
+      await checkpoint();
+    }
+    return drawnSheets;
   }
 
   private getPreviousChartId({ number }: ExportChart): string | undefined {

@@ -27,7 +27,6 @@ export interface ExportDocument extends PrintDocument {
   options: ExportOptions;
   /** 1-based, or 0 if no sheet has a chart. */
   firstChartSheetNumber: number;
-  missingImageNames: string[];
   /** The charts that this kind of content leaves out whatever the range. */
   unlinkedChartCount: number;
 }
@@ -45,7 +44,7 @@ async function planContentSheets(
       anchorId: source.annotations.orphanedAnchorIds,
     });
     return [
-      ...planScriptSheets(source, script, range.numbers, options, panels),
+      ...(await planScriptSheets(source, script, range.numbers, options, panels)),
       ...planUnplacedSheets(source.annotations, orphanedNotes, options),
     ];
   }
@@ -77,15 +76,17 @@ export async function buildExportDocument(
     planTitleSheet(source, options, range.text),
     ...(await planContentSheets(session, source, request, panels)),
   ];
+  const missingNames = source.missingImageNames.join(', ');
   return {
     productionTitle: source.production.title,
     title: i18n.t(`pdfExport.print.titles.${options.content}`),
     sheetCount: sheets.length,
     source: script ? { path: script.path, pageCount: script.pageSizes.length } : undefined,
-    drawSheets: (startIndex, endIndex) => panels.drawSheets(sheets.slice(startIndex, endIndex)),
+    drawSheets: (startIndex, endIndex, checkpoint) =>
+      panels.drawSheets(sheets.slice(startIndex, endIndex), checkpoint),
     options,
     firstChartSheetNumber: sheets.findIndex((sheet) => sheet.chartSlots?.length) + 1,
-    missingImageNames: source.missingImageNames,
+    warnings: missingNames ? [i18n.t('pdfExport.missingImages.message', { names: missingNames })] : [],
     unlinkedChartCount: countUnlinkedCharts(source, options),
   };
 }

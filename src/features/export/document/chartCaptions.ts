@@ -2,6 +2,7 @@ import { getPageLabel } from '../../../domain/anchors/pageLabels';
 import type { Placement, ScriptFile } from '../../../domain/entities';
 import { indexBySubjectId, isPerformer, type StageData } from '../../../domain/stage/stageData';
 import { i18n } from '../../../i18n';
+import { describeCounts } from '../../../shared/stage/describeCounts';
 import type { ExportChart } from './exportSource';
 
 const SEPARATOR = ' · ';
@@ -10,12 +11,10 @@ export function joinCaptionParts(parts: (string | undefined)[]): string {
   return parts.filter((part) => part).join(SEPARATOR);
 }
 
-export function formatCounts(start: number | null, end: number | null): string {
-  const [first, last] = [start ?? end, end ?? start];
-  if (first === null || last === null) return '';
-  return first === last
-    ? i18n.t('pdfExport.print.count', { start: first })
-    : i18n.t('pdfExport.print.counts', { start: first, end: last });
+/** The words of the chart editor, with a capital: "Counts 9–16". */
+export function formatCounts(countStart: number | null, countEnd: number | null): string {
+  const counts = describeCounts(i18n.t, { countStart, countEnd }) ?? '';
+  return counts.charAt(0).toUpperCase() + counts.slice(1);
 }
 
 /** Such as "Act 1 · Light the Lamp · Counts 9–16". */

@@ -6,6 +6,7 @@ import {
 } from '../../../domain/cues/scriptAnnotations';
 import type { ScriptFile } from '../../../domain/entities';
 import type { PageSize } from '../../../domain/pdfPages';
+import { createCheckpoint } from '../../../domain/timeSlices';
 import { i18n } from '../../../i18n';
 import type { Bookmark, Box } from '../../../pdf/compositionTypes';
 import { drawOverlayPath, getLinePath, type Mark } from '../../../shared/print/marks';
@@ -120,16 +121,17 @@ function getBookmarks(label: string, { cues, chartLinks }: PageAnnotations): Boo
   return [{ title: label }, ...titles.map((title) => ({ title, isNested: true }))];
 }
 
-export function planScriptSheets(
+export async function planScriptSheets(
   { annotations: scriptAnnotations, charts }: ExportSource,
   { scriptFile, pageSizes }: ExportScript,
   pages: readonly number[],
   { paperSize, scriptLayout, cueTypes, includesNotes }: ExportOptions,
   panels: ChartPanels,
-): PlannedSheet[] {
+): Promise<PlannedSheet[]> {
   const planSheets = scriptLayout === 'facing' ? planFacingSheets : planLandscapeSheets;
   const sheetsPerPart = scriptLayout === 'facing' ? 2 : 1;
-  return pages.flatMap((page) => {
+
+  function planPage(page: number): PlannedSheet[] {
     const filtered = filterPageAnnotations(getPageAnnotations(scriptAnnotations, page), cueTypes);
     const annotations = includesNotes ? filtered : { ...filtered, notes: [] };
     const label = i18n.t('pdfExport.print.page', { label: getPageLabel(scriptFile, page) });
@@ -151,5 +153,13 @@ export function planScriptSheets(
         bookmarks: index === 0 ? getBookmarks(label, annotations) : [],
       };
     });
-  });
+  }
+
+  const checkpoint = createCheckpoint();
+  const plannedSheets: PlannedSheet[] = [];
+  for (const page of pages) {
+    plannedSheets.push(...planPage(page));
+    await checkpoint();
+  }
+  return plannedSheets;
 }

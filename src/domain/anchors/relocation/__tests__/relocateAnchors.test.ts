@@ -2,7 +2,7 @@ import { layOutWords } from '../../../../../dev/testing/FakePdfHost';
 import type { AnchorLocation } from '../../anchorLocations';
 import { buildSearchIndex, findPhrase } from '../../scriptSearch';
 import { relocateAnchors } from '../relocateAnchors';
-import { createCheckpoint } from '../timeSlices';
+import { createCheckpoint } from '../../../timeSlices';
 
 const LAMP = 'TOBIAS\nNobody has lit that lamp since the winter the ferry stopped.';
 const ROCKS = 'MARA\nThen nobody has seen the rocks. Hand me the matches, quickly.';
