@@ -9,21 +9,24 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { colors } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
-import { useRowCount } from '../../../shared/hooks/useRows';
 import { ChartThumbnail } from '../../../shared/stage/ChartThumbnail';
-import { useCurrentChart } from '../hooks/useCurrentChart';
+import type { ProductionOverview } from '../hooks/useProductionOverview';
 import { cardStyles as styles } from '../styles/cardStyles';
 
 /** Leads to the chart that was last open or, before there is one, to the next step towards it. */
-export function ContinueCard({ productionId }: { productionId: string }): ReactElement | null {
+export function ContinueCard({
+  productionId,
+  overview,
+}: {
+  productionId: string;
+  overview: ProductionOverview;
+}): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const canEdit = useCanEdit(productionId);
-  const chart = useCurrentChart(productionId);
-  const chartCount = useRowCount('chart', productionId);
-  const performerCount = useRowCount('performer', productionId);
-  if (chart === undefined || performerCount === undefined || (!chart && !canEdit)) return null;
+  const { currentChart: chart, chartCount, performerCount } = overview;
+  if (!chart && !canEdit) return null;
 
   const step = performerCount === 0 ? 'Cast' : 'Charts';
   const content = chart
@@ -32,7 +35,7 @@ export function ContinueCard({ productionId }: { productionId: string }): ReactE
         title: chart.title || t('productions.home.chartNumber', { number: chart.number }),
         message: t('productions.home.chartPosition', {
           number: chart.number,
-          total: chartCount ?? chart.number,
+          total: chartCount,
         }),
         onPress: () => navigation.navigate('ChartEditor', { productionId, chartId: chart.id }),
       }
@@ -46,7 +49,11 @@ export function ContinueCard({ productionId }: { productionId: string }): ReactE
   return (
     <Touchable onPress={content.onPress}>
       <Card style={styles.card}>
-        <ChartThumbnail productionId={productionId} chartId={chart?.id ?? null} width={isTablet ? 260 : 116} />
+        <ChartThumbnail
+          productionId={productionId}
+          chartId={chart?.id ?? null}
+          width={isTablet ? 260 : 116}
+        />
         <View style={styles.texts}>
           <AppText variant="overline">{content.heading}</AppText>
           <AppText variant="header" numberOfLines={2}>

@@ -8,21 +8,21 @@ import { RowGroup } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { spacing } from '../../../shared/constants/theme';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
-import { useMembers } from '../../../shared/hooks/useRole';
-import { useRow, useRowCount } from '../../../shared/hooks/useRows';
+import type { ProductionOverview } from '../hooks/useProductionOverview';
 
-export function ProductionSections({ production }: { production: Production }): ReactElement {
+export function ProductionSections({
+  production,
+  overview,
+}: {
+  production: Production;
+  overview: ProductionOverview;
+}): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'productions.home' });
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   const { id: productionId, stageWidth, stageDepth, unit } = production;
-  const scriptFile = useRow('scriptFile', productionId, production.currentScriptFileId);
-  const cueCount = useRowCount('cue', productionId) ?? 0;
-  const chartCount = useRowCount('chart', productionId) ?? 0;
-  const sectionCount = useRowCount('scoreSection', productionId) ?? 0;
-  const performerCount = useRowCount('performer', productionId) ?? 0;
-  const setItemCount = useRowCount('setItem', productionId) ?? 0;
-  const memberCount = useMembers(productionId)?.length || 1;
+  const { scriptFile, cueCount, chartCount, sectionCount, performerCount, setItemCount, memberCount } =
+    overview;
   const params = { productionId };
   const columnStyle = [styles.column, isTablet && styles.tabletColumn];
 

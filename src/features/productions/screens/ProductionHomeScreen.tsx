@@ -1,23 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteProduction } from '../../../database/repositories/productions';
-import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { MenuSheet, type MenuItem } from '../../../shared/components/MenuSheet';
-import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { useConfirm } from '../../../shared/hooks/useConfirm';
 import { useRole } from '../../../shared/hooks/useRole';
 import { useRow } from '../../../shared/hooks/useRows';
 import { useSave } from '../../../shared/hooks/useSave';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { ContinueCard } from '../components/ContinueCard';
 import { ProductionFormSheet } from '../components/ProductionFormSheet';
-import { ProductionSections } from '../components/ProductionSections';
-import { SyncBanner } from '../components/SyncBanner';
-import { productionHomeScreenStyles as styles } from '../styles/productionHomeScreenStyles';
+import { ProductionHomeContent } from '../components/ProductionHomeContent';
 
 export function ProductionHomeScreen({
   route,
@@ -77,17 +71,7 @@ export function ProductionHomeScreen({
           />
         }
       />
-      <ScrollContent contentContainerStyle={styles.content}>
-        <SyncBanner productionId={productionId} />
-        {role === 'viewer' && <Notice icon="eye" message={t('productions.home.readOnly')} />}
-        <ContinueCard productionId={productionId} />
-        <Button
-          icon="headset"
-          label={t('productions.home.callingScript')}
-          onPress={() => navigation.navigate('CallingScript', { productionId })}
-        />
-        <ProductionSections production={production} />
-      </ScrollContent>
+      <ProductionHomeContent production={production} />
       {openSheet === 'menu' && (
         <MenuSheet title={title} items={menuItems} onClose={() => setOpenSheet(null)} />
       )}
