@@ -10,7 +10,7 @@ import {
 } from '../testing/testAccounts';
 import { TestDevice } from '../testing/TestDevice';
 
-export type ProxiedDevice = TestDevice & { proxy: FaultProxy; account: TestAccount };
+type ProxiedDevice = TestDevice & { proxy: FaultProxy; account: TestAccount };
 
 interface SyncTestBed {
   getBackend(): TestBackend;

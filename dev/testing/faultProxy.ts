@@ -11,7 +11,7 @@ import type { Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { listenOnLoopback, type Service } from '../stack/listen';
 
-export interface Reply {
+interface Reply {
   status: number;
   headers: OutgoingHttpHeaders;
   body: Buffer | string;

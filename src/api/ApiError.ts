@@ -4,8 +4,7 @@ import type { ApiSchemas } from './types';
  * The server's error code, or one of the client's: `no_response` (the connection failed), `timeout`,
  * `cancelled`, and `unexpected_response` (the answer is not the API's, as from a proxy or a captive portal).
  */
-export type ApiErrorCode =
-  ApiSchemas['ErrorCode'] | 'no_response' | 'timeout' | 'cancelled' | 'unexpected_response';
+type ApiErrorCode = ApiSchemas['ErrorCode'] | 'no_response' | 'timeout' | 'cancelled' | 'unexpected_response';
 
 /** The error of every failed request. `status` is null if no response arrived. */
 export class ApiError extends Error {

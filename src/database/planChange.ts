@@ -4,7 +4,7 @@ import { ENTITY_TABLES } from './entityTables';
 import type { FieldValues } from './rowCodec';
 import type { StoredRow } from './storedRows';
 
-export interface PlannedChange {
+interface PlannedChange {
   op: RowChange['op'];
   fields: FieldValues;
   /** Null if the change is not reversed by undo. */
