@@ -52,6 +52,26 @@ test('the title and counts show in the header once saved', async ({ production }
   await expect(device.page.getByText('Chart 1 of 1 · counts 9–16')).toBeVisible();
 });
 
+test('Production home continues from the chart that was last open', async ({ production }) => {
+  await seedTitles(production, ['Opening', 'Storm']);
+  const device = await openChart(production, '1 · Opening');
+  await device.tapButton('Next chart');
+  await device.page.getByRole('heading', { name: 'Storm' }).waitFor();
+  await device.goBack();
+  await device.goBack();
+
+  await expect(device.page.getByRole('button', { name: /Continue.*Storm/i })).toBeVisible();
+});
+
+test('the chips lead to the script and to the score', async ({ demo }) => {
+  const device = await openChart(demo, '3 · The queue');
+  await device.tapButton(/^Bar /);
+  await expect(device.page.getByRole('heading', { name: 'Mind the Step' })).toBeVisible();
+  await device.goBack();
+  await device.tapButton(/^Page /);
+  await expect(device.page.getByRole('heading', { name: 'Script', exact: true })).toBeVisible();
+});
+
 test('a chart is shared as a PNG', async ({ demo }) => {
   const device = await openChart(demo, '2 · Odile clocks on');
   await device.tapButton('More');

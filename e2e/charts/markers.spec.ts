@@ -202,6 +202,18 @@ test('scrubbing moves a performer along their drawn path', async ({ production }
     .toEqual({ x: expect.closeTo(0, 0), y: expect.closeTo(6, 0) });
 });
 
+test('play runs to the last chart, which then opens', async ({ production }) => {
+  const { performerIds } = await seedChart(production, { Mara: { x: -3, y: 2 } });
+  const chartId = await insertChart(production.store, production.id, 'end');
+  await updatePlacements(production.store, production.id, chartId, [{ subjectId: performerIds[0]!, x: 3 }]);
+  const { page } = await openChart(production);
+  await chooseTool(page, 'Play');
+  await page.getByRole('button', { name: 'Play from here' }).waitFor();
+  await chooseTool(page, 'Move');
+
+  await expectMarkerAt(page, 'Mara', 3, 2);
+});
+
 test('a viewer cannot move a marker', async ({ production }) => {
   await seedChart(production, { Mara: { x: 0, y: 2 } });
   const { page } = await openChart(production, 'Chart 1', { account: await production.addMember('viewer') });

@@ -159,6 +159,7 @@ export const charts = {
     fingerDraws: 'Finger draws',
     hint: 'Draw from a performer to make it their path.',
     eraseHint: 'Rub across a path or an arrow to erase it.',
+    pathCount_zero: 'No paths on this chart',
     pathCount_one: '{{count}} path on this chart',
     pathCount_other: '{{count}} paths on this chart',
     eraseAll: 'Erase all',

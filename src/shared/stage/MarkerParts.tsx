@@ -1,9 +1,36 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import type { MarkerPart } from '../../domain/stage/chartScene';
 import { SceneImageView } from './SceneImageView';
 import { SvgPrimitives } from './SvgPrimitives';
+
+function PartView({
+  productionId,
+  part: { shape, rotation },
+}: {
+  productionId: string;
+  part: MarkerPart;
+}): ReactElement {
+  const { width, height, image, primitives } = shape;
+  const frame: ViewStyle = { left: -width / 2, top: -height / 2, width, height };
+  if (rotation !== 0) frame.transform = [{ rotate: `${rotation}deg` }];
+  return (
+    <View aria-hidden style={[styles.part, frame]}>
+      {image && (
+        <SceneImageView productionId={productionId} image={{ ...image, x: width / 2, y: height / 2 }} />
+      )}
+      <Svg
+        width={width}
+        height={height}
+        viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+        style={image && styles.part}
+      >
+        <SvgPrimitives primitives={primitives} />
+      </Svg>
+    </View>
+  );
+}
 
 /** Draws a marker around the top left corner of its parent. */
 export function MarkerParts({
@@ -15,27 +42,8 @@ export function MarkerParts({
 }): ReactElement {
   return (
     <>
-      {parts.map(({ shape: { key, width, height, image, primitives }, rotation }) => (
-        <View
-          key={key}
-          aria-hidden
-          style={[
-            styles.part,
-            { left: -width / 2, top: -height / 2, width, height, transform: [{ rotate: `${rotation}deg` }] },
-          ]}
-        >
-          {image && (
-            <SceneImageView productionId={productionId} image={{ ...image, x: width / 2, y: height / 2 }} />
-          )}
-          <Svg
-            width={width}
-            height={height}
-            viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-            style={styles.part}
-          >
-            <SvgPrimitives primitives={primitives} />
-          </Svg>
-        </View>
+      {parts.map((part) => (
+        <PartView key={part.shape.key} productionId={productionId} part={part} />
       ))}
     </>
   );

@@ -47,7 +47,7 @@ const MarkerBody = memo(function MarkerBody({
   const width = size.width + 2 * RING_GAP;
   const height = size.height + 2 * RING_GAP;
   return (
-    <View style={[markerStyles.origin, { transform: [{ scale: 1 / zoomScale }] }]}>
+    <View style={[markerStyles.origin, zoomScale !== 1 && { transform: [{ scale: 1 / zoomScale }] }]}>
       <View
         accessible
         role="img"

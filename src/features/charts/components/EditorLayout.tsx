@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEditorLayout } from '../hooks/useEditorLayout';
 import { editorLayoutStyles as styles } from '../styles/editorLayoutStyles';
 
@@ -25,6 +26,7 @@ export function EditorLayout({
   sidePane,
 }: EditorLayoutProps): ReactElement {
   const layout = useEditorLayout();
+  const { bottom } = useSafeAreaInsets();
   const isLandscape = layout === 'landscape';
   const hasSidePane = useWindowDimensions().width >= SIDE_PANE_MIN_WIDTH && layout === 'tablet';
   const barStyle = isLandscape && styles.landscapeBar;
@@ -35,7 +37,7 @@ export function EditorLayout({
           {header}
           {links}
         </View>
-        <View style={isLandscape ? styles.landscapeCanvas : styles.main}>{canvas}</View>
+        <View style={isLandscape ? [styles.landscapeCanvas, { bottom }] : styles.main}>{canvas}</View>
         <View style={[barStyle, isLandscape && styles.landscapeControls]}>
           <View style={styles.controls}>{controls}</View>
           {modeBar}

@@ -43,11 +43,17 @@ function Readout({ editor, entry }: { editor: ChartEditor; entry: ChartSubject }
       }
     },
   );
-  const isAwaitingTap = editor.canEdit && !editor.selection.isMultiple && !isOnstage(entry.placement);
-  const storedText = isAwaitingTap ? t('charts.selection.tapToPlace') : describeWhereabouts(t, entry, plan);
+
+  function describePosition(): string {
+    if (dragReadout) return describeReadout(dragReadout, unit);
+    return editor.canEdit && !isOnstage(entry.placement)
+      ? t('charts.selection.tapToPlace')
+      : describeWhereabouts(t, entry, plan);
+  }
+
   return (
     <AppText testID="positionReadout" variant="secondary" isTabular adjustsFontSizeToFit {...ONE_LINE}>
-      {dragReadout ? describeReadout(dragReadout, unit) : storedText}
+      {describePosition()}
     </AppText>
   );
 }

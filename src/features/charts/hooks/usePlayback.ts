@@ -8,7 +8,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { clamp } from '../../../domain/numbers';
 
 const TRANSITION_DURATION_MS = 2000;
@@ -46,14 +46,18 @@ export function usePlayback(chartCount: number, startIndex: number): Playback {
 
   useEffect(() => {
     if (!isPlaying) return;
-    const duration = (Math.abs(lastIndex - progress.get()) * TRANSITION_DURATION_MS) / speed;
-    // The movement is what the user asked to see, so the reduced motion setting does not skip it.
-    const config = { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
-    progress.set(
-      withTiming(lastIndex, config, (isFinished) => {
-        if (isFinished) scheduleOnRN(setIsPlaying, false);
-      }),
-    );
+    scheduleOnUI(() => {
+      'worklet';
+      if (progress.get() >= lastIndex) progress.set(0);
+      const duration = ((lastIndex - progress.get()) * TRANSITION_DURATION_MS) / speed;
+      // The movement is what the user asked to see, so the reduced motion setting does not skip it.
+      const config = { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+      progress.set(
+        withTiming(lastIndex, config, (isFinished) => {
+          if (isFinished) scheduleOnRN(setIsPlaying, false);
+        }),
+      );
+    });
     return () => cancelAnimation(progress);
   }, [isPlaying, lastIndex, speed, progress]);
 
@@ -63,10 +67,7 @@ export function usePlayback(chartCount: number, startIndex: number): Playback {
     isPlaying,
     speed,
     cycleSpeed: () => setSpeedIndex((speedIndex + 1) % SPEEDS.length),
-    play() {
-      if (progress.get() >= lastIndex) progress.set(0);
-      setIsPlaying(true);
-    },
+    play: () => setIsPlaying(true),
     pause: () => setIsPlaying(false),
     seek(index) {
       setIsPlaying(false);

@@ -5,14 +5,13 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
-import { SETTING_KEYS } from '../../../shared/constants/settingKeys';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
-import { useSettingWriter } from '../../../shared/hooks/useSetting';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { ChartEditorView } from '../components/ChartEditorView';
 import { ChartPlayer } from '../components/ChartPlayer';
 import type { EditorMode } from '../components/ModeBar';
 import { useChartEditorData } from '../hooks/useChartEditorData';
+import { useLastChartSetting } from '../hooks/useLastChartSetting';
 
 export function ChartEditorScreen({ route, navigation }: ScreenProps<'ChartEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -24,10 +23,7 @@ export function ChartEditorScreen({ route, navigation }: ScreenProps<'ChartEdito
 
   const shownWindow = data?.chartWindow;
   const shownChartId = shownWindow?.chart.id;
-  const writeLastChartId = useSettingWriter<string>(productionId, SETTING_KEYS.lastChartId);
-  useEffect(() => {
-    if (shownChartId) writeLastChartId(shownChartId);
-  }, [shownChartId, writeLastChartId]);
+  useLastChartSetting(productionId, shownChartId);
 
   // When the open chart is deleted, here or by a collaborator, its neighbour takes over.
   const neighborId = (shownWindow?.previousCharts[0] ?? shownWindow?.nextCharts[0])?.id;
