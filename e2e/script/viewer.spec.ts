@@ -38,7 +38,12 @@ test('a selection grows by its handle and by its buttons', async ({ production }
   const start = await findPhrasePoint(page, script, 1, 'shelter');
   const end = await findPhrasePoint(page, script, 1, 'upstage,');
   const grip = { x: handle.x + handle.width / 2, y: handle.y + 6 };
-  await (await Finger.attach(page)).drag(grip, { x: end.x, y: grip.y + end.y - start.y });
+  const target = { x: end.x, y: grip.y + end.y - start.y };
+  const finger = await Finger.attach(page);
+  await finger.press(grip);
+  await finger.moveTo({ ...target, x: target.x + 8 });
+  await finger.moveTo(target);
+  await finger.lift();
 
   await expect(page.getByText('“A shelter stands upstage,”')).toBeVisible();
 });
@@ -67,7 +72,7 @@ test('a page with no text is marked with a free rectangle', async ({ production 
 
 test('a double tap fits the text to the width, and a pinch zooms further', async ({ production }) => {
   const script = await seedScript(production);
-  const { page } = await production.open('Script', { account: await production.addMember('viewer') });
+  const { page } = await production.open('Script');
   const paper = page.getByTestId('script-page-1');
   const finger = await Finger.attach(page);
   const point = await findPhrasePoint(page, script, 1, 'shelter');

@@ -33,7 +33,10 @@ export function PinchPreview({
   }
 
   const pinch = Gesture.Pinch()
-    .onStart((event) => focus.set({ x: event.focalX, y: event.focalY }))
+    .onTouchesDown(({ allTouches: [first, second] }) => {
+      if (first && second && scale.get() === 1)
+        focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+    })
     .onUpdate((event) => scale.set(clamp(event.scale, minScale, maxScale)))
     .onEnd(() => scheduleOnRN(finishPinch, scale.get(), focus.get()));
 
@@ -46,7 +49,7 @@ export function PinchPreview({
   }));
 
   return (
-    <GestureDetector gesture={pinch} touchAction="manipulation">
+    <GestureDetector gesture={pinch} touchAction="pan-y">
       <View collapsable={false} style={styles.fill}>
         <Animated.View style={[styles.fill, animatedStyle]}>{children}</Animated.View>
       </View>

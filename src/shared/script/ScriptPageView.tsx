@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -64,50 +64,82 @@ export function ScriptPageView({
   const words = usePageWords(onSelect ? path : null, page).data;
 
   const { viewWidth, pageLeft, pageWidth, pageHeight } = frame;
+  const [touchStart] = useState({ x: 0, y: 0 });
   const gesture = useMemo(
     () =>
       createPageGesture({
         page,
         frame: { viewWidth, pageLeft, pageWidth, pageHeight },
+        touchStart,
         loadWords: () => pdf.getPageWords(path, page),
         canDragSideways: !isScrollingSideways,
         onSelect,
         onDoubleTap,
       }),
-    [pdf, path, page, viewWidth, pageLeft, pageWidth, pageHeight, isScrollingSideways, onSelect, onDoubleTap],
+    [
+      pdf,
+      path,
+      page,
+      viewWidth,
+      pageLeft,
+      pageWidth,
+      pageHeight,
+      touchStart,
+      isScrollingSideways,
+      onSelect,
+      onDoubleTap,
+    ],
   );
 
   const placeholderColor = isDark ? colors.textSecondary : colors.raised;
   return (
     <View style={{ width: viewWidth, height }}>
-      <GestureDetector gesture={gesture} touchAction={isScrollingSideways ? 'manipulation' : 'pan-y'}>
-        <View
-          accessible
-          role="img"
-          aria-label={t('script.pageNamed', { label: pageLabel })}
-          aria-busy={image.isPending}
-          testID={`script-page-${page}`}
-          style={[styles.paper, isDark && styles.darkPaper]}
-        >
-          {image.data && (
-            <Image
-              source={{ uri: image.data.uri }}
-              contentFit="fill"
-              cachePolicy="none"
-              accessibilityLabel=""
-              testID={`script-page-image-${page}`}
-              style={[styles.image, { left: pageLeft, width: pageWidth, height: pageHeight }]}
-            />
-          )}
-          {highlights.map((highlight) => (
-            <PageHighlight key={highlight.id} highlight={highlight} frame={frame} />
-          ))}
-          {selection && (
-            <PageHighlight
-              highlight={{ id: 'selection', rect: selection.rect, color: colors.accentFill }}
-              frame={frame}
-            />
-          )}
+      <GestureDetector
+        gesture={gesture}
+        touchAction={onSelect && !isScrollingSideways ? 'pan-y' : 'manipulation'}
+      >
+        <View collapsable={false} style={styles.fill}>
+          <View
+            accessible
+            role="img"
+            aria-label={t('script.pageNamed', { label: pageLabel })}
+            aria-busy={image.isPending}
+            testID={`script-page-${page}`}
+            style={[styles.paper, isDark && styles.darkPaper]}
+          >
+            {image.data && (
+              <Image
+                source={{ uri: image.data.uri }}
+                contentFit="fill"
+                cachePolicy="none"
+                accessibilityLabel=""
+                testID={`script-page-image-${page}`}
+                style={[styles.image, { left: pageLeft, width: pageWidth, height: pageHeight }]}
+              />
+            )}
+            {highlights.map((highlight) => (
+              <PageHighlight key={highlight.id} highlight={highlight} frame={frame} />
+            ))}
+            {selection && (
+              <PageHighlight
+                highlight={{ id: 'selection', rect: selection.rect, color: colors.accentFill }}
+                frame={frame}
+              />
+            )}
+          </View>
+          {/* Inside the detector, so that a tap on a handle reaches the word under it. */}
+          {selection &&
+            onSelect &&
+            (['start', 'end'] as const).map((edge) => (
+              <SelectionHandle
+                key={edge}
+                edge={edge}
+                selection={selection}
+                words={words ?? []}
+                frame={frame}
+                onSelect={onSelect}
+              />
+            ))}
         </View>
       </GestureDetector>
       {isDark && <View style={styles.darkOutline} />}
@@ -125,23 +157,12 @@ export function ScriptPageView({
           {image.isError && <Button variant="secondary" label={t('common.retry')} onPress={image.refetch} />}
         </View>
       )}
-      {selection &&
-        onSelect &&
-        (['start', 'end'] as const).map((edge) => (
-          <SelectionHandle
-            key={edge}
-            edge={edge}
-            selection={selection}
-            words={words ?? []}
-            frame={frame}
-            onSelect={onSelect}
-          />
-        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   paper: { flex: 1, overflow: 'hidden', borderRadius: 4, backgroundColor: colors.paper },
   darkPaper: { backgroundColor: DARK_PAGE_COLOR },
   darkOutline: {

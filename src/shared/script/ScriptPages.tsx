@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
+import { memo, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { getPageFrame, getTypicalPage } from '../../domain/anchors/pageCrop';
 import type { PageSelection } from '../../domain/anchors/wordSelection';
@@ -12,7 +12,7 @@ import { MeasuredArea } from '../stage/MeasuredArea';
 import type { MarginItem, OpenScript } from './openScript';
 import { buildPageRows, toScriptOffset } from './pageRows';
 import { PinchPreview } from './PinchPreview';
-import { getRowWidth, getScriptColumns, type ScriptColumns } from './scriptColumns';
+import { getLargestChartStyle, getRowWidth, getScriptColumns, type ScriptColumns } from './scriptColumns';
 import { ScriptPageRow } from './ScriptPageRow';
 import { getPageWidthPixels } from './ScriptPageView';
 import type { SelectionListener } from './selectionGestures';
@@ -49,9 +49,9 @@ interface ScriptPagesProps {
 }
 
 /** The script's pages in one scrolling column, with flags on the left and notes and charts on the right. */
-export function ScriptPages(props: ScriptPagesProps): ReactElement {
+export const ScriptPages = memo(function ScriptPages(props: ScriptPagesProps): ReactElement {
   return <MeasuredArea>{(size) => <MeasuredScriptPages {...props} size={size} />}</MeasuredArea>;
-}
+});
 
 function MeasuredScriptPages({
   ref,
@@ -75,8 +75,8 @@ function MeasuredScriptPages({
   const typicalPageSize = script.pageSizes[getTypicalPage(script.pageSizes.length) - 1]!;
   const textWidth = typicalPageSize.width * script.crop.width;
   const { typeSize } = script;
-  const deviceChartStyle = useIsTablet() ? 'full' : 'thumbnail';
-  const largestChartStyle = isShowMode ? 'tab' : deviceChartStyle;
+  const hasCharts = useMemo(() => Object.values(pages).some((page) => page.chartLinks.length > 0), [pages]);
+  const largestChartStyle = getLargestChartStyle({ isShowMode, isTablet: useIsTablet(), hasCharts });
 
   const getColumns = (zoom: number): ScriptColumns =>
     getScriptColumns({ viewWidth: size.width, textWidth, typeSize, largestChartStyle }, zoom);

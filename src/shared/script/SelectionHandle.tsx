@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { toFrameBox, type PageFrame } from '../../domain/anchors/pageCrop';
 import {
   getEdgeRect,
@@ -13,7 +13,9 @@ import { colors } from '../constants/theme';
 import type { SelectionListener } from './selectionGestures';
 
 const KNOB_SIZE = 12;
-const TARGET_SIZE = 32;
+const TARGET_SIZE = 44;
+const DRAG_DISTANCE = 4;
+const HOLD_MS = 250;
 
 interface SelectionHandleProps {
   edge: SelectionEdge;
@@ -23,7 +25,7 @@ interface SelectionHandleProps {
   onSelect: SelectionListener;
 }
 
-/** A knob above the start or below the end of a selection, clear of the words so that they can still be tapped. */
+/** A knob above the start or below the end of a selection. */
 export function SelectionHandle({
   edge,
   selection,
@@ -31,19 +33,29 @@ export function SelectionHandle({
   frame,
   onSelect,
 }: SelectionHandleProps): ReactElement {
-  const [selectionAtDragStart, setSelectionAtDragStart] = useState<PageSelection | null>(null);
+  const [dragStart, setDragStart] = useState<{ selection: PageSelection; x: number; y: number } | null>(null);
 
-  function getMovedSelection(translationX: number, translationY: number): PageSelection {
-    const delta = { x: translationX / frame.pageWidth, y: translationY / frame.pageHeight };
-    return moveSelectionEdge(selectionAtDragStart ?? selection, words, edge, delta);
+  // Window coordinates, because the handle itself moves under the finger.
+  function dragTo({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }): void {
+    if (!dragStart) return;
+    const delta = {
+      x: (absoluteX - dragStart.x) / frame.pageWidth,
+      y: (absoluteY - dragStart.y) / frame.pageHeight,
+    };
+    onSelect(moveSelectionEdge(dragStart.selection, words, edge, delta), 'move');
   }
 
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onBegin(() => setSelectionAtDragStart(selection))
-    .onUpdate((event) => onSelect(getMovedSelection(event.translationX, event.translationY), 'move'))
-    .onFinalize(() => setSelectionAtDragStart(null));
+  const createPan = (): PanGesture =>
+    Gesture.Pan()
+      .runOnJS(true)
+      .onBegin((event) => setDragStart({ selection, x: event.absoluteX, y: event.absoluteY }))
+      .onUpdate(dragTo)
+      .onEnd(dragTo);
+  // Both activate sooner than the page's own drag and long press.
+  const drag = Gesture.Race(
+    createPan().minDistance(DRAG_DISTANCE),
+    createPan().activateAfterLongPress(HOLD_MS),
+  );
 
   const box = toFrameBox(frame, getEdgeRect(selection, words, edge));
   const position =

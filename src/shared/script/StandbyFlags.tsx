@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import type { MarginBox } from '../../domain/anchors/marginLayout';
 import type { Standby } from '../../domain/cues/standbys';
 import { AppText } from '../components/AppText';
 import { colors, fonts, spacing } from '../constants/theme';
+import { playSnapHaptic } from '../stage/playSnapHaptic';
 import { CueFlag } from './CueFlag';
 import { MarginButton } from './MarginButton';
 import type { MarginItem } from './openScript';
@@ -29,10 +29,6 @@ interface StandbyFlagsProps {
   onDrop?: (standby: Standby, rowY: number) => void;
 }
 
-function playPickUpHaptic(): void {
-  void Haptics.selectionAsync();
-}
-
 function VerticalDrag({
   onDrop,
   children,
@@ -46,7 +42,7 @@ function VerticalDrag({
     .activateAfterLongPress(DRAG_HOLD_MS)
     .onStart(() => {
       isHeld.set(true);
-      scheduleOnRN(playPickUpHaptic);
+      scheduleOnRN(playSnapHaptic);
     })
     .onUpdate((event) => distance.set(event.translationY))
     .onEnd((event, isSuccess) => {

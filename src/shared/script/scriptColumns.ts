@@ -42,6 +42,17 @@ function getChartHeight(chartStyle: ChartStyle, sideWidth: number): number {
   return Math.round((sideWidth - 2 * SIDE_PADDING) * aspectRatio) + CHART_CAPTION_HEIGHT;
 }
 
+/** Show mode gives all its width to the text, and so does a phone until a chart is linked. */
+export function getLargestChartStyle({
+  isShowMode,
+  isTablet,
+  hasCharts,
+}: Record<'isShowMode' | 'isTablet' | 'hasCharts', boolean>): ChartStyle {
+  if (isShowMode) return 'tab';
+  if (isTablet) return 'full';
+  return hasCharts ? 'thumbnail' : 'tab';
+}
+
 interface ColumnConstraints {
   viewWidth: number;
   /** The cropped page's width and the size of its type, in PDF points. */

@@ -1,9 +1,9 @@
-import * as Haptics from 'expo-haptics';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import type { PageFrame } from '../../domain/anchors/pageCrop';
 import { selectBetweenPoints, type PagePoint, type PageSelection } from '../../domain/anchors/wordSelection';
 import { clamp } from '../../domain/numbers';
 import type { PageWord } from '../../domain/pdfPages';
+import { playSnapHaptic } from '../stage/playSnapHaptic';
 
 /** `move` repeats during a drag. Each of the others ends a gesture. */
 export type SelectionPhase = 'move' | 'tap' | 'drag' | 'longPress';
@@ -18,6 +18,11 @@ interface ViewPoint {
 interface PageGestureOptions {
   page: number;
   frame: PageFrame;
+  /**
+   * Receives each touch's first point, since a pan's translation starts at its activation.
+   * It outlives the gesture, which can be rebuilt during a touch.
+   */
+  touchStart: ViewPoint;
   loadWords: () => Promise<PageWord[]>;
   /** False while a sideways drag has to scroll. */
   canDragSideways: boolean;
@@ -25,7 +30,7 @@ interface PageGestureOptions {
   onDoubleTap?: (scriptOffset: number) => void;
 }
 
-export const LONG_PRESS_MS = 350;
+const LONG_PRESS_MS = 350;
 /** How far a finger moves, in points, before the touch is a drag or a scroll. */
 const DRAG_DISTANCE = 10;
 const DOUBLE_TAP_DELAY_MS = 280;
@@ -37,13 +42,12 @@ const DOUBLE_TAP_DELAY_MS = 280;
 export function createPageGesture({
   page,
   frame,
+  touchStart,
   loadWords,
   canDragSideways,
   onSelect,
   onDoubleTap,
 }: PageGestureOptions): ComposedGesture {
-  // A pan's translation starts at its activation, not at the touch.
-  let touchStart: ViewPoint = { x: 0, y: 0 };
   let wordsPromise: Promise<PageWord[]> | undefined;
 
   function toPagePoint({ x, y }: ViewPoint): PagePoint {
@@ -51,19 +55,21 @@ export function createPageGesture({
   }
 
   function selectRange(from: ViewPoint, to: ViewPoint, phase: SelectionPhase): void {
+    const [fromPoint, toPoint] = [toPagePoint(from), toPagePoint(to)];
     // A page whose text cannot be read is selected like a scan.
     wordsPromise ??= loadWords().catch(() => []);
     void wordsPromise.then((words) =>
-      onSelect?.(selectBetweenPoints(page, words, toPagePoint(from), toPagePoint(to)), phase),
+      onSelect?.(selectBetweenPoints(page, words, fromPoint, toPoint), phase),
     );
   }
 
-  const createPan = (): ReturnType<typeof Gesture.Pan> =>
+  const createPan = (): PanGesture =>
     Gesture.Pan()
       .runOnJS(true)
       .maxPointers(1)
       .onBegin(({ x, y }) => {
-        touchStart = { x, y };
+        touchStart.x = x;
+        touchStart.y = y;
       })
       .onUpdate((point) => selectRange(touchStart, point, 'move'));
 
@@ -77,7 +83,7 @@ export function createPageGesture({
     .enabled(onSelect !== undefined)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart(() => {
-      void Haptics.selectionAsync();
+      playSnapHaptic();
       selectRange(touchStart, touchStart, 'move');
     })
     .onEnd((point, isSuccess) => {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { startTransition, useEffect, useRef, useState, type RefObject } from 'react';
 import { getScriptOffset, type ScriptSelection } from '../../domain/anchors/anchorLocations';
 import { useSettingWriter } from '../hooks/useSetting';
 import { useStableCallback } from '../hooks/useStableCallback';
@@ -12,10 +12,12 @@ export const READING_POSITION_KEY = 'scriptReadingPosition';
 
 export const START_POSITION: ScrollPosition = { scriptOffset: 1, viewFraction: 0 };
 
-const SAVE_DELAY_MS = 400;
+const SAVE_DELAY_MS = 300;
 
 export interface ScriptNavigation {
   currentPage: number;
+  /** The page at which scrolling last paused. */
+  restingPage: number;
   goToPage: (page: number) => void;
   goToSelection: (selection: ScriptSelection) => void;
   handlePositionChange: (position: ScrollPosition) => void;
@@ -35,6 +37,7 @@ export function useScriptNavigation(
   const getPage = ({ scriptOffset }: ScrollPosition): number =>
     Math.min(Math.floor(scriptOffset), pageSizes.length);
   const [currentPage, setCurrentPage] = useState(getPage(initialPosition));
+  const [restingPage, setRestingPage] = useState(currentPage);
   const writePosition = useSettingWriter<ScrollPosition>(productionId, settingKey);
   const pendingSaveRef = useRef<{ position: ScrollPosition; timer: ReturnType<typeof setTimeout> } | null>(
     null,
@@ -44,6 +47,7 @@ export function useScriptNavigation(
     if (!pendingSaveRef.current) return;
     clearTimeout(pendingSaveRef.current.timer);
     writePosition(pendingSaveRef.current.position);
+    setRestingPage(getPage(pendingSaveRef.current.position));
     pendingSaveRef.current = null;
   });
   const isFocused = useIsFocused();
@@ -51,6 +55,7 @@ export function useScriptNavigation(
 
   return {
     currentPage,
+    restingPage,
     goToPage: useStableCallback((page) =>
       pagesRef.current?.scrollToPosition({ scriptOffset: page, viewFraction: 0 }),
     ),
@@ -58,7 +63,7 @@ export function useScriptNavigation(
       pagesRef.current?.scrollToPosition(getSelectionPosition(selection)),
     ),
     handlePositionChange: useStableCallback((position) => {
-      setCurrentPage(getPage(position));
+      startTransition(() => setCurrentPage(getPage(position)));
       clearTimeout(pendingSaveRef.current?.timer);
       pendingSaveRef.current = { position, timer: setTimeout(savePendingPosition, SAVE_DELAY_MS) };
     }),

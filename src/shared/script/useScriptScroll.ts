@@ -1,8 +1,9 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 import { clamp } from '../../domain/numbers';
 import type { Size } from '../../domain/stage/geometry';
-import { findPageAtY, toContentY, toScriptOffset, type PageRow } from './pageRows';
+import { toContentY, toScriptOffset, type PageRow } from './pageRows';
+import { useMountedPages } from './useMountedPages';
 
 /** A point of the script, and how far down the view it is shown. */
 export interface ScrollPosition {
@@ -16,7 +17,6 @@ export interface ScrollPosition {
 export const READING_VIEW_FRACTION = 0.4;
 
 /** In view heights. */
-const OVERSCAN = 0.75;
 const END_PADDING = 0.6;
 
 interface ScriptScrollOptions {
@@ -56,20 +56,14 @@ export function useScriptScroll(
       0,
       Math.max(0, contentHeight - viewHeight),
     );
-  const getFirstPage = (scrollY: number): number => findPageAtY(rows, scrollY - viewHeight * OVERSCAN);
-  const getLastPage = (scrollY: number): number => findPageAtY(rows, scrollY + viewHeight * (1 + OVERSCAN));
-
-  const [firstPage, setFirstPage] = useState(() => getFirstPage(getScrollY(initialPosition)));
-  const [lastPage, setLastPage] = useState(() => getLastPage(getScrollY(initialPosition)));
+  const { pages, mountPagesAround, mountPagesNow } = useMountedPages(
+    rows,
+    viewHeight,
+    getScrollY(initialPosition),
+  );
   const positionRef = useRef(initialPosition);
   const positionViewSizeRef = useRef(viewSize);
   const scrollYRef = useRef(0);
-
-  function recordScrollY(scrollY: number): void {
-    scrollYRef.current = scrollY;
-    setFirstPage(getFirstPage(scrollY));
-    setLastPage(getLastPage(scrollY));
-  }
 
   function pinViewY(viewY: number): void {
     const scriptOffset = toScriptOffset(rows, scrollYRef.current + viewY);
@@ -87,7 +81,8 @@ export function useScriptScroll(
     const isSameWidth = positionViewSizeRef.current.width === viewSize.width;
     const viewY = viewFraction * (isSameWidth ? positionViewSizeRef.current.height : viewHeight);
     const scrollY = getScrollY({ scriptOffset, viewFraction: viewY / viewHeight });
-    recordScrollY(scrollY);
+    scrollYRef.current = scrollY;
+    mountPagesNow(scrollY);
     scrollRef.current?.scrollTo({ y: scrollY, animated: false });
   }
 
@@ -103,7 +98,8 @@ export function useScriptScroll(
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const isOfOldLayout = Math.abs(contentSize.height - Math.max(contentHeight, viewHeight)) > 1;
     if (isOfOldLayout || Math.abs(contentOffset.y - scrollYRef.current) < 1) return;
-    recordScrollY(contentOffset.y);
+    scrollYRef.current = contentOffset.y;
+    mountPagesAround(contentOffset.y);
     pinViewY(clamp(contentOffset.y, 0, viewHeight * READING_VIEW_FRACTION));
     onPositionChange(positionRef.current);
   }
@@ -111,6 +107,5 @@ export function useScriptScroll(
   const handleLayoutChange = useEffectEvent(restorePosition);
   useLayoutEffect(() => handleLayoutChange(), [contentHeight]);
 
-  const pages = Array.from({ length: lastPage - firstPage + 1 }, (_, index) => firstPage + index);
   return { contentHeight, pages, handleScroll, restorePosition, scrollToPosition, pinViewY, toViewY };
 }

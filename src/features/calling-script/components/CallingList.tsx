@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,9 +14,6 @@ import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { CallingEntryRow } from './CallingEntryRow';
-
-/** The list follows the script once it rests on a page, so that it costs nothing during a fling. */
-const FOLLOW_DELAY_MS = 200;
 
 interface CallingListProps {
   script: OpenScript;
@@ -67,7 +64,7 @@ function EmptyList({
 }
 
 /** Cues, notes and charts in order. It follows the page that the script is on. */
-export function CallingList({
+export const CallingList = memo(function CallingList({
   script,
   pages,
   isFiltered,
@@ -78,23 +75,20 @@ export function CallingList({
   const { bottom } = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<CallingEntry>>(null);
   const entries = useMemo(() => listCallingEntries(pages), [pages]);
-  const [followedPage, setFollowedPage] = useState(currentPage);
+  const pageInViewRef = useRef(currentPage);
   const [initialIndex] = useState(() => findHeadingIndex(entries, currentPage));
 
   const followPage = useEffectEvent(() => {
-    if (currentPage === followedPage) return;
-    setFollowedPage(currentPage);
-    if (entries.length > 0)
+    const isInView = currentPage === pageInViewRef.current;
+    pageInViewRef.current = currentPage;
+    if (!isInView && entries.length > 0)
       void listRef.current?.scrollToIndex({ index: findHeadingIndex(entries, currentPage) });
   });
-  useEffect(() => {
-    const timer = setTimeout(() => followPage(), FOLLOW_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [currentPage]);
+  useEffect(() => followPage(), [currentPage]);
 
   const showLocation = useStableCallback((location: ScriptSelection) => {
     // The row stays under the finger.
-    setFollowedPage(location.page);
+    pageInViewRef.current = location.page;
     onShowLocation(location);
   });
 
@@ -112,13 +106,13 @@ export function CallingList({
         <CallingEntryRow
           script={script}
           entry={item}
-          isOnCurrentPage={item.page === followedPage}
+          isOnCurrentPage={item.page === currentPage}
           onPress={showLocation}
           onOpenChart={onOpenChart}
         />
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ empty: { gap: spacing.xs, padding: spacing.lg } });

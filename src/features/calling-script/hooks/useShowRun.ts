@@ -1,4 +1,3 @@
-import * as Haptics from 'expo-haptics';
 import { useMemo, useState } from 'react';
 import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
 import type { PlacedCue } from '../../../domain/cues/callingOrder';
@@ -10,6 +9,7 @@ import {
   type ShowPosition,
 } from '../../../domain/cues/calls';
 import { useSettingWriter } from '../../../shared/hooks/useSetting';
+import { playSnapHaptic } from '../../../shared/stage/playSnapHaptic';
 
 export const SHOW_POSITION_KEY = 'showPosition';
 
@@ -39,7 +39,7 @@ export function useShowRun(
     setPosition(nextPosition);
     if (nextPosition !== 'end') showLocation(nextPosition.location);
     writePosition(nextPosition);
-    void Haptics.selectionAsync();
+    playSnapHaptic();
   }
 
   return { calls, callIndex: findCallIndex(calls, position), goToCall };

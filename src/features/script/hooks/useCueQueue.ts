@@ -1,11 +1,12 @@
 import { useState } from 'react';
+import { applyUndoStep } from '../../../database/commitAction';
 import type { AnchorTarget } from '../../../database/repositories/anchors';
 import { placeCue } from '../../../database/repositories/cues';
 import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
 import { indexById } from '../../../domain/collections';
 import type { ScriptCue } from '../../../domain/cues/callingOrder';
+import { SerialQueue } from '../../../domain/SerialQueue';
 import { useSave } from '../../../shared/hooks/useSave';
-import { useUndo } from '../../../shared/hooks/useUndo';
 
 interface QueueStep {
   cueId: string;
@@ -38,7 +39,8 @@ export function useCueQueue({ productionId, allCues, initialCueIds, showLocation
   stopQueue: () => void;
 } {
   const save = useSave();
-  const history = useUndo(productionId, 'script');
+  // An undo must wait for the placement before it, and the next placement for the undo.
+  const [writeQueue] = useState(() => new SerialQueue());
   const [cueIds, setCueIds] = useState(initialCueIds ?? null);
   const [steps, setSteps] = useState<QueueStep[]>([]);
 
@@ -65,13 +67,17 @@ export function useCueQueue({ productionId, allCues, initialCueIds, showLocation
     const step = { cueId: currentCue.id, isPlaced: true };
     // The queue advances first, so that a quick second tap places the next cue.
     advance(step);
-    const isSaved = await save((store) => placeCue(store, productionId, step.cueId, target));
+    const isSaved = await save((store) =>
+      writeQueue.enqueue(() => placeCue(store, productionId, step.cueId, target)),
+    );
     if (!isSaved) setSteps((latestSteps) => latestSteps.filter((other) => other !== step));
   }
 
   function undo(): void {
     const lastStep = steps.at(-1);
-    if (lastStep?.isPlaced) history.undo();
+    if (lastStep?.isPlaced) {
+      void save((store) => writeQueue.enqueue(() => applyUndoStep(store, productionId, 'script', 'undo')));
+    }
     const location = cuesById.get(lastStep?.cueId ?? '')?.location;
     if (location) showLocation(location);
     setSteps(steps.slice(0, -1));

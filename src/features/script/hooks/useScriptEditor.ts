@@ -88,7 +88,7 @@ export function useScriptEditor(
       else queue?.place(edits.toTarget(next));
       return;
     }
-    const isUnchanged = next.page === selection?.page && String(next.rect) === String(selection.rect);
+    const isUnchanged = JSON.stringify(next) === JSON.stringify(selection);
     // A tap on the selection, or away from the words while something is selected, clears it.
     if (phase === 'tap' && selection && (isUnchanged || (selection.wordRange && !next.wordRange)))
       setSelection(null);
