@@ -3,13 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { isPerformer, type Subject } from '../../../domain/stage/stageData';
+import type { Subject } from '../../../domain/stage/stageData';
+import { getSubjectKind, searchSubjects, type SubjectKind } from '../../../domain/stage/subjects';
 import { AppText } from '../../../shared/components/AppText';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { TextField } from '../../../shared/components/TextField';
 import { spacing } from '../../../shared/constants/theme';
 import type { CastData } from '../hooks/useCastData';
-import { getSubjectKind, KIND_ICONS, type SubjectKind } from '../subjectKinds';
+import { KIND_ICONS } from '../subjectKinds';
 import { SubjectRow } from './SubjectRow';
 
 const MIN_SEARCHABLE_COUNT = 12;
@@ -19,11 +20,6 @@ interface SubjectListProps {
   kind: SubjectKind;
   /** Omitted for a viewer. */
   onEdit?: (subject: Subject) => void;
-}
-
-function isSearchMatch(subject: Subject, query: string): boolean {
-  const text = isPerformer(subject) ? `${subject.name} ${subject.label}` : subject.name;
-  return text.toLowerCase().includes(query.trim().toLowerCase());
 }
 
 export function SubjectList({ cast, kind, onEdit }: SubjectListProps): ReactElement {
@@ -61,7 +57,7 @@ export function SubjectList({ cast, kind, onEdit }: SubjectListProps): ReactElem
 
   return (
     <FlashList
-      data={subjects.filter((subject) => isSearchMatch(subject, query))}
+      data={searchSubjects(subjects, query)}
       keyExtractor={(subject) => subject.id}
       renderItem={({ item }) => (
         <SubjectRow
