@@ -7,14 +7,14 @@ import {
 import type { Subject } from '../../../domain/stage/stageData';
 import type { Appearance } from '../../../domain/tracks/appearances';
 import { buildSubjectTrack, type TrackStep } from '../../../domain/tracks/subjectTrack';
-import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
+import { useFocusedQuery } from '../../../shared/hooks/useFocusedQuery';
 import { useDisplayedScript } from '../../../shared/pdf/useDisplayedScript';
 
 // Each hook returns undefined while it loads.
 
 /** By subject id. A subject that is never on stage has no entry. */
 export function useAppearances(productionId: string): Record<string, Appearance[]> | undefined {
-  return useLocalQuery({
+  return useFocusedQuery({
     key: ['appearances'],
     productionId,
     topics: APPEARANCE_TOPICS,
@@ -25,7 +25,7 @@ export function useAppearances(productionId: string): Record<string, Appearance[
 export function useTrackSteps(productionId: string, subject: Subject): TrackStep[] | undefined {
   const script = useDisplayedScript(productionId);
   const scriptFile = script?.scriptFile ?? null;
-  const steps = useLocalQuery({
+  const steps = useFocusedQuery({
     key: ['trackSteps', subject.id, script === undefined ? 'loading' : scriptFile?.id],
     productionId,
     topics: TRACK_SOURCE_TOPICS,

@@ -4,7 +4,7 @@ import {
 } from '../../../database/repositories/validationSource';
 import type { ValidationIssue } from '../../../domain/validation/types';
 import { validateDevice, validateProduction } from '../../../domain/validation/validateProduction';
-import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
+import { useFocusedQuery } from '../../../shared/hooks/useFocusedQuery';
 import { useSyncSummary } from '../../../shared/hooks/useSyncStatus';
 
 /** Returns undefined while it loads, and while `scriptFileId` is undefined because the draft is loading. */
@@ -13,7 +13,7 @@ export function useValidationIssues(
   scriptFileId: string | null | undefined,
 ): ValidationIssue[] | undefined {
   const syncSummary = useSyncSummary(productionId);
-  const contentIssues = useLocalQuery({
+  const contentIssues = useFocusedQuery({
     key: ['validationIssues', scriptFileId === undefined ? 'loading' : scriptFileId],
     productionId,
     topics: VALIDATION_SOURCE_TOPICS,
