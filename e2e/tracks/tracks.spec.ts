@@ -15,9 +15,7 @@ test('lists an entrance with its side, position, page and cue line', async ({ de
   await expect(getStep(device.page, '2 · Odile clocks on')).toContainText(
     /Enters stage right.*3 stage right · 4 m upstage.*Page 2 · on “ODILE enters”/,
   );
-  await expect(getStep(device.page, '4 · Straphangers')).toContainText(
-    /Mind the Step · counts \d+–\d+\d+–\d+ \w+/,
-  );
+  await expect(getStep(device.page, '4 · Straphangers')).toContainText(/counts 17–32\d+–\d+ \w+/);
 });
 
 test('folds away the charts with no move, and opens one from its row', async ({ demo }) => {

@@ -13,6 +13,7 @@ import {
   type MarkerShape,
 } from './markerShapes';
 import { getPalette, type Palette, type SceneTheme } from './palettes';
+import { getWingX } from './placementEdits';
 import { buildCirclePath, buildPolygonPath, type PathPrimitive } from './primitives';
 import { toScreenAngle, toScreenPoint, type Projection } from './projection';
 import {
@@ -207,13 +208,17 @@ export function buildThumbnailPrimitives(
   );
 
   const highlighted = placements.find(({ subjectId }) => subjectId === highlightedSubjectId);
-  if (!isOnstage(highlighted)) return [...setItems, ...dots];
+  if (!highlighted || highlighted.stagePresence === 'absent') return [...setItems, ...dots];
+  const { stagePresence, y } = highlighted;
   const performer = stage.performers.find(({ id }) => id === highlightedSubjectId);
+  const color = performer?.color ?? palette.prop.stroke;
+  // A subject in a wing is a hollow dot at that edge.
+  const x = stagePresence === 'onstage' ? highlighted.x : getWingX(stagePresence, projection);
   const highlight: PathPrimitive = {
     type: 'path',
-    path: buildCirclePath(getMarkerPoint(highlighted, projection), radius * 1.5 + 1),
-    fill: performer?.color ?? palette.prop.stroke,
-    stroke: palette.ink,
+    path: buildCirclePath(getMarkerPoint({ x, y }, projection), radius * 1.5 + 1),
+    fill: stagePresence === 'onstage' ? color : palette.floor,
+    stroke: stagePresence === 'onstage' ? palette.ink : color,
     strokeWidth: 1.25,
   };
   return [...setItems, ...dots, highlight];

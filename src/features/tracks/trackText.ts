@@ -61,9 +61,10 @@ export function describeCueLine(t: TFunction, { scriptLink }: TrackChart): strin
   return scriptLink?.quoteText ? t('script.onQuote', { quote: scriptLink.quoteText }) : '';
 }
 
-/** "Light the Lamp · counts 9–16". */
+/** "Light the Lamp · counts 9–16", without a section title that repeats the scene's. */
 export function describeChartCounts(t: TFunction, chart: TrackChart): string {
-  return joinParts([chart.scoreLinks[0]?.sectionTitle, describeCounts(t, chart)]);
+  const sectionTitle = chart.scoreLinks[0]?.sectionTitle;
+  return joinParts([sectionTitle === chart.sceneTitle ? null : sectionTitle, describeCounts(t, chart)]);
 }
 
 /** "9–12", or "9" for one count. */

@@ -53,7 +53,7 @@ export const tracks = {
     entranceWithoutSide: 'Set on stage',
     move: 'Moves',
     turn: 'Turns',
-    exit: 'Off {{side}}',
+    exit: 'Goes off {{side}}',
     exitWithoutSide: 'Struck',
     wait: 'Preset off {{side}}',
     crossover: 'Carried round to {{side}}',

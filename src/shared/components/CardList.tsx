@@ -23,7 +23,11 @@ interface CardListProps<Item> {
   /** Rows of one type are recycled for each other. */
   getItemType?: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
+  /** Search and filter controls, which bring their own side margins and scroll away with the list. */
+  controls?: ReactElement;
   header?: ReactElement;
+  /** Shown under the controls when no section has an item. */
+  emptyState?: ReactElement;
   footer?: ReactElement;
   /** False if a `BottomBar` under the list clears the home bar. */
   hasBottomInset?: boolean;
@@ -46,7 +50,7 @@ function flattenSections<Item>({ sections, getItemKey }: CardListProps<Item>): C
 
 /** A virtualised list that looks like a column of `RowGroup`s. */
 export function CardList<Item>(props: CardListProps<Item>): ReactElement {
-  const { getItemType, renderItem, header, footer, hasBottomInset = true } = props;
+  const { getItemType, renderItem, controls, header, emptyState, footer, hasBottomInset = true } = props;
   const { bottom } = useSafeAreaInsets();
   return (
     <FlashList
@@ -64,7 +68,13 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
           </View>
         )
       }
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          <View style={styles.controls}>{controls}</View>
+          {header}
+        </>
+      }
+      ListEmptyComponent={emptyState}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
@@ -78,6 +88,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  controls: { marginHorizontal: -spacing.lg },
   heading: { paddingTop: spacing.md, paddingBottom: spacing.sm, paddingHorizontal: spacing.xs },
   row: {
     overflow: 'hidden',

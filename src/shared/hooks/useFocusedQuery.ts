@@ -10,5 +10,6 @@ import { useStore } from './useSession';
 export function useFocusedQuery<Data>(query: LocalQuery<Data>): Data | undefined {
   const options = getLocalQueryOptions(useStore(), query);
   const isFocused = useIsFocused();
-  return useQuery({ ...options, enabled: isFocused, placeholderData: keepPreviousData, throwOnError: true }).data;
+  return useQuery({ ...options, enabled: isFocused, placeholderData: keepPreviousData, throwOnError: true })
+    .data;
 }

@@ -110,9 +110,10 @@ export async function buildTableDocument(
   titles: Pick<PrintDocument, 'productionTitle' | 'title'>,
   tables: Iterable<PrintTable>,
   geometry: SheetGeometry,
+  signal?: AbortSignal,
 ): Promise<PrintDocument> {
   const sheets: Sheet[] = [];
-  const checkpoint = createCheckpoint();
+  const checkpoint = createCheckpoint(signal);
   for (const table of tables) {
     sheets.push(...layOutTable(table, geometry));
     await checkpoint();

@@ -23,7 +23,7 @@ export interface PrintJob {
   /** Null until a job starts, and after it is closed. */
   state: PrintJobState | null;
   /** Builds the document, prints it and opens the share sheet. A null document closes the job. Never rejects. */
-  start: (buildDocument: () => Promise<PrintDocument | null>) => Promise<void>;
+  start: (buildDocument: (signal: AbortSignal) => Promise<PrintDocument | null>) => Promise<void>;
   /** Cancels the job if it is still printing. */
   close: () => void;
 }
@@ -74,7 +74,7 @@ export function usePrintJob(productionId: string): PrintJob {
       // The last export stays until now, because an Android app may read it after the share sheet closes.
       const exportsDirectory = `${files.getCacheDirectory(productionId)}/exports`;
       await fileStorage.deleteDirectory(exportsDirectory);
-      const document = await buildDocument();
+      const document = await buildDocument(signal);
       if (!document || !(await confirmWarnings(document))) return close();
       updateState({ status: 'printing', fraction: 0 });
       const fileName = getExportFileName(document, 'pdf', new Date());

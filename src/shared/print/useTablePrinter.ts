@@ -18,10 +18,10 @@ export function useTablePrinter(
   const store = useStore();
 
   return ({ title, paperSize, buildTables }) =>
-    job.start(async () => {
+    job.start(async (signal) => {
       const production = await getRow(store, 'production', productionId, productionId);
       if (!production) return null;
       const titles = { productionTitle: production.title, title };
-      return buildTableDocument(titles, await buildTables(), getSheetGeometry(paperSize, 'portrait'));
+      return buildTableDocument(titles, await buildTables(), getSheetGeometry(paperSize, 'portrait'), signal);
     });
 }

@@ -9,7 +9,7 @@ import { useStoredFile } from '../../../shared/hooks/useStoredFile';
 import { ImageImportProgress } from '../../../shared/images/ImageImportProgress';
 import { ImageSourceChips } from '../../../shared/images/ImageSourceChips';
 import type { ImageImport } from '../../../shared/images/useImageImport';
-import { SetItemThumbnail } from './SetItemThumbnail';
+import { SetItemThumbnail } from '../../../shared/stage/SetItemThumbnail';
 
 interface PictureFieldProps {
   productionId: string;

@@ -8,9 +8,9 @@ import { getSubjectKind, searchSubjects, type SubjectKind } from '../../../domai
 import { AppText } from '../../../shared/components/AppText';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { TextField } from '../../../shared/components/TextField';
+import { KIND_ICONS } from '../../../shared/constants/subjectKinds';
 import { spacing } from '../../../shared/constants/theme';
 import type { CastData } from '../hooks/useCastData';
-import { KIND_ICONS } from '../subjectKinds';
 import { SubjectRow } from './SubjectRow';
 
 const MIN_SEARCHABLE_COUNT = 12;

@@ -14,7 +14,7 @@ import { radii, spacing } from '../../../shared/constants/theme';
 import { TONES } from '../../../shared/constants/tones';
 import { useStoredFile } from '../../../shared/hooks/useStoredFile';
 import { describeImageStatus } from '../../../shared/images/imageStatus';
-import { SetItemThumbnail } from './SetItemThumbnail';
+import { SetItemThumbnail } from '../../../shared/stage/SetItemThumbnail';
 
 const LEADING_SIZE = 38;
 

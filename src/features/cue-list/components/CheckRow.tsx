@@ -57,12 +57,12 @@ export function CheckRow({
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: TOUCH_TARGET + spacing.xs,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
 });

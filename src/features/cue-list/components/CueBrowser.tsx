@@ -43,7 +43,7 @@ export function CueBrowser(props: CueBrowserProps): ReactElement {
     );
   }
 
-  return (
+  const controls = (
     <>
       <SearchField
         label={t('cueList.search.label')}
@@ -59,27 +59,31 @@ export function CueBrowser(props: CueBrowserProps): ReactElement {
           onPress={() => onChangeFilter({ ...filter, isUnplacedOnly: !filter.isUnplacedOnly })}
         />
       </CueTypeFilter>
-      {cues.length === 0 ? (
-        <EmptyState
-          icon="search"
-          tone="neutral"
-          title={t('cueList.search.noMatchTitle')}
-          message={t('cueList.search.noMatchMessage')}
-        >
-          <Button
-            variant="secondary"
-            label={t('cueList.search.reset')}
-            onPress={() => onChangeFilter(EMPTY_CUE_FILTER)}
-          />
-        </EmptyState>
-      ) : (
-        <CardList
-          sections={buildCueSections(t, cues, scriptFile)}
-          getItemKey={(cue) => cue.id}
-          renderItem={renderCue}
-          hasBottomInset={hasBottomInset}
-        />
-      )}
     </>
+  );
+  const emptyState = (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title={t('cueList.search.noMatchTitle')}
+      message={t('cueList.search.noMatchMessage')}
+    >
+      <Button
+        variant="secondary"
+        label={t('cueList.search.reset')}
+        onPress={() => onChangeFilter(EMPTY_CUE_FILTER)}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <CardList
+      controls={controls}
+      emptyState={emptyState}
+      sections={buildCueSections(t, cues, scriptFile)}
+      getItemKey={(cue) => cue.id}
+      renderItem={renderCue}
+      hasBottomInset={hasBottomInset}
+    />
   );
 }

@@ -11,7 +11,6 @@ import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { ChartThumbnail } from '../../../shared/stage/ChartThumbnail';
-import { getChartCaption } from '../../../shared/stage/stageText';
 import {
   describeAction,
   describeChartCounts,
@@ -50,7 +49,7 @@ export function StepRow({ productionId, plan, subject, step }: StepRowProps): Re
   const { chart, scoreSpans } = step;
   const position = describeStepPosition(t, step, plan);
   const details = [
-    getChartCaption(t, chart),
+    joinParts([t('charts.untitled', { number: chart.number }), chart.title]),
     joinParts([describePage(t, chart), describeCueLine(t, chart)]),
     describeChartCounts(t, chart),
   ].filter(Boolean);

@@ -34,37 +34,39 @@ export function SubjectList({
     items: matches.filter((subject) => getSubjectKind(subject) === kind),
   }));
 
+  const controls = (
+    <SearchField
+      label={t('tracks.search.label')}
+      placeholder={t('tracks.search.placeholder')}
+      value={searchText}
+      onChangeText={setSearchText}
+    />
+  );
+  const emptyState = (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title={t('tracks.search.noMatchTitle')}
+      message={t('tracks.search.noMatchMessage')}
+    />
+  );
+
   return (
-    <>
-      <SearchField
-        label={t('tracks.search.label')}
-        placeholder={t('tracks.search.placeholder')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      {matches.length === 0 ? (
-        <EmptyState
-          icon="search"
-          tone="neutral"
-          title={t('tracks.search.noMatchTitle')}
-          message={t('tracks.search.noMatchMessage')}
-        />
-      ) : (
-        <CardList
-          sections={sections}
-          getItemKey={(subject) => subject.id}
-          hasBottomInset={false}
-          renderItem={(subject) => (
-            <SubjectRow
-              subject={subject}
-              appearances={appearances[subject.id] ?? []}
-              chartCount={chartCount}
-              isSelected={subject.id === selectedSubjectId}
-              onPress={() => onSelect(subject.id)}
-            />
-          )}
+    <CardList
+      controls={controls}
+      emptyState={emptyState}
+      sections={sections}
+      getItemKey={(subject) => subject.id}
+      hasBottomInset={false}
+      renderItem={(subject) => (
+        <SubjectRow
+          subject={subject}
+          appearances={appearances[subject.id] ?? []}
+          chartCount={chartCount}
+          isSelected={subject.id === selectedSubjectId}
+          onPress={() => onSelect(subject.id)}
         />
       )}
-    </>
+    />
   );
 }

@@ -7,10 +7,10 @@ import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { SubjectAvatar } from '../../../shared/stage/SubjectAvatar';
 import { AppearanceBar } from './AppearanceBar';
+import { SubjectIcon } from './SubjectIcon';
 
-const SET_ITEM_COLORS = { scenery: colors.textSecondary, prop: colors.warning };
+const SET_ITEM_COLORS = { scenery: colors.accent, prop: colors.warning };
 
 interface SubjectRowProps {
   subject: Subject;
@@ -36,7 +36,7 @@ export function SubjectRow({
       onPress={onPress}
       style={[styles.row, isSelected && styles.selectedRow]}
     >
-      <SubjectAvatar subject={subject} size={38} />
+      <SubjectIcon subject={subject} size={38} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {subject.name}

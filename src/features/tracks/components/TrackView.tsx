@@ -12,12 +12,12 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { spacing } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
-import { SubjectAvatar } from '../../../shared/stage/SubjectAvatar';
 import { useTrackSteps } from '../hooks/useTrackQueries';
 import { buildTrackSections, type TrackRow } from '../trackSections';
 import { describeTotals } from '../trackText';
 import { IdleGroupRow } from './IdleGroupRow';
 import { StepRow } from './StepRow';
+import { SubjectIcon } from './SubjectIcon';
 import { TrackExportSheet } from './TrackExportSheet';
 
 interface TrackViewProps {
@@ -76,7 +76,7 @@ export function TrackView({ productionId, plan, subject }: TrackViewProps): Reac
         renderItem={renderRow}
         header={
           <View style={styles.header}>
-            <SubjectAvatar subject={subject} size={48} />
+            <SubjectIcon subject={subject} size={48} />
             <View style={styles.texts}>
               <AppText role="heading" variant="title" numberOfLines={3}>
                 {subject.name}

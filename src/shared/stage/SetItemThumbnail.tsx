@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { SetItem } from '../../../domain/entities';
-import { IconTile } from '../../../shared/components/IconTile';
-import { colors, radii } from '../../../shared/constants/theme';
-import { KIND_ICONS } from '../subjectKinds';
+import type { SetItem } from '../../domain/entities';
+import { IconTile } from '../components/IconTile';
+import { KIND_ICONS } from '../constants/subjectKinds';
+import { colors, radii } from '../constants/theme';
 
 interface SetItemThumbnailProps {
   kind: SetItem['kind'];

@@ -1,5 +1,5 @@
 import type { SubjectKind } from '../../domain/stage/subjects';
-import type { IconName } from '../../shared/components/Icon';
+import type { IconName } from '../components/Icon';
 
 export const KIND_ICONS: Record<SubjectKind, IconName> = {
   performer: 'people-outline',
