@@ -1,8 +1,13 @@
+import { importFileBytes } from '../../dev/stack/HeadlessAccount';
 import { insertChart, updateChart } from '../../src/database/repositories/charts';
 import { setBackdrop } from '../../src/database/repositories/groundPlan';
+import { updateSetItem } from '../../src/database/repositories/subjects';
+import { listRows } from '../../src/database/visibleRows';
 import { createId } from '../../src/domain/ids';
 import { checkScreen } from '../support/checkScreen';
+import { Finger } from '../support/Finger';
 import { expect, test } from '../support/fixtures';
+import { createPlanPng } from '../support/testImages';
 import {
   chooseTool,
   dragFinger,
@@ -11,6 +16,7 @@ import {
   getMarker,
   openChart,
   seedChart,
+  tapStage,
   toPagePoint,
 } from './chartFixtures';
 
@@ -89,6 +95,24 @@ test('a cast of 60 under a long title', async ({ production }) => {
   await checkScreen(page, 'chart-arrange');
   await device.tapButton('Apply to following charts');
   await checkScreen(page, 'chart-apply');
+});
+
+test('a backdrop and a scenery picture, zoomed in', async ({ demo, browser }) => {
+  const { store, id, owner } = demo;
+  const fileKey = await importFileBytes(owner.session, id, (await createPlanPng(browser)).buffer);
+  await setBackdrop(store, id, fileKey, { x: 0, y: 4, width: 10, height: 7, rotation: 0 });
+  const [bench] = await listRows(store, 'setItem', id, { name: 'Bench' });
+  await updateSetItem(store, id, bench!.id, { imageKey: fileKey, depth: 1.2 });
+  const { page } = await openChart(demo, '4 · Straphangers');
+  await expect(getCanvas(page).locator('img')).toHaveCount(2);
+  await tapStage(page, 0, 5.8);
+  await checkScreen(page, 'chart-editor-backdrop');
+
+  const finger = await Finger.attach(page);
+  await finger.press(await toPagePoint(page, -1, 5), await toPagePoint(page, 1, 5));
+  await finger.moveTo(await toPagePoint(page, -2, 5), await toPagePoint(page, 2, 5));
+  await finger.lift();
+  await checkScreen(page, 'chart-editor-zoomed');
 });
 
 test('a viewer, while the backdrop waits for upload', async ({ demo }) => {

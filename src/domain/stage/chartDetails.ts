@@ -2,7 +2,7 @@ import type { Chart } from '../entities';
 
 export type ChartCountRange = Pick<Chart, 'countStart' | 'countEnd'>;
 
-export type CountRangeResult =
+type CountRangeResult =
   { range: ChartCountRange } | { error: 'invalidCount' | 'missingStart' | 'reversedCounts' };
 
 /** 1 to 99,999, or nothing. */

@@ -17,7 +17,7 @@ const PREFERRED_GAP = 1;
 const MAX_STAGE_FRACTION = 0.9;
 const ARC_HALF_ANGLE = Math.PI / 3;
 
-export function getBounds(points: readonly Point[]): Bounds {
+function getBounds(points: readonly Point[]): Bounds {
   const xValues = points.map(({ x }) => x);
   const yValues = points.map(({ y }) => y);
   const minimum = { x: Math.min(...xValues), y: Math.min(...yValues) };

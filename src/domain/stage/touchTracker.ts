@@ -16,7 +16,7 @@ interface Contact {
   isTap: boolean;
 }
 
-export interface TouchState {
+interface TouchState {
   /** In the order in which they landed. */
   contacts: Contact[];
   pressure: number;

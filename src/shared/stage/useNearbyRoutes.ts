@@ -7,7 +7,7 @@ import { getLocalQueryOptions, type LocalQuery } from '../hooks/useLocalQuery';
 import { useStore } from '../hooks/useSession';
 
 /** The routes from one chart to the next, by subject id. */
-export type Transition = Record<string, Route>;
+type Transition = Record<string, Route>;
 
 const NEARBY_OFFSETS = [-1, 0, 1, 2];
 

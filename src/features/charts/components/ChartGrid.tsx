@@ -8,7 +8,7 @@ import { groupByScene } from '../../../domain/stage/chartDetails';
 import type { NumberedChart } from '../../../domain/stage/chartSearch';
 import { AppText } from '../../../shared/components/AppText';
 import { useScoreLinks } from '../../../shared/score/useScoreLinks';
-import { describeCounts } from '../utils/chartText';
+import { describeCounts } from '../../../shared/stage/describeCounts';
 import { CARD_GAP, chartsScreenStyles as styles, GRID_MARGIN } from '../styles/chartsScreenStyles';
 import { ChartCard } from './ChartCard';
 

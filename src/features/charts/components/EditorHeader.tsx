@@ -4,8 +4,8 @@ import { getChartCounts } from '../../../database/repositories/scoreLinks';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useUndo } from '../../../shared/hooks/useUndo';
+import { describeCounts } from '../../../shared/stage/describeCounts';
 import { getChartTitle } from '../../../shared/stage/stageText';
-import { describeCounts } from '../utils/chartText';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useChartUndo } from '../hooks/useChartUndo';
 

@@ -9,7 +9,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
 import { BAR_MAX_FONT_SCALE } from '../../../shared/constants/theme';
 import { describeReadout } from '../../../shared/stage/describePosition';
-import { describeWhereabouts } from '../utils/chartText';
+import { describeWhereabouts } from '../utils/describeWhereabouts';
 import { listOnstagePlacements } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import type { ChartSubject } from '../hooks/useSelection';

@@ -12,9 +12,9 @@ import { useAdapters } from '../../../shared/hooks/useAdapters';
 import { useRow } from '../../../shared/hooks/useRows';
 import { useSession } from '../../../shared/hooks/useSession';
 import { useScoreLinks } from '../../../shared/score/useScoreLinks';
+import { describeCounts } from '../../../shared/stage/describeCounts';
 import { getChartCaption } from '../../../shared/stage/stageText';
 import { StaticChart } from '../../../shared/stage/StaticChart';
-import { describeCounts } from '../utils/chartText';
 
 interface ShareChartSheetProps {
   productionId: string;

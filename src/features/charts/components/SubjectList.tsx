@@ -10,7 +10,7 @@ import { ChipRow } from '../../../shared/components/ChipRow';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { describeWhereabouts } from '../utils/chartText';
+import { describeWhereabouts } from '../utils/describeWhereabouts';
 import type { ChartSubject, Selection } from '../hooks/useSelection';
 import { SubjectAvatar } from './SubjectAvatar';
 

@@ -10,7 +10,7 @@ import { colors, radii, TOUCH_TARGET } from '../../../shared/constants/theme';
 import { findWingAtWindowPoint, toViewPoint, type DragState } from '../hooks/useDragState';
 import { SubjectAvatar } from './SubjectAvatar';
 
-export const TRAY_AVATAR_SIZE = 30;
+const TRAY_AVATAR_SIZE = 30;
 
 /** Points. A tray scrolls sideways, so a drag starts when it goes up or down. */
 const DRAG_START_DISTANCE = 8;

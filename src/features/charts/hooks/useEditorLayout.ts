@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 
-export type EditorLayoutName = 'portrait' | 'landscape' | 'tablet';
+type EditorLayoutName = 'portrait' | 'landscape' | 'tablet';
 
 export function useEditorLayout(): EditorLayoutName {
   const { width, height } = useWindowDimensions();

@@ -7,7 +7,7 @@ const { red, yellow, green, blue } = PERFORMER_COLORS;
 export const PEN_COLORS = { ink: INK_COLOR, red, yellow, green, blue };
 export const PEN_WIDTHS = { thin: 1.5, medium: 2.5, thick: 5 };
 
-export interface EditorPreferences {
+interface EditorPreferences {
   isPerformerView: boolean;
   hasOutlines: boolean;
   isSnapping: boolean;

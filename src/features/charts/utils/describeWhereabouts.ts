@@ -1,20 +1,8 @@
 import type { TFunction } from 'i18next';
-import type { ChartCountRange } from '../../../domain/stage/chartDetails';
 import { clampToStage } from '../../../domain/stage/geometry';
 import type { StagePlan } from '../../../domain/stage/stageData';
 import { describePosition } from '../../../shared/stage/describePosition';
 import type { ChartSubject } from '../hooks/useSelection';
-
-/** "counts 9–16", "count 9", or null if the chart has no counts. */
-export function describeCounts(
-  t: TFunction,
-  { countStart: start, countEnd: end }: ChartCountRange,
-): string | null {
-  if (start === null) return null;
-  return end === null || end === start
-    ? t('charts.counts.single', { start })
-    : t('charts.counts.range', { start, end });
-}
 
 /** "2 stage left · 2.6 m upstage", "Off left" or "Not placed". */
 export function describeWhereabouts(t: TFunction, { placement }: ChartSubject, plan: StagePlan): string {
