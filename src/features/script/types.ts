@@ -10,7 +10,7 @@ export type ScriptSheet =
   | { kind: 'pageCharts' }
   | { kind: 'addMenu' | 'newNote' | 'newChartLink'; selection: ScriptSelection }
   | { kind: 'newCue'; selection: ScriptSelection; type: CueType }
-  | { kind: 'editCue'; cue: ScriptCue }
+  | { kind: 'unplacedCue'; cue: ScriptCue }
   | MarginItem;
 
 /** What the next selection positions. */

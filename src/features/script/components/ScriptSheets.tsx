@@ -81,7 +81,7 @@ export function ScriptSheets({
   const moveNote = (noteId: string): void => editor.startPlacement({ kind: 'note', noteId });
   switch (sheet.kind) {
     case 'newCue':
-    case 'editCue':
+    case 'unplacedCue':
     case 'cue':
       return (
         <CueSheet

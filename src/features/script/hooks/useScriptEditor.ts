@@ -48,8 +48,10 @@ export function useScriptEditor(
 
   const [selection, setSelection] = useState<PageSelection | null>(null);
   const [sheet, setSheet] = useState<ScriptSheet | null>(() => {
+    const placedCue = annotations.cues.find(({ id }) => id === params.editCueId);
+    if (placedCue) return { kind: 'cue', cue: placedCue };
     const cue = allCues.find(({ id }) => id === params.editCueId);
-    return cue ? { kind: 'editCue', cue } : null;
+    return cue ? { kind: 'unplacedCue', cue } : null;
   });
   const [requestedPlacement, setPlacement] = useState<PlacementRequest | null>(
     params.linkChartId ? { kind: 'newChartLink', chartId: params.linkChartId } : null,
