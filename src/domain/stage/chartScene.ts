@@ -12,7 +12,7 @@ import {
   getUprightAngle,
   type MarkerShape,
 } from './markerShapes';
-import { getPalette, type Palette, type SceneTheme } from './palettes';
+import { getPalette, getStrokeColor, type Palette, type SceneTheme } from './palettes';
 import { getWingX } from './placementEdits';
 import { buildCirclePath, buildPolygonPath, type PathPrimitive } from './primitives';
 import { toScreenAngle, toScreenPoint, type Projection } from './projection';
@@ -40,7 +40,7 @@ export interface SceneMarker extends Point {
 }
 
 /** What one chart adds to the plan, in drawing order. */
-export interface ChartScene {
+interface ChartScene {
   setItems: SceneMarker[];
   /** Outlines of the previous positions, then strokes. */
   primitives: PathPrimitive[];
@@ -119,8 +119,14 @@ function listPreviousPositions(
   });
 }
 
-function buildOutline(path: string, color: string): PathPrimitive {
-  return { type: 'path', path, stroke: `${color}99`, strokeWidth: 1, dashes: [2, 3] };
+function buildOutline(path: string, color: string, palette: Palette): PathPrimitive {
+  return {
+    type: 'path',
+    path,
+    stroke: `${getStrokeColor(color, palette)}b3`,
+    strokeWidth: 1,
+    dashes: [2, 3],
+  };
 }
 
 /** Outlines the previous positions with one path per colour. */
@@ -128,11 +134,11 @@ export function buildPreviousOutlines(
   performers: readonly Performer[],
   placements: readonly Placement[],
   previousPlacements: readonly Placement[],
-  { projection, markerRadius }: SceneStyle,
+  { projection, palette, markerRadius }: SceneStyle,
 ): PathPrimitive[] {
   const moved = listPreviousPositions(performers, placements, previousPlacements);
   return buildCirclePathsByColor(moved, markerRadius * OUTLINE_RADIUS_RATIO, projection).map(
-    ({ color, path }) => buildOutline(path, color),
+    ({ color, path }) => buildOutline(path, color, palette),
   );
 }
 
@@ -141,7 +147,7 @@ export function buildPreviousMarkers(
   performers: readonly Performer[],
   placements: readonly Placement[],
   previousPlacements: readonly Placement[],
-  { projection, markerRadius }: SceneStyle,
+  { projection, palette, markerRadius }: SceneStyle,
 ): SceneMarker[] {
   const path = buildCirclePath({ x: 0, y: 0 }, markerRadius * OUTLINE_RADIUS_RATIO);
   const size = { width: 2 * markerRadius, height: 2 * markerRadius };
@@ -150,7 +156,7 @@ export function buildPreviousMarkers(
       key: `outline:${subject.color}`,
       ...size,
       image: null,
-      primitives: [buildOutline(path, subject.color)],
+      primitives: [buildOutline(path, subject.color, palette)],
     };
     return {
       subjectId: subject.id,

@@ -13,6 +13,7 @@ const DARK_FLOOR = {
   centerLine: 'rgba(139,148,158,0.5)',
   shape: '#9da7b3',
   ink: INK_COLOR,
+  lineBrightness: 1,
   markerEdge: '#1b222b',
   scenery: { fill: 'rgba(139,148,158,0.24)', stroke: '#7d8590', text: '#c9d1d9' },
   prop: { fill: 'rgba(217,119,6,0.26)', stroke: '#d97706', text: '#fcd34d' },
@@ -25,6 +26,7 @@ const LIGHT_FLOOR: typeof DARK_FLOOR = {
   centerLine: 'rgba(87,96,106,0.55)',
   shape: '#424a53',
   ink: '#1f2328',
+  lineBrightness: 0.72,
   markerEdge: '#424a53',
   scenery: { fill: 'rgba(140,149,159,0.32)', stroke: '#6e7781', text: '#32383f' },
   prop: { fill: 'rgba(217,119,6,0.3)', stroke: '#b45309', text: '#713f12' },
@@ -45,6 +47,12 @@ export function getPalette(plan: StagePlan, theme: SceneTheme): Palette {
   return plan.groundPlan.backdropFileKey ? BACKDROP_PALETTE : DARK_PALETTE;
 }
 
-export function getStrokeColor(storedColor: string, palette: Palette): string {
-  return storedColor === INK_COLOR ? palette.ink : storedColor;
+/** Takes and returns #rrggbb. Colours are chosen for the dark floor, so a thin line is darkened on a light one. */
+export function getStrokeColor(storedColor: string, { ink, lineBrightness }: Palette): string {
+  if (storedColor === INK_COLOR) return ink;
+  return storedColor.replace(/[0-9a-f]{2}/gi, (channel) =>
+    Math.round(parseInt(channel, 16) * lineBrightness)
+      .toString(16)
+      .padStart(2, '0'),
+  );
 }

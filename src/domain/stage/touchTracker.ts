@@ -143,8 +143,8 @@ function handleUp(state: TouchState, id: number, time: number): Transition {
 function handlePressure(state: TouchState, pressure: number): Transition {
   'worklet';
   const newest = state.contacts[state.contacts.length - 1];
-  // A pen that hovers reports no pressure.
-  if (pressure <= 0) return { state, outputs: [] };
+  // A hovering pen reports 0, and on iOS a pen with no pressure sensor reports NaN.
+  if (!(pressure > 0)) return { state, outputs: [] };
   if (!newest || newest.role === 'palm' || state.contacts.some(({ isPen }) => isPen)) {
     return { state: { ...state, pressure }, outputs: [] };
   }
@@ -171,7 +171,7 @@ export function reduceTouchInput(
     case 'up':
       return handleUp(state, input.id, input.time);
     case 'pressure':
-      return handlePressure(state, input.pressure);
+      return handlePressure(state, Math.min(input.pressure, 1));
     case 'cancel':
       return { state: { ...state, contacts: [] }, outputs: cancelTool(state) };
   }

@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '../../domain/numbers';
 import { createSceneStyle } from '../../domain/stage/chartScene';
 import type { Size } from '../../domain/stage/geometry';
+import { getStrokeColor } from '../../domain/stage/palettes';
 import { buildPolylinePath, type PathPrimitive } from '../../domain/stage/primitives';
 import { fitStage, toScreenPoint } from '../../domain/stage/projection';
 import { getPose, type Pose } from '../../domain/stage/routes';
@@ -39,7 +40,7 @@ function PlaybackCanvas({
     () => createSceneStyle(stage, fitStage(stage.plan, { width, height }, { isPerformerView }), 'dark'),
     [stage, width, height, isPerformerView],
   );
-  const { projection } = sceneStyle;
+  const { projection, palette } = sceneStyle;
 
   const lastIndex = Math.max(0, getTransitionCount(chartIds.length) - 1);
   const liveIndex = useDerivedValue(() => clamp(Math.floor(progress.get()), 0, lastIndex));
@@ -64,7 +65,7 @@ function PlaybackCanvas({
   const paths = stage.performers.flatMap(({ id, color }): PathPrimitive[] => {
     if (!routes[id]?.followsStroke) return [];
     const path = buildPolylinePath(routes[id].points.map((point) => toScreenPoint(point, projection)));
-    return [{ type: 'path', path, stroke: color, strokeWidth: 1.5, dashes: [1, 5] }];
+    return [{ type: 'path', path, stroke: getStrokeColor(color, palette), strokeWidth: 1.5, dashes: [1, 5] }];
   });
   return (
     <View

@@ -5,6 +5,9 @@ import type { MarkerPart } from '../../domain/stage/chartScene';
 import { SceneImageView } from './SceneImageView';
 import { SvgPrimitives } from './SvgPrimitives';
 
+/** Points. Android rasterises an SVG at its full size, so large scenery under zoom is drawn smaller and scaled up. */
+const MAX_SVG_SIDE = 700;
+
 function PartView({
   productionId,
   part: { shape, rotation },
@@ -15,19 +18,22 @@ function PartView({
   const { width, height, image, primitives } = shape;
   const frame: ViewStyle = { left: -width / 2, top: -height / 2, width, height };
   if (rotation !== 0) frame.transform = [{ rotate: `${rotation}deg` }];
+  const scale = Math.max(1, width / MAX_SVG_SIDE, height / MAX_SVG_SIDE);
   return (
     <View aria-hidden style={[styles.part, frame]}>
       {image && (
         <SceneImageView productionId={productionId} image={{ ...image, x: width / 2, y: height / 2 }} />
       )}
-      <Svg
-        width={width}
-        height={height}
-        viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-        style={image && styles.part}
-      >
-        <SvgPrimitives primitives={primitives} />
-      </Svg>
+      <View style={scale > 1 && { transform: [{ scale }] }}>
+        {' '}
+        <Svg
+          width={width / scale}
+          height={height / scale}
+          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+        >
+          <SvgPrimitives primitives={primitives} />
+        </Svg>
+      </View>
     </View>
   );
 }
@@ -49,4 +55,6 @@ export function MarkerParts({
   );
 }
 
-const styles = StyleSheet.create({ part: { position: 'absolute', pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  part: { position: 'absolute', alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+});

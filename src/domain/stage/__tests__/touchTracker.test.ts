@@ -68,6 +68,12 @@ test('a pen drives the tool where a finger would pan, with its pressure', () => 
   });
 });
 
+test('a pen with no pressure sensor draws at medium pressure', () => {
+  expect(track([pen(0, 10), { type: 'pressure', pressure: NaN }, move(0, 50)]).at(-1)).toMatchObject({
+    pressure: 0.5,
+  });
+});
+
 test('a palm that lands after the pen is ignored, even once the pen has lifted', () => {
   const inputs = [
     pen(0, 10),
