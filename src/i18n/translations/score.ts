@@ -71,8 +71,6 @@ export const score = {
     count: 'Bar {{bar}}, count {{from}}',
     counts: 'Bar {{bar}}, counts {{from}}–{{to}}',
     bars: 'Bars {{from}}–{{to}}',
-    globalCount: 'count {{start}}',
-    globalCounts: 'counts {{start}}–{{end}}',
   },
   grid: {
     selectRow: 'Select this bar for {{name}}',

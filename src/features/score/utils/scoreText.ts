@@ -6,6 +6,7 @@ import {
   type Timeline,
   type TimelineBar,
 } from '../../../domain/counts/timeline';
+import { describeCounts } from '../../../shared/stage/describeCounts';
 
 /** "4 bars × 8 counts", or "5 bars · 34 counts" if the bars differ in length. */
 export function describeSectionLength(
@@ -41,5 +42,5 @@ export function describeBarRange(t: TFunction, timeline: Timeline, range: CountR
 
 /** "count 11" or "counts 11–14". */
 export function describeGlobalRange(t: TFunction, { start, end }: CountRange): string {
-  return t(start === end ? 'score.position.globalCount' : 'score.position.globalCounts', { start, end });
+  return describeCounts(t, { countStart: start, countEnd: end })!;
 }
