@@ -39,12 +39,14 @@ export function useCountClock(tempo: number): CountClock {
     [editor, countTotal],
   );
 
+  // A first frame whose timestamp precedes the animation's start puts `position` just below its first count.
+  const firstCount = seekTarget.globalCount;
   useAnimatedReaction(
-    () => Math.floor(position.get()),
+    () => Math.max(Math.floor(position.get()), firstCount),
     (globalCount, previousCount) => {
       if (globalCount !== previousCount) scheduleOnRN(reportCount, globalCount);
     },
-    [reportCount],
+    [reportCount, firstCount],
   );
 
   useEffect(() => position.set(seekTarget.globalCount), [position, seekTarget]);
@@ -65,7 +67,7 @@ export function useCountClock(tempo: number): CountClock {
 
   function togglePlaying(): void {
     // Play starts on a beat, and from the top once the section has ended.
-    const globalCount = Math.floor(position.get());
+    const globalCount = Math.max(Math.floor(position.get()), firstCount);
     if (!isPlaying) seekToCount(globalCount > countTotal ? 1 : globalCount);
     setIsPlaying(!isPlaying);
   }
