@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { commitAction } from '../../src/database/commitAction';
 import { listRows } from '../../src/database/visibleRows';
+import { getVisibleText } from '../script/scriptFixtures';
 import { chooseOptions, receivePdf } from '../support/exportPdf';
 import { expect, test } from '../support/fixtures';
 import { findSheetNumbers } from '../support/readPdf';
@@ -27,7 +28,7 @@ test('folds away the charts with no move, and opens one from its row', async ({ 
   await expect(getStep(device.page, '3 · The queue')).toHaveCount(0);
   await foldedRow.tap();
   await getStep(device.page, '3 · The queue').tap();
-  await expect(device.page.getByText(/^Chart 3 of 9/)).toBeVisible();
+  await expect(getVisibleText(device.page, /^Chart 3 of 9/)).toBeVisible();
 });
 
 test('follows a change that a collaborator makes to a chart', async ({ demo }) => {

@@ -1,12 +1,13 @@
 import { addScriptFile } from '../../src/database/repositories/scriptFiles';
 import { createId } from '../../src/domain/ids';
+import { getVisibleText } from '../script/scriptFixtures';
 import { expect, test } from '../support/fixtures';
 import { seedIssues } from './seedIssues';
 
 test('leads from the prop that changes sides to the chart where it does', async ({ demo }) => {
   const device = await demo.open('Pre-show check');
   await device.tapButton(/Thermos changes sides/);
-  await expect(device.page.getByText(/^Chart 8 of 9/)).toBeVisible();
+  await expect(getVisibleText(device.page, /^Chart 8 of 9/)).toBeVisible();
 });
 
 test('drops a duplicate once it is renumbered, and lists the edit while it is pending', async ({
@@ -36,7 +37,7 @@ test('leads from each issue to its fix', async ({ production }) => {
   await expect(page.getByRole('button', { name: /^Standby LQ 1/ })).toBeInViewport();
   await device.goBack();
   await device.tapButton(/Ferris and Odile/);
-  await expect(page.getByText(/^Chart 1 of 2/)).toBeVisible();
+  await expect(getVisibleText(page, /^Chart 1 of 2/)).toBeVisible();
   await device.goBack();
   await device.tapButton(/LQ 90 comes before LQ 2/);
   await expect(page.getByRole('textbox', { name: 'Number', exact: true })).toHaveValue('LQ 90');

@@ -31,7 +31,8 @@ export function TrackExportSheet({
 }: TrackExportSheetProps): ReactElement {
   const { t } = useTranslation();
   const store = useStore();
-  const scriptFile = useDisplayedScript(productionId)?.scriptFile ?? null;
+  const script = useDisplayedScript(productionId);
+  const scriptFile = script?.scriptFile ?? null;
   const job = usePrintJob(productionId);
   const printTables = useTablePrinter(productionId, job);
   const [paperSize, setPaperSize] = usePaperSize(productionId);
@@ -54,7 +55,7 @@ export function TrackExportSheet({
           icon="share-outline"
           label={t('tracks.export.action')}
           isBusy={job.state?.status === 'preparing'}
-          isDisabled={request.subjects.length === 0}
+          isDisabled={script === undefined || request.subjects.length === 0}
           onPress={exportPdf}
         />
       }

@@ -89,7 +89,7 @@ export function buildTrackTable({ subject, steps }: SubjectTrack, context: Table
   return {
     title: subject.name,
     subtitle: joinParts([isPerformer(subject) ? subject.label : null, describeTotals(t, steps)]),
-    columns: buildColumns({ chart: 13, script: 20, action: 24, score: 26 }, context),
+    columns: buildColumns({ chart: 12, script: 19, action: 28, score: 24 }, context),
     rows,
   };
 }
@@ -111,7 +111,7 @@ export function buildRunSheetTable(scenes: readonly RunSheetScene[], context: Ta
   ]);
   return {
     title: t('tracks.print.runSheetTitle'),
-    columns: buildColumns({ chart: 13, script: 19, item: 14, action: 24, counts: 13 }, context),
+    columns: buildColumns({ chart: 12, script: 19, item: 12, action: 28, counts: 12 }, context),
     rows,
   };
 }
