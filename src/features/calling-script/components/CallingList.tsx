@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -78,13 +78,14 @@ export const CallingList = memo(function CallingList({
   const pageInViewRef = useRef(currentPage);
   const [initialIndex] = useState(() => findHeadingIndex(entries, currentPage));
 
-  const followPage = useEffectEvent(() => {
+  // In React 19.2, useEffectEvent keeps its first closure inside a memo component.
+  const followPage = useStableCallback(() => {
     const isInView = currentPage === pageInViewRef.current;
     pageInViewRef.current = currentPage;
     if (!isInView && entries.length > 0)
       void listRef.current?.scrollToIndex({ index: findHeadingIndex(entries, currentPage) });
   });
-  useEffect(() => followPage(), [currentPage]);
+  useEffect(() => followPage(), [followPage, currentPage]);
 
   const showLocation = useStableCallback((location: ScriptSelection) => {
     // The row stays under the finger.
