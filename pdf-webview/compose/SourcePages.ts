@@ -22,6 +22,13 @@ const PREVIEW_WIDTH_PIXELS = 900;
 /** The side of the square onto which every page's form is drawn, from the top left with y pointing down. */
 export const SOURCE_FORM_SIDE = 1000;
 
+/** pdf-lib slices every stream when it parses it and again when it copies it. Views keep one copy of a 50 MB scan in memory, not three. */
+class SharedBytes extends Uint8Array<ArrayBuffer> {
+  override slice(start?: number, end?: number): Uint8Array<ArrayBuffer> {
+    return this.subarray(start, end);
+  }
+}
+
 interface ParsedSource {
   pages: PDFPage[];
   copier: PDFObjectCopier;
@@ -90,7 +97,8 @@ export class SourcePages {
     signal: AbortSignal,
   ): Promise<SourcePages> {
     if (isPreview) return new SourcePages(path, null, PREVIEW_WIDTH_PIXELS, output);
-    const parsedSource = await parseSource(await readFile(path, signal), pageCount, output);
+    const { buffer } = await readFile(path, signal);
+    const parsedSource = await parseSource(new SharedBytes(buffer), pageCount, output);
     return new SourcePages(path, parsedSource, RASTER_WIDTH_PIXELS, output);
   }
 

@@ -33,7 +33,7 @@ export interface SceneImage extends Point, Size {
 }
 
 /** The distance of a cubic's control points that approximates a quarter of a unit circle. */
-const CIRCLE_CONTROL_DISTANCE = 0.5523;
+export const CIRCLE_CONTROL_DISTANCE = 0.5523;
 
 /** The distance from the middle of capitals to their baseline, in ems. */
 const BASELINE_OFFSET = 0.36;

@@ -71,10 +71,10 @@ export const pdfExport = {
     message: 'Waiting for upload, so left out of the PDF: {{names}}.',
   },
   unlinkedCharts: {
-    script_one: '{{count}} chart is not linked to the script, so it prints only in Charts only.',
-    script_other: '{{count}} charts are not linked to the script, so they print only in Charts only.',
-    score_one: '{{count}} chart is not linked to the score, so it prints only in Charts only.',
-    score_other: '{{count}} charts are not linked to the score, so they print only in Charts only.',
+    script_one: '{{count}} chart is not linked to the script, so it is left out.',
+    script_other: '{{count}} charts are not linked to the script, so they are left out.',
+    score_one: '{{count}} chart is not linked to the score, so it is left out.',
+    score_other: '{{count}} charts are not linked to the score, so they are left out.',
   },
   warnings: {
     title: 'Export {{count}} sheets?',

@@ -1,3 +1,4 @@
+import { CIRCLE_CONTROL_DISTANCE } from '../../domain/stage/primitives';
 import type {
   Box,
   DrawingShape,
@@ -79,15 +80,14 @@ export function getLinePath(...coordinates: number[]): string {
 export function getRectanglePath({ x, y, width, height }: Box, cornerRadius = 0): string {
   const radius = Math.min(cornerRadius, width / 2, height / 2);
   if (radius === 0) return `M${x} ${y}h${width}v${height}h${-width}Z`;
-  const corner = `a${radius} ${radius} 0 0 1`;
-  const innerWidth = width - 2 * radius;
-  const innerHeight = height - 2 * radius;
+  // Cubics, because Chromium prints an arc as dozens of segments.
+  const control = radius * CIRCLE_CONTROL_DISTANCE;
+  const rest = radius - control;
+  const [innerWidth, innerHeight] = [width - 2 * radius, height - 2 * radius];
   return (
-    `M${x + radius} ${y}h${innerWidth}${corner} ${radius} ${radius}v${innerHeight}${corner} ${-radius} ${radius}` +
-    `h${-innerWidth}${corner} ${-radius} ${-radius}v${-innerHeight}${corner} ${radius} ${-radius}Z`
+    `M${x + radius} ${y}h${innerWidth}c${control} 0 ${radius} ${rest} ${radius} ${radius}` +
+    `v${innerHeight}c0 ${control} ${-rest} ${radius} ${-radius} ${radius}` +
+    `h${-innerWidth}c${-control} 0 ${-radius} ${-rest} ${-radius} ${-radius}` +
+    `v${-innerHeight}c0 ${-control} ${rest} ${-radius} ${radius} ${-radius}Z`
   );
-}
-
-export function getCirclePath(x: number, y: number, radius: number): string {
-  return getRectanglePath({ x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius }, radius);
 }

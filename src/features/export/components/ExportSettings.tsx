@@ -44,7 +44,9 @@ export function ExportSettings({
     labelledPages,
   );
   const document = useExportDocument(productionId, request);
-  const previewFile = usePreviewFile(productionId, document);
+  // The previous layout stays until the next is ready, but is not worth printing.
+  const isCurrent = JSON.stringify(document?.options) === JSON.stringify(options);
+  const previewFile = usePreviewFile(productionId, isCurrent ? document : null);
 
   const { content } = options;
   const summary =

@@ -1,13 +1,13 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, PixelRatio, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Size } from '../../../domain/stage/geometry';
 import { colors } from '../../../shared/constants/theme';
 import { usePageImage } from '../../../shared/pdf/usePdfQueries';
 
-/** Printed text is only a few pixels tall here, so it is rendered larger and scaled down. */
-const MIN_PIXEL_RATIO = 2;
+/** Sharp on a tablet. One width for every screen, so that rotating the device renders nothing again. */
+const WIDTH_PIXELS = 1600;
 
 interface PreviewSheetProps {
   /** Null while the preview is being printed. */
@@ -18,8 +18,12 @@ interface PreviewSheetProps {
 
 export function PreviewSheet({ path, sheetNumber, size }: PreviewSheetProps): ReactElement {
   const { t } = useTranslation();
-  const widthPixels = size.width * Math.max(MIN_PIXEL_RATIO, PixelRatio.get());
-  const { data: image } = usePageImage({ path, page: sheetNumber, widthPixels, variant: 'white' });
+  const { data: image } = usePageImage({
+    path,
+    page: sheetNumber,
+    widthPixels: WIDTH_PIXELS,
+    variant: 'white',
+  });
   return (
     <View style={[styles.sheet, size]}>
       {image ? (

@@ -25,7 +25,7 @@ import {
 const CHARTS_PER_BAND = 3;
 const CHART_WIDTH = 210;
 const CHART_GAP = 12;
-const MAX_CHART_HEIGHT = 225;
+const MAX_CHART_HEIGHT = 210;
 const SYSTEM_GAP = 14;
 /** The alpha, in hexadecimal, of a row's colour. */
 const TINT_ALPHA = '2e';

@@ -1,4 +1,5 @@
-import { drawPath, drawText, getCirclePath, getRectanglePath, type Mark } from '../../../shared/print/marks';
+import { buildCirclePath } from '../../../domain/stage/primitives';
+import { drawPath, drawText, getRectanglePath, type Mark } from '../../../shared/print/marks';
 import { printColors } from '../../../shared/print/printTheme';
 import { shrinkToFit } from '../../../shared/print/textLayout';
 
@@ -16,7 +17,7 @@ export function drawNoteBadge(number: number, centerX: number, centerY: number):
     BADGE_HEIGHT - NUMBER_PADDING,
   );
   return [
-    drawPath(getCirclePath(centerX, centerY, BADGE_HEIGHT / 2), { fill: printColors.accent }),
+    drawPath(buildCirclePath({ x: centerX, y: centerY }, BADGE_HEIGHT / 2), { fill: printColors.accent }),
     drawText(String(number), centerX, centerY, style, 'middle'),
   ];
 }

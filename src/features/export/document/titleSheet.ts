@@ -1,4 +1,5 @@
 import { formatDimensions } from '../../../domain/stage/lengths';
+import { buildCirclePath } from '../../../domain/stage/primitives';
 import { i18n } from '../../../i18n';
 import {
   createParagraph,
@@ -8,14 +9,7 @@ import {
   type Block,
 } from '../../../shared/print/blocks';
 import { layOutCueFlag, type FlagOptions } from '../../../shared/print/cueFlags';
-import {
-  drawPath,
-  drawText,
-  getCirclePath,
-  getLinePath,
-  getRectanglePath,
-  type Mark,
-} from '../../../shared/print/marks';
+import { drawPath, drawText, getLinePath, getRectanglePath, type Mark } from '../../../shared/print/marks';
 import { printColors, printTextStyles, STRONG_RULE } from '../../../shared/print/printTheme';
 import { getSheetGeometry, type Sheet } from '../../../shared/print/sheets';
 import { getOrientation, type ExportOptions } from './exportOptions';
@@ -92,7 +86,7 @@ function layOutLegend(isScript: boolean, width: number): Block[] {
   const outlineStyle = { stroke: printColors.textSecondary, strokeWidth: 0.8, dash: [1.5, 2.2] };
   const outlineSymbol = [
     'previousPosition',
-    (x: number, y: number) => [drawPath(getCirclePath(x + 6, y, 6), outlineStyle)],
+    (x: number, y: number) => [drawPath(buildCirclePath({ x: x + 6, y }, 6), outlineStyle)],
   ] as const;
   return [
     ...createParagraph(i18n.t('pdfExport.print.legend.title').toUpperCase(), printTextStyles.overline)(width),
