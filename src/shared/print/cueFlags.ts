@@ -76,11 +76,13 @@ export function layOutCueFlag(
     strokeWidth: 0.7,
     dash: call === 'standby' ? [2, 1.8] : undefined,
   };
+  // The print engine stores each dash as a shape of its own, and a standby has no fill to hide its text.
+  const drawOutline = call === 'standby' ? drawOverlayPath : drawPath;
   return {
     width,
     height,
     draw: (x, y) => [
-      drawPath(getRectanglePath({ x, y, width, height }, CORNER_RADIUS), pathStyle),
+      drawOutline(getRectanglePath({ x, y, width, height }, CORNER_RADIUS), pathStyle),
       drawIcon(CUE_ICONS[type], x + PADDING_X, y + height / 2),
       ...lines.map((line, index) =>
         drawText(line, x + textOffset, y + PADDING_Y + (index + 0.5) * lineHeight, style),
