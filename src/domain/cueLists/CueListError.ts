@@ -1,4 +1,4 @@
-export type CueListErrorCode =
+type CueListErrorCode =
   | 'too_large'
   | 'too_many_cues'
   | 'undecodable'
@@ -18,7 +18,7 @@ export type CueListErrorCode =
   | 'text_too_long'
   | 'invalid_auto_follow';
 
-export interface CueListErrorDetails {
+interface CueListErrorDetails {
   rowNumber?: number;
   value?: string;
   /** The earlier row of a duplicate. */

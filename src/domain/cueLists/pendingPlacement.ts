@@ -9,7 +9,7 @@ export function isPageOnly({ needsReview, rect }: AnchorLocation): boolean {
 }
 
 /** Whether the cue has never been put on its words. An orphaned cue has been, in an earlier draft. */
-export function isPendingPlacement({ anchorId, location }: ScriptCue): boolean {
+function isPendingPlacement({ anchorId, location }: ScriptCue): boolean {
   return location ? isPageOnly(location) : anchorId === null;
 }
 

@@ -32,7 +32,7 @@ export interface SubjectTrack {
 }
 
 /** An active step, or consecutive steps in which the subject does nothing. */
-export type TrackSegment = { kind: 'active'; step: TrackStep } | { kind: 'idle'; steps: TrackStep[] };
+type TrackSegment = { kind: 'active'; step: TrackStep } | { kind: 'idle'; steps: TrackStep[] };
 
 export function buildSubjectTrack(subject: Subject, source: TrackSource): SubjectTrack {
   const events = listTrackEvents(source.charts, source.placementsBySubjectId.get(subject.id) ?? []);

@@ -13,7 +13,7 @@ interface IssueText {
   subtitle: string;
 }
 
-export interface IssueContext {
+interface IssueContext {
   scriptFile: Pick<ScriptFile, 'pageLabels'> | null;
   isOnline: boolean;
 }

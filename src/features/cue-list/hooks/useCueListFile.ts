@@ -18,7 +18,7 @@ const CSV_MIME_TYPES = [
   'application/octet-stream',
 ];
 
-export type CueListFileState =
+type CueListFileState =
   | { status: 'idle' | 'reading' }
   | { status: 'failed'; message: string }
   | { status: 'parsed'; fileName: string; file: CueListFile };
