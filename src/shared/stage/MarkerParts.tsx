@@ -25,7 +25,6 @@ function PartView({
         <SceneImageView productionId={productionId} image={{ ...image, x: width / 2, y: height / 2 }} />
       )}
       <View style={scale > 1 && { transform: [{ scale }] }}>
-        {' '}
         <Svg
           width={width / scale}
           height={height / scale}
