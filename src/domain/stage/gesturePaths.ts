@@ -1,6 +1,6 @@
 import type { ChartGesture } from './chartGesture';
 import { getMarkerPoint } from './chartScene';
-import { decodePoints, getDistance, getRectCorners, interpolatePoint, type Point } from './geometry';
+import { decodePoints, getDistance, getRectCorners, interpolatePoint } from './geometry';
 import { ERASER_RADIUS, getHandlePoint, type HitTarget } from './hitTesting';
 import { buildCirclePath, buildPolygonPath, buildPolylinePath, buildRectPath } from './primitives';
 import { toScreenPoint, type Projection } from './projection';
@@ -21,14 +21,6 @@ export function buildLiveStrokePath(
   return (
     buildPolylinePath(points) + (gesture.kind === 'arrow' ? buildArrowheadPath(points, strokeWidth) : '')
   );
-}
-
-/** A line from a marker to the number line. */
-export function buildGuidePath(position: Point | null, projection: Projection): string {
-  'worklet';
-  if (!position) return '';
-  const point = getMarkerPoint(position, projection);
-  return buildPolylinePath([point, { x: point.x, y: projection.originY + projection.direction * 7 }]);
 }
 
 function buildHandlePath(target: HitTarget, angle: number, projection: Projection): string {

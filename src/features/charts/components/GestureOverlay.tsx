@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { ChartGesture } from '../../../domain/stage/chartGesture';
-import { buildGuidePath, buildLiveStrokePath, buildToolPath } from '../../../domain/stage/gesturePaths';
+import { getMarkerPoint } from '../../../domain/stage/chartScene';
+import { buildLiveStrokePath, buildToolPath } from '../../../domain/stage/gesturePaths';
 import type { HitTarget } from '../../../domain/stage/hitTesting';
 import type { Projection } from '../../../domain/stage/projection';
 import { getStrokeWidth } from '../../../domain/stage/strokeShapes';
@@ -9,6 +11,10 @@ import { colors } from '../../../shared/constants/theme';
 import { LivePath } from '../../../shared/stage/LivePath';
 import { SvgLayer } from '../../../shared/stage/SvgLayer';
 import { useEditorPreferences } from '../hooks/useEditorPreferences';
+
+/** Points. The guide is scaled from its base length, and reaches past the edge to the number line. */
+const GUIDE_BASE_LENGTH = 100;
+const GUIDE_OVERHANG = 7;
 
 interface GestureOverlayProps {
   gesture: SharedValue<ChartGesture | null>;
@@ -31,18 +37,39 @@ export function GestureOverlay({
     useEditorPreferences((preferences) => preferences.penWidth),
     projection,
   );
-  const guidePath = useDerivedValue(() => {
+  // A view and not a path, so that a drag does not redraw the SVG.
+  const guideStyle = useAnimatedStyle(() => {
     const current = gesture.get();
     const isDragging = current?.type === 'drag' && current.hasMoved;
-    return buildGuidePath(isDragging ? current.positions[current.anchorId]! : guideTarget, projection);
+    const position = isDragging ? current.positions[current.anchorId] : guideTarget;
+    const { x, y } = getMarkerPoint(position ?? { x: 0, y: 0 }, projection);
+    const length = projection.originY + projection.direction * GUIDE_OVERHANG - y;
+    return {
+      opacity: position ? 0.8 : 0,
+      transform: [{ translateX: x }, { translateY: y }, { scaleY: length / GUIDE_BASE_LENGTH }],
+    };
   });
   const toolPath = useDerivedValue(() => buildToolPath(gesture.get(), handleTarget, projection));
   const strokePath = useDerivedValue(() => buildLiveStrokePath(gesture.get(), strokeWidth, projection));
   return (
-    <SvgLayer size={projection}>
-      <LivePath path={guidePath} stroke={colors.accent} strokeWidth={1.25} strokeDasharray={[2, 4]} />
-      <LivePath path={toolPath} fill={colors.accentTint} stroke={colors.accent} strokeWidth={1.5} />
-      <LivePath path={strokePath} stroke={strokeColor} strokeWidth={strokeWidth} />
-    </SvgLayer>
+    <>
+      <Animated.View style={[styles.guide, guideStyle]} />
+      <SvgLayer size={projection}>
+        <LivePath path={toolPath} fill={colors.accentTint} stroke={colors.accent} strokeWidth={1.5} />
+        <LivePath path={strokePath} stroke={strokeColor} strokeWidth={strokeWidth} />
+      </SvgLayer>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  guide: {
+    position: 'absolute',
+    left: -0.5,
+    top: 0,
+    width: 1,
+    height: GUIDE_BASE_LENGTH,
+    backgroundColor: colors.accent,
+    transformOrigin: 'top',
+  },
+});

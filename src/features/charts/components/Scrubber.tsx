@@ -60,7 +60,7 @@ export function Scrubber({ playback, chartCount }: { playback: Playback; chartCo
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('charts.playback.scrubber')}
         aria-valuemin={1}
         aria-valuemax={chartCount}

@@ -1,9 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAnimatedReaction } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { getPositionReadout, type PositionReadout } from '../../../domain/stage/positionReadout';
 import { isOnstage } from '../../../domain/stage/stageData';
 import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -12,40 +9,21 @@ import { describeReadout } from '../../../shared/stage/describePosition';
 import { describeWhereabouts } from '../utils/describeWhereabouts';
 import { listOnstagePlacements } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
+import { useDragReadout } from '../hooks/useDragReadout';
 import type { ChartSubject } from '../hooks/useSelection';
 import { panelStyles as styles } from '../styles/panelStyles';
 import { SubjectAvatar } from './SubjectAvatar';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: BAR_MAX_FONT_SCALE };
 
-/** Follows a drag, and renders only when the rounded position changes. */
+/** A component of its own, so that following a drag renders nothing else. */
 function Readout({ editor, entry }: { editor: ChartEditor; entry: ChartSubject }): ReactElement {
   const { t } = useTranslation();
   const { plan } = editor.data.stage;
-  const {
-    unit,
-    groundPlan: { numberLine },
-  } = plan;
-  const { positions } = editor.dragState;
-  const subjectId = entry.subject.id;
-  const [dragReadout, setDragReadout] = useState<PositionReadout | null>(null);
-  useAnimatedReaction(
-    () => {
-      const position = positions.get()?.[subjectId];
-      return position ? getPositionReadout(position, numberLine, unit) : null;
-    },
-    (readout, previous) => {
-      if (
-        readout?.lateralValue !== previous?.lateralValue ||
-        readout?.upstageMeters !== previous?.upstageMeters
-      ) {
-        scheduleOnRN(setDragReadout, readout);
-      }
-    },
-  );
+  const dragReadout = useDragReadout(editor.dragState, entry.subject.id, plan);
 
   function describePosition(): string {
-    if (dragReadout) return describeReadout(dragReadout, unit);
+    if (dragReadout) return describeReadout(dragReadout, plan.unit);
     return editor.canEdit && !isOnstage(entry.placement)
       ? t('charts.selection.tapToPlace')
       : describeWhereabouts(t, entry, plan);

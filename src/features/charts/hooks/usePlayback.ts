@@ -63,7 +63,7 @@ export function usePlayback(chartCount: number, startIndex: number): Playback {
 
   return {
     progress,
-    nearestIndex: Math.min(nearestIndex, lastIndex),
+    nearestIndex: clamp(nearestIndex, 0, lastIndex),
     isPlaying,
     speed,
     cycleSpeed: () => setSpeedIndex((speedIndex + 1) % SPEEDS.length),
