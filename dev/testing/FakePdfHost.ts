@@ -54,6 +54,7 @@ export function connectFakePdfHost(
   }
 
   const handlers: Partial<Handlers<PdfMethods>> = {
+    repairFonts: async () => null,
     async inspect({ path }) {
       const { pages, pageLabels = null } = await readPdf(path);
       return {

@@ -6,6 +6,7 @@ import { getMissingInkFraction, getScriptPageBox, readInk } from '../support/com
 import { expect, test } from '../support/fixtures';
 import { readGraphics } from '../support/readPdf';
 import { findPhraseCenter } from './findPhraseCenter';
+import { getReferencePath } from './getReferencePath';
 import { listSamples } from './manifest';
 
 const LONG_EXPORT_PAGE_COUNT = 200;
@@ -13,12 +14,13 @@ const A4_LANDSCAPE = { width: 842, height: 595 };
 const ANCHOR_SIZE = { width: 0.06, height: 0.02 };
 const MAX_MISSING_INK_FRACTION = 0.15;
 
-for (const { file, path, expected } of listSamples(/\.pdf$/)) {
+for (const { file, path: samplePath, expected } of listSamples(/\.pdf$/)) {
   if (expected.outcome !== 'import') continue;
 
   test(`${file} prints as it is displayed, with each highlight on its words`, async ({
     production,
   }, testInfo) => {
+    const path = await getReferencePath(samplePath);
     const { sampleText, pageCount, displayedPageSizesPt } = expected;
     const center = (sampleText && (await findPhraseCenter(path, sampleText.page, sampleText.text))) ?? {
       x: 0.5,

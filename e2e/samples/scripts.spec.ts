@@ -7,6 +7,7 @@ import { getPageImage, waitUntilSheetCloses } from '../script/scriptFixtures';
 import { exportPdf } from '../support/exportPdf';
 import { expect, test } from '../support/fixtures';
 import { findPhraseCenter } from './findPhraseCenter';
+import { getReferencePath } from './getReferencePath';
 import { listSamples, type Sample } from './manifest';
 
 const REJECTION_MESSAGES: Partial<Record<Sample['expected']['outcome'], string>> = {
@@ -84,7 +85,8 @@ for (const { file, path, expected } of listSamples(/\.pdf$/)) {
     });
 
     await test.step('cue', async () => {
-      const point = (sampleText && (await findPhraseCenter(path, page, sampleText.text))) ?? {
+      const point = (sampleText &&
+        (await findPhraseCenter(await getReferencePath(path), page, sampleText.text))) ?? {
         x: 0.5,
         y: 0.5,
       };

@@ -15,6 +15,7 @@ export interface PageImageRequest {
 
 /** What the app asks of the WebView. Every path is a `FileStorageAdapter` path. */
 export type PdfMethods = CompositionMethods & {
+  repairFonts: { params: { path: string }; result: null };
   inspect: { params: { path: string }; result: PdfInfo };
   renderPage: { params: PageImageRequest & { outputPath: string }; result: null };
   getContentBounds: { params: { path: string; page: number }; result: PageRect };

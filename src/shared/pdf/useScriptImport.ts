@@ -64,6 +64,7 @@ export function useScriptImport(productionId: string, saveScript?: SaveScript): 
       await files.storage.copyFromUri(pickedFile.uri, sourcePath);
       // Some document providers report no size.
       assertScriptSize(await files.storage.getSize(sourcePath));
+      await pdf.call('repairFonts', { path: sourcePath });
       return await files.importFile({ productionId, sourcePath });
     } finally {
       await files.storage.deleteFile(sourcePath);
