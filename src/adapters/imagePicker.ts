@@ -8,7 +8,7 @@ export interface ImagePickerAdapter {
 
 /**
  * The system's picker grants access to the chosen photo alone, so no permission is requested first.
- * On Android 12 and older that request includes write access to storage, which the app does not declare.
+ * On Android 12 and older that request is for access to all storage, which the app does not declare.
  */
 export const nativeImagePicker: ImagePickerAdapter = {
   async pickImage() {

@@ -27,8 +27,16 @@ const NAVIGATION_THEME: Theme = {
   fonts: { ...DarkTheme.fonts, medium: { fontFamily: fonts.medium, fontWeight: 'normal' } },
 };
 
-/** A drag on these screens must not start iOS's swipe-back gesture. */
-const DRAG_SCREENS = new Set(['GroundPlan', 'ChartEditor', 'Script', 'Score', 'ShowMode']);
+/** A drag on these screens must not start iOS's swipe-back gesture, which from iOS 26 starts anywhere. */
+const DRAG_SCREENS = new Set([
+  'AnchorReview',
+  'CallingScript',
+  'ChartEditor',
+  'GroundPlan',
+  'Score',
+  'Script',
+  'ShowMode',
+]);
 
 function renderProductionLayout({
   route,

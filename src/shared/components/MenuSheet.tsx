@@ -30,6 +30,8 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactEleme
   const [chosenItem, setChosenItem] = useState<MenuItem | null>(null);
 
   function runItem(item: MenuItem | null): void {
+    // The item may open another menu in this same component.
+    setChosenItem(null);
     onClose();
     item?.onPress();
   }

@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { useConfirm } from '../hooks/useConfirm';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { BottomBar } from './BottomBar';
 import { Button } from './Button';
 import { HeaderBar } from './HeaderBar';
 import { ScrollContent } from './ScrollContent';
 import { SheetFrame } from './SheetFrame';
+
+/** In a lower window, as on a phone in landscape, the header and footer would fill the space above the keyboard. */
+const MIN_HEIGHT_FOR_BARS_WITH_KEYBOARD = 500;
 
 interface SheetProps {
   title: string;
@@ -23,8 +27,8 @@ interface SheetProps {
 }
 
 /**
- * A form or picker, open while it is mounted. iOS cannot present one modal while another is being
- * dismissed, so open a second sheet from inside the first, or change the content of one sheet.
+ * A form or picker, open while it is mounted. A second sheet either replaces it or goes inside it.
+ * The inner one must close first: if both unmount together, iOS dismisses only that one.
  */
 export function Sheet({
   title,
@@ -37,6 +41,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const { height } = useWindowDimensions();
+  const hasBars = !useIsKeyboardVisible() || height >= MIN_HEIGHT_FOR_BARS_WITH_KEYBOARD;
 
   async function requestClose(): Promise<void> {
     const canClose =
@@ -53,18 +59,20 @@ export function Sheet({
 
   return (
     <SheetFrame label={title} onRequestClose={requestClose} isFullHeight={hasOwnScrolling}>
-      <HeaderBar
-        title={title}
-        left={
-          <Button
-            variant="plain"
-            label={t(footer ? 'common.cancel' : 'common.close')}
-            onPress={requestClose}
-            style={styles.closeButton}
-          />
-        }
-        right={headerRight}
-      />
+      {hasBars && (
+        <HeaderBar
+          title={title}
+          left={
+            <Button
+              variant="plain"
+              label={t(footer ? 'common.cancel' : 'common.close')}
+              onPress={requestClose}
+              style={styles.closeButton}
+            />
+          }
+          right={headerRight}
+        />
+      )}
       {hasOwnScrolling ? (
         <View style={styles.body}>{children}</View>
       ) : (
@@ -72,7 +80,7 @@ export function Sheet({
           {children}
         </ScrollContent>
       )}
-      {footer ? <BottomBar>{footer}</BottomBar> : null}
+      {footer && hasBars ? <BottomBar>{footer}</BottomBar> : null}
     </SheetFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
 export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
+  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     // Android has no "will" events.
     const isIos = Platform.OS === 'ios';
