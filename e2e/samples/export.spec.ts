@@ -22,10 +22,9 @@ for (const { file, path: samplePath, expected } of listSamples(/\.pdf$/)) {
   }, testInfo) => {
     const path = await getReferencePath(samplePath);
     const { sampleText, pageCount, displayedPageSizesPt } = expected;
-    const center = (sampleText && (await findPhraseCenter(path, sampleText.page, sampleText.text))) ?? {
-      x: 0.5,
-      y: 0.5,
-    };
+    // Null for a scan, and where pdf.js cannot read the original's text either.
+    const phraseCenter = sampleText ? await findPhraseCenter(path, sampleText.page, sampleText.text) : null;
+    const center = phraseCenter ?? { x: 0.5, y: 0.5 };
     const { width, height } = ANCHOR_SIZE;
     const rect: PageRect = [center.x - width / 2, center.y - height / 2, width, height];
     const pages = new Set([...displayedPageSizesPt!.map((_, index) => index + 1), sampleText?.page ?? 1]);
@@ -51,7 +50,7 @@ for (const { file, path: samplePath, expected } of listSamples(/\.pdf$/)) {
       expect
         .soft(getMissingInkFraction(await readInk(path, page), printedInk), `page ${page}`)
         .toBeLessThan(MAX_MISSING_INK_FRACTION);
-      if (page !== sampleText?.page) continue;
+      if (!phraseCenter || page !== sampleText?.page) continue;
 
       const words = await findPhraseCenter(output.path, sheetNumber, sampleText.text);
       expect(words, 'the sample text is searchable').not.toBeNull();

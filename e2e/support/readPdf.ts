@@ -18,7 +18,7 @@ export interface PrintedBox {
   bottom: number;
 }
 
-export interface PrintedText extends PrintedBox {
+interface PrintedText extends PrintedBox {
   text: string;
 }
 
@@ -35,7 +35,7 @@ export interface PrintedPdf {
   bookmarks: { title: string; sheetNumber: number }[];
 }
 
-export interface PrintedGraphics {
+interface PrintedGraphics {
   /** Every stroke colour, as #rrggbb. */
   strokeColors: string[];
   imageCount: number;

@@ -3,7 +3,7 @@ import type { Sheet } from './sheets';
 import type { Stamp } from './marks';
 import type { PrintedPage } from './printHtml';
 
-export interface EncodedBatch extends Pick<CompositionBatch, 'stamps' | 'sheets'> {
+interface EncodedBatch extends Pick<CompositionBatch, 'stamps' | 'sheets'> {
   /** For the print engine, in the order in which `stamps` and then `sheets` use them. */
   printedPages: PrintedPage[];
 }

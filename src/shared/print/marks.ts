@@ -42,7 +42,7 @@ export interface Stamp extends DrawingShape {
   marks: Mark[];
 }
 
-export interface StampMark extends StampPlacement {
+interface StampMark extends StampPlacement {
   kind: 'stamp';
   stamp: Stamp;
 }

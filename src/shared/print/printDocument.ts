@@ -22,7 +22,7 @@ export interface PrintServices {
   pdf: Pick<PdfClient, 'call'>;
 }
 
-export interface PrintOptions {
+interface PrintOptions {
   /** Belongs to this call alone. It holds only the finished file afterwards, and is deleted on failure. */
   outputDirectory: string;
   fileName: string;

@@ -1,7 +1,7 @@
 import { drawBlocks, getTotalHeight, takeColumn, type Block } from './blocks';
 import type { Mark } from './marks';
 
-export const ROW_PADDING = 3.5;
+const ROW_PADDING = 3.5;
 
 export interface RowCell {
   /** From the row's left edge. */

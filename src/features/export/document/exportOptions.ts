@@ -2,8 +2,8 @@ import type { CueType } from '../../../domain/entities';
 import type { Orientation, PaperSize } from '../../../shared/print/sheets';
 
 export type ExportContent = 'charts' | 'script' | 'score';
-export type ChartsPerSheet = 1 | 2 | 4 | 6;
-export type ScriptLayout = 'landscape' | 'facing';
+type ChartsPerSheet = 1 | 2 | 4 | 6;
+type ScriptLayout = 'landscape' | 'facing';
 
 export interface ExportOptions {
   content: ExportContent;

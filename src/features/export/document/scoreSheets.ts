@@ -132,6 +132,7 @@ export function planSectionSheets(
     const chart = chartsById.get(link.chartId);
     return chart ? [{ ...link, chart }] : [];
   });
+  links.sort((first, second) => first.start - second.start || first.chart.number - second.chart.number);
   const textRows = listTextRows(content, stage.performers);
   const sheets: PlannedSheet[] = [];
   let top = 0;
