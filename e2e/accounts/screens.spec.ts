@@ -1,5 +1,6 @@
 import { checkScreen } from '../support/checkScreen';
 import { createLogin, test } from '../support/fixtures';
+import { resetPassword } from './resetPassword';
 
 test('sign-in screens', async ({ openDevice }) => {
   const device = await openDevice();
@@ -30,4 +31,17 @@ test('account screens', async ({ openDevice }) => {
   await device.tapButton('Cancel');
   await device.tapButton('Delete account');
   await checkScreen(page, 'account-delete');
+});
+
+test('expired sign-in screens', async ({ production, urls }) => {
+  const device = await production.open();
+  const { page } = device;
+  await resetPassword(production.owner, urls.mailboxUrl, 'another-password');
+  await device.restart();
+  await page.getByText('Sign in again to sync').waitFor();
+  await checkScreen(page, 'productions-sign-in-expired');
+  await device.openProduction(production.title);
+  await checkScreen(page, 'home-sign-in-expired');
+  await device.tapButton(/^Sign in to sync/);
+  await checkScreen(page, 'sign-in-expired');
 });

@@ -1,8 +1,10 @@
+import type { Route } from '@playwright/test';
 import { createProduction } from '../../src/database/repositories/productions';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
 import { createConflict } from './conflict';
 
+const MIN_PULL_PAGE_BYTES = 16_384;
 const LONG_TITLE =
   'The Most Excellent and Lamentable Tragedy of Romeo and Juliet, as It Hath Been Sundry Times Publicly Acted';
 
@@ -37,4 +39,42 @@ test('conflict screens', async ({ production }) => {
   await checkScreen(page, 'not-saved');
   await device.tapButton('Dismiss');
   await checkScreen(page, 'not-saved-empty');
+});
+
+test('first pull screens', async ({ demo, openDevice }) => {
+  await demo.owner.sync();
+  const device = await openDevice();
+  const { page } = device;
+  const pullRoutes: Route[] = [];
+  await page.route(
+    ({ pathname }) => pathname === '/sync',
+    (route) => void pullRoutes.push(route),
+  );
+  await device.signIn(demo.owner.login);
+  await page.getByRole('progressbar').waitFor();
+  await checkScreen(page, 'productions-loading');
+
+  // Only one small page is answered, so the pull stays in progress.
+  const route = pullRoutes.at(-1)!;
+  const url = new URL(route.request().url());
+  url.searchParams.set('maxBytes', String(MIN_PULL_PAGE_BYTES));
+  await route.continue({ url: url.href });
+  await page.getByText(/^Downloading/).waitFor();
+  await checkScreen(page, 'productions-downloading');
+  await device.openProduction(demo.title);
+  await checkScreen(page, 'home-downloading');
+});
+
+test('error boundary screen', async ({ production }) => {
+  const device = await production.open();
+  const { page } = device;
+  // SQLite runs in a worker, so every read fails from here on.
+  await page.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error('disk I/O error');
+    };
+  });
+  await device.openSection('Cast & objects');
+  await page.getByText('Something went wrong').waitFor();
+  await checkScreen(page, 'screen-error');
 });

@@ -2,8 +2,11 @@ import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import { VIEWPORTS } from '../../dev/stack/PreviewDevice';
+import { applyFontScale } from './fontScale';
 
 const STABLE_DURATION_MS = 400;
+/** Android's largest text size. */
+const LARGE_FONT_SCALE = 2;
 
 /** Resolves once the document has not changed for `STABLE_DURATION_MS`, or after ten times as long. */
 async function waitUntilStable(page: Page): Promise<void> {
@@ -31,6 +34,11 @@ async function saveScreenshots(page: Page, directory: string, name: string): Pro
   }
   await page.setViewportSize(originalViewport);
   await waitUntilStable(page);
+  const restoreFontScale = await applyFontScale(page, LARGE_FONT_SCALE);
+  await waitUntilStable(page);
+  await page.screenshot({ path: join(directory, 'large-text', `${name}.png`) });
+  await restoreFontScale();
+  await waitUntilStable(page);
 }
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
@@ -47,7 +55,7 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     );
 }
 
-/** Asserts that the screen has no serious accessibility violation. With SCREENSHOT_DIRECTORY set, also captures it at every size. */
+/** Asserts that the screen has no serious accessibility violation. With SCREENSHOT_DIRECTORY set, also captures it at every size and with large text. */
 export async function checkScreen(page: Page, name: string): Promise<void> {
   await waitUntilStable(page);
   if (process.env.SCREENSHOT_DIRECTORY) await saveScreenshots(page, process.env.SCREENSHOT_DIRECTORY, name);
