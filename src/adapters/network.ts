@@ -14,7 +14,15 @@ function isStateConnected(state: NetworkState): boolean {
 export const expoNetwork: NetworkAdapter = {
   getIsConnected: async () => isStateConnected(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isStateConnected(state)));
+    let previousState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android also reports each change of signal strength, and every report starts a sync.
+      const hasChanged =
+        state.type !== previousState?.type ||
+        state.isInternetReachable !== previousState?.isInternetReachable;
+      previousState = state;
+      if (hasChanged) listener(isStateConnected(state));
+    });
     return () => subscription.remove();
   },
 };

@@ -76,17 +76,25 @@ async function seedDemoProduction({ session }: TestApp) {
   };
 }
 
-async function waitForContent(queryContent: ContentQuery) {
+/** A phone reports these as an error, while the test renderer and the browser accept them. */
+function listStringsOutsideText() {
+  return screen.UNSAFE_root.findAll(({ type }) => String(type) === 'View').flatMap(({ children }) =>
+    children.filter((child) => typeof child === 'string'),
+  );
+}
+
+async function expectContent(queryContent: ContentQuery) {
   await waitFor(() => {
     layOutViews();
     expect(queryContent()).toBeTruthy();
   });
+  expect(listStringsOutsideText()).toEqual([]);
 }
 
 test.each(Object.entries(SIGNED_IN_CONTENT))('%s shows the demo production', async (name, queryContent) => {
   const app = await openTestApp();
   await app.renderScreen(name as RouteName, await seedDemoProduction(app));
-  await waitForContent(queryContent);
+  await expectContent(queryContent);
 });
 
 test.each(Object.entries(SIGNED_OUT_CONTENT))('%s shows its form', async (name, queryContent) => {
@@ -94,5 +102,5 @@ test.each(Object.entries(SIGNED_OUT_CONTENT))('%s shows its form', async (name, 
     secureStorage: { get: async () => null, set: jest.fn(), delete: jest.fn() },
   });
   await app.renderScreen(name as RouteName, { email: 'user@example.com' });
-  await waitForContent(queryContent);
+  await expectContent(queryContent);
 });

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { StagePlan } from '../../../domain/stage/stageData';
 import { Notice } from '../../../shared/components/Notice';
+import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useStoredFile } from '../../../shared/hooks/useStoredFile';
@@ -42,6 +43,7 @@ export function PlanWorkspace({
   const canvasRef = useRef<PlanCanvasHandle>(null);
   const { backdropFileKey } = plan.groundPlan;
   const backdropFile = useStoredFile(productionId, backdropFileKey);
+  useBackHandler(editor.scaleMarks !== null, () => editor.setScaleMarks(null));
   const hasShapeList = isTablet && isLandscape && editor.canEdit && plan.shapes.length > 0;
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScoreLink } from '../../../database/repositories/scoreLinks';
+import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import { useEditorState, useOpenScore } from '../state/scoreContext';
 import type { ScoreLayout } from '../utils/scoreLayout';
 import { CountAlongPanel } from './CountAlongPanel';
@@ -17,6 +18,9 @@ export function ScorePanel({ links, layout, onOpenFilter }: ScorePanelProps): Re
   const { editor } = useOpenScore();
   const selection = useEditorState((state) => state.selection);
   const isCounting = useEditorState((state) => state.playingCount !== null);
+  useBackHandler(isCounting, () => editor.stopCounting());
+  useBackHandler(selection !== null, () => editor.setSelection(null));
+
   if (isCounting) return <CountAlongPanel links={links} layout={layout} />;
   if (selection) return <SelectionPanel selection={selection} links={links} layout={layout} />;
   return (

@@ -9,7 +9,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { getCountDurationMs } from '../../../domain/counts/tempo';
 import { useEditorState, useOpenScore } from '../state/scoreContext';
 
@@ -53,11 +53,15 @@ export function useCountClock(tempo: number): CountClock {
 
   useEffect(() => {
     if (!isPlaying) return;
-    const duration = (endPosition - position.get()) * getCountDurationMs(tempo);
-    // This is a clock, so reduced motion must not skip it to the end.
-    position.set(
-      withTiming(endPosition, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
-    );
+    const countDurationMs = getCountDurationMs(tempo);
+    // On this thread `position` still has its value from before the seek.
+    scheduleOnUI(() => {
+      const duration = (endPosition - position.get()) * countDurationMs;
+      // This is a clock, so reduced motion must not skip it to the end.
+      position.set(
+        withTiming(endPosition, { duration, easing: Easing.linear, reduceMotion: ReduceMotion.Never }),
+      );
+    });
     return () => cancelAnimation(position);
   }, [position, isPlaying, tempo, endPosition, seekTarget]);
 

@@ -34,7 +34,7 @@ export function ChartLinkSheet({ selection, links, onClose }: ChartLinkSheetProp
   const { productionId, editor } = useOpenScore();
   const charts = useNumberedCharts(productionId);
   const [selectedLinks] = useState(() => links.filter((link) => areRangesOverlapping(link, selection.range)));
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPicking, setIsPicking] = useState(selectedLinks.length === 0);
   const { cellRange } = editor.getArea(selection);
 
   async function saveAndClose(write: (store: LocalStore) => Promise<void>): Promise<void> {
@@ -50,16 +50,17 @@ export function ChartLinkSheet({ selection, links, onClose }: ChartLinkSheetProp
     );
   }
 
-  const picker = (
-    <ChartPickerSheet
-      productionId={productionId}
-      title={t('score.links.add')}
-      selectedChartIds={selectedLinks.map((link) => link.chartId)}
-      onPick={(chart) => linkChart(chart.id)}
-      onClose={onClose}
-    />
-  );
-  if (selectedLinks.length === 0) return picker;
+  if (isPicking) {
+    return (
+      <ChartPickerSheet
+        productionId={productionId}
+        title={t('score.links.add')}
+        selectedChartIds={selectedLinks.map((link) => link.chartId)}
+        onPick={(chart) => linkChart(chart.id)}
+        onClose={onClose}
+      />
+    );
+  }
 
   return (
     <Sheet title={t('score.links.title')} onClose={onClose}>
@@ -98,7 +99,6 @@ export function ChartLinkSheet({ selection, links, onClose }: ChartLinkSheetProp
         label={t('score.links.addAnother')}
         onPress={() => setIsPicking(true)}
       />
-      {isPicking && picker}
     </Sheet>
   );
 }
