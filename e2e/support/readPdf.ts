@@ -76,11 +76,12 @@ async function readSheet(page: PDFPageProxy): Promise<PrintedSheet> {
   return { width, height, texts, text: text.replace(/\s+/g, ' ') };
 }
 
-/** Reads the text and bookmarks of an exported PDF with pdf.js. */
-export async function readPdf(path: string): Promise<PrintedPdf> {
+/** Reads the text and bookmarks of an exported PDF with pdf.js. A longer file yields `maxSheetCount` evenly spaced sheets. */
+export async function readPdf(path: string, maxSheetCount = Infinity): Promise<PrintedPdf> {
   const document = await openPdf(path);
   const sheets: PrintedSheet[] = [];
-  for (let page = 1; page <= document.numPages; page++)
+  const pageStep = Math.max(1, Math.ceil(document.numPages / maxSheetCount));
+  for (let page = 1; page <= document.numPages; page += pageStep)
     sheets.push(await readSheet(await document.getPage(page)));
   const bookmarks: PrintedPdf['bookmarks'] = [];
   for (const { title, dest } of ((await document.getOutline()) ?? []).flatMap((item) => [
