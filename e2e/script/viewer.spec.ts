@@ -17,9 +17,9 @@ import {
 test('a vertical drag scrolls and selects nothing', async ({ production }) => {
   const script = await seedScript(production);
   const { page } = await production.open('Script');
-  const from = await findPhrasePoint(page, script, 2, 'moustache');
+  const from = await findPhrasePoint(page, script, 2, 'SCENE ONE');
 
-  await (await Finger.attach(page)).drag(from, { x: from.x + 4, y: from.y - 400 });
+  await (await Finger.attach(page)).drag(from, { x: from.x + 4, y: from.y - 550 });
 
   await expect(page.getByText(/Page [2-9] of 12/)).toBeVisible();
   await expect(page.getByTestId('highlight-selection')).toHaveCount(0);

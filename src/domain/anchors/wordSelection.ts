@@ -27,7 +27,7 @@ function getDistance({ x, y }: PagePoint, [left, top, width, height]: PageRect):
 }
 
 /** Returns the index of the word nearest to `point`, or null if none is within `maxDistance`. */
-export function findWordIndex(
+function findWordIndex(
   words: readonly PageWord[],
   point: PagePoint,
   maxDistance: number = SNAP_DISTANCE,

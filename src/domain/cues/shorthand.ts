@@ -2,7 +2,7 @@
 export const BLOCKING_SHORTHAND = ['X', 'DS', 'US', 'SL', 'SR', 'C'] as const;
 
 /** UTF-16 indexes, as a text input reports them. */
-export interface TextRange {
+interface TextRange {
   start: number;
   end: number;
 }

@@ -19,7 +19,7 @@ export interface RowMargins extends MarginLayout {
 
 export const FLAG_GAP = 2;
 export const STANDBY_CAPTION_HEIGHT = 14;
-export const PAGE_GAP = 8;
+const PAGE_GAP = 8;
 
 /** On a crowded page each standby collapses to one flag, so that the cues stay beside their words. */
 export function layOutRowMargins(

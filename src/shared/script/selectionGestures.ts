@@ -6,7 +6,7 @@ import type { PageWord } from '../../domain/pdfPages';
 import { playSnapHaptic } from '../stage/playSnapHaptic';
 
 /** `move` repeats during a drag. Each of the others ends a gesture. */
-export type SelectionPhase = 'move' | 'tap' | 'drag' | 'longPress';
+type SelectionPhase = 'move' | 'tap' | 'drag' | 'longPress';
 
 export type SelectionListener = (selection: PageSelection, phase: SelectionPhase) => void;
 

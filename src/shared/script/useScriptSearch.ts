@@ -23,7 +23,7 @@ export type SearchResult =
   | { kind: 'note'; note: PlacedNote }
   | { kind: 'phrase'; selection: PageSelection; context: QuoteContext };
 
-export type TextStatus = 'loading' | 'failed' | 'empty' | 'ready';
+type TextStatus = 'loading' | 'failed' | 'empty' | 'ready';
 
 /** Pages and cues are found at once. Words follow when the script's text has been read. */
 export function useScriptSearch(
