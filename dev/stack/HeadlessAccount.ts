@@ -19,7 +19,7 @@ export interface Login {
 export async function importFileBytes(
   { files }: Session,
   productionId: string,
-  bytes: Uint8Array,
+  bytes: Uint8Array | string,
 ): Promise<string> {
   const sourcePath = `cache/${createId()}`;
   await files.storage.write(sourcePath, bytes);

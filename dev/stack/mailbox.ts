@@ -10,7 +10,7 @@ interface Mail {
   text: string;
 }
 
-export interface Mailbox extends Service {
+interface Mailbox extends Service {
   smtpUrl: string;
 }
 

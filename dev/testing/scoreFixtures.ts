@@ -11,7 +11,7 @@ import type { ScoreCellRange } from '../../src/domain/entities';
 
 export const TEST_SECTION_TITLE = 'Opening number';
 
-export interface TestScore {
+interface TestScore {
   sectionId: string;
   /** "Dancer 1" first. */
   performerIds: string[];

@@ -18,7 +18,7 @@ import type { UndoDirection, UndoScope } from './UndoHistory';
 import { countRows } from './visibleRows';
 
 /** One thing that the user did: one undo step, and one change in "Pending n changes". */
-export interface Action {
+interface Action {
   productionId: string;
   /** Omitted for an action that cannot be undone. */
   undoScope?: UndoScope;

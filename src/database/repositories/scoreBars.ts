@@ -12,7 +12,7 @@ import { listCellsAroundRange } from './scoreCells';
 import { getSectionUndoScope, readTimeline } from './scoreTimelines';
 
 export type BarDetails = Pick<ScoreBar, 'countTotal' | 'label'>;
-export type EditedBar = ScoreBar & { isDeleted?: boolean };
+type EditedBar = ScoreBar & { isDeleted?: boolean };
 
 /** Asked before an edit removes moves or lyrics. The edit is abandoned if it resolves to false. */
 export type ConfirmTextRemoval = (removedSpanCount: number) => Promise<boolean>;

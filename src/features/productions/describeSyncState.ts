@@ -11,7 +11,7 @@ export interface SyncState extends SyncSummary, Pick<SyncStatus, 'isOnline' | 'f
   firstPullProgress: number;
 }
 
-export interface SyncDescription {
+interface SyncDescription {
   icon: IconName;
   tone: Tone;
   label: string;

@@ -2,7 +2,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { createRequiredContext } from '../../../shared/utils/createRequiredContext';
 import type { GridMetrics } from '../utils/scoreLayout';
 
-export interface GridGeometry extends GridMetrics {
+interface GridGeometry extends GridMetrics {
   viewportWidth: number;
   scrollX: SharedValue<number>;
 }

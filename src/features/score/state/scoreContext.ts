@@ -4,7 +4,7 @@ import { createRequiredContext } from '../../../shared/utils/createRequiredConte
 import type { ScoreEditor, ScoreEditorState } from './ScoreEditor';
 
 /** The open section. */
-export interface OpenScore {
+interface OpenScore {
   productionId: string;
   section: ScoreSection;
   canEdit: boolean;
