@@ -14,6 +14,8 @@ export const callingScript = {
     title: 'Show mode',
     locked: 'Locked',
     exit: 'Leave show mode',
+    exitTitle: 'Leave show mode?',
+    exitMessage: 'It reopens at this cue.',
     progress: 'Cue {{position}} of {{total}}',
     next: 'Next cue',
     back: 'Previous cue',

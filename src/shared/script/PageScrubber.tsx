@@ -53,7 +53,7 @@ export function PageScrubber({ scriptFile, currentPage, onChangePage }: PageScru
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={t('script.scrubber.label')}
           aria-valuemin={1}
           aria-valuemax={pageCount}

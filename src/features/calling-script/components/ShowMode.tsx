@@ -12,6 +12,8 @@ import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Screen } from '../../../shared/components/Screen';
 import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../shared/constants/theme';
+import { useBackHandler } from '../../../shared/hooks/useBackHandler';
+import { useConfirm } from '../../../shared/hooks/useConfirm';
 import { useSettingWriter } from '../../../shared/hooks/useSetting';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { ScriptPages, type ScriptPagesHandle } from '../../../shared/script/ScriptPages';
@@ -65,6 +67,17 @@ export function ShowMode({
   const [isJumping, setIsJumping] = useState(false);
   const [brightness, setBrightness] = useState(initialBrightness);
   const writeBrightness = useSettingWriter<number>(productionId, SHOW_BRIGHTNESS_KEY);
+
+  // Android's back gesture starts at the screen's edge, where a hand rests during a show.
+  const confirm = useConfirm();
+  useBackHandler(true, async () => {
+    const isConfirmed = await confirm({
+      title: t('callingScript.show.exitTitle'),
+      message: t('callingScript.show.exitMessage'),
+      confirmLabel: t('callingScript.show.exit'),
+    });
+    if (isConfirmed) navigation.goBack();
+  });
 
   function cycleBrightness(): void {
     const nextBrightness = BRIGHTNESS_LEVELS.find((level) => level < brightness) ?? 1;

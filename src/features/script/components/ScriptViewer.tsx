@@ -4,6 +4,7 @@ import type { ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import type { RootStackParams } from '../../../shared/navigation/routes';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { PageScrubber } from '../../../shared/script/PageScrubber';
@@ -37,6 +38,8 @@ export function ScriptViewer({
   const editor = useScriptEditor(script, annotations, params, navigation);
   const { canEdit, selection, sheet, isPlacing } = editor;
   const canEditItems = canEdit && !isPlacing;
+  useBackHandler(selection !== null, () => editor.setSelection(null));
+  useBackHandler(editor.placement !== null, editor.endPlacement);
 
   function renderBar(): ReactElement {
     const scrubber = (
@@ -83,7 +86,7 @@ export function ScriptViewer({
             />
             {!isPlacing && (
               <IconButton
-                icon="ellipsis-horizontal-circle"
+                icon="ellipsis-horizontal-circle-outline"
                 label={t('common.more')}
                 onPress={() => editor.setSheet({ kind: 'menu' })}
               />
