@@ -3,6 +3,10 @@ import { SerialQueue } from '../domain/SerialQueue';
 import { migrateDatabase } from './migrateDatabase';
 import { UndoHistory } from './UndoHistory';
 
+/** FULL makes an accepted edit survive a power loss. The 16 MB cache holds the pages that one pulled page writes. */
+const CONNECTION_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000;';
+
 export interface SqlReader {
   query<Result>(sql: string, parameters: SqlValue[]): Promise<Result[]>;
 }
@@ -37,7 +41,7 @@ export class LocalStore implements SqlReader {
   ): Promise<LocalStore> {
     const connection = await database.open(name);
     try {
-      await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
+      await connection.execute(CONNECTION_PRAGMAS);
       await migrateDatabase(connection);
     } catch (error) {
       await connection.close();
