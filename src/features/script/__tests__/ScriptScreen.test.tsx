@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { layOutScriptPages, openTestScript } from '../../../../dev/testing/openTestScript';
 import { insertChart } from '../../../database/repositories/charts';
 import { getRow } from '../../../database/visibleRows';
@@ -18,6 +18,16 @@ test("opens the form of editCueId's cue", async () => {
   const { app, productionId, addCue } = await openTestScript(3);
   await app.renderScreen('Script', { productionId, editCueId: await addCue(2, 'LQ 7') });
   expect(await screen.findByDisplayValue('LQ 7')).toBeOnTheScreen();
+});
+
+test('refuses a number that another cue takes while the form is open', async () => {
+  const { app, productionId, addCue } = await openTestScript(3);
+  await app.renderScreen('Script', { productionId, editCueId: await addCue(2, 'LQ 7') });
+  fireEvent.changeText(await screen.findByDisplayValue('LQ 7'), 'LQ 8');
+
+  await act(() => addCue(3, 'LQ 8'));
+
+  expect(await screen.findByText('LQ 8 is already on page 3.')).toBeOnTheScreen();
 });
 
 test('asks for the words of linkChartId', async () => {

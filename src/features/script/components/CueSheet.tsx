@@ -39,8 +39,8 @@ export function CueSheet({
   const { productionId } = script;
   const save = useSave();
   const { toTarget, saveWithUndo } = useScriptEdits(script);
-  const { values, setValues, ...form } = useCueForm(subject, allCues);
   const [isSaving, setIsSaving] = useState(false);
+  const { values, setValues, ...form } = useCueForm(subject, allCues, isSaving);
   const cue = 'cue' in subject ? subject.cue : null;
   const selection = 'cue' in subject ? subject.cue.location : subject.selection;
 

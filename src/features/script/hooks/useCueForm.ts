@@ -26,7 +26,7 @@ interface CueForm {
   isValid: boolean;
 }
 
-export function useCueForm(subject: CueFormSubject, allCues: ScriptCue[]): CueForm {
+export function useCueForm(subject: CueFormSubject, allCues: ScriptCue[], isSaving: boolean): CueForm {
   const existingCue = 'cue' in subject ? subject.cue : null;
   const selection = 'cue' in subject ? subject.cue.location : subject.selection;
 
@@ -41,8 +41,7 @@ export function useCueForm(subject: CueFormSubject, allCues: ScriptCue[]): CueFo
 
   const [initialValues, setInitialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
-  // The list gains a new cue just before its sheet closes, and the cue must not be its own duplicate.
-  const [otherCues] = useState(() => allCues.filter((cue) => cue.id !== existingCue?.id));
+  const otherCues = allCues.filter((cue) => cue.id !== existingCue?.id);
 
   function setType(type: CueType): void {
     if (existingCue || !selection || values.number !== initialValues.number)
@@ -60,7 +59,8 @@ export function useCueForm(subject: CueFormSubject, allCues: ScriptCue[]): CueFo
   };
   const changedDetails = pickChangedFields(initialValues, details);
   const key = getCueKey(details);
-  const duplicate = otherCues.find((cue) => getCueKey(cue) === key) ?? null;
+  // The list gains a new cue just before its sheet closes, and the cue must not be its own duplicate.
+  const duplicate = isSaving ? null : (otherCues.find((cue) => getCueKey(cue) === key) ?? null);
   // A duplicate that came from another device does not block edits to the cue's other fields.
   const isNumberAccepted = duplicate === null || (existingCue !== null && getCueKey(existingCue) === key);
   return {
