@@ -1,5 +1,6 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
+import type { UndoHistory } from '../../database/UndoHistory';
 
 const SUCCESS_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
@@ -42,6 +43,15 @@ function startDismissTimer(): void {
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
   startDismissTimer();
+}
+
+/** For a toast whose action undoes the latest step. It closes when `undoHistory` changes, since that step is then another. */
+export function showUndoToast(undoHistory: UndoHistory, toast: Toast): void {
+  showToast(toast);
+  const unsubscribe = undoHistory.subscribe(() => {
+    unsubscribe();
+    if (useToastStore.getState().toast === toast) dismissToast();
+  });
 }
 
 /** While suspended, as in show mode, the latest toast is held back until toasts resume. */

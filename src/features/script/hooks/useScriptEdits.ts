@@ -9,10 +9,11 @@ import { getPageLabel } from '../../../domain/anchors/pageLabels';
 import { selectLineStart } from '../../../domain/anchors/wordSelection';
 import type { Standby } from '../../../domain/cues/standbys';
 import { useSave } from '../../../shared/hooks/useSave';
+import { useStore } from '../../../shared/hooks/useSession';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import { usePdfClient } from '../../../shared/pdf/usePdfClient';
 import type { OpenScript } from '../../../shared/script/openScript';
-import { showToast } from '../../../shared/utils/toasts';
+import { showUndoToast } from '../../../shared/utils/toasts';
 import type { PlacementRequest } from '../types';
 
 interface ScriptEdits {
@@ -31,6 +32,7 @@ export function useScriptEdits({ productionId, scriptFile, path }: OpenScript): 
   const { t } = useTranslation();
   const pdf = usePdfClient();
   const save = useSave();
+  const { undoHistory } = useStore();
   const { undo } = useUndo(productionId, 'script');
 
   const toTarget: ScriptEdits['toTarget'] = ({ page, rect, quoteText }) => ({
@@ -42,7 +44,8 @@ export function useScriptEdits({ productionId, scriptFile, path }: OpenScript): 
 
   const saveWithUndo: ScriptEdits['saveWithUndo'] = async (message, write, tone) => {
     const isSaved = await save(write);
-    if (isSaved) showToast({ message, tone, action: { label: t('common.undo'), onPress: undo } });
+    if (isSaved)
+      showUndoToast(undoHistory, { message, tone, action: { label: t('common.undo'), onPress: undo } });
     return isSaved;
   };
 
