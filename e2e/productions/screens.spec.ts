@@ -62,6 +62,7 @@ test('first pull screens', async ({ demo, openDevice }) => {
   await page.getByText(/^Downloading/).waitFor();
   await checkScreen(page, 'productions-downloading');
   await device.openProduction(demo.title);
+  await page.getByText('This book is still arriving').waitFor();
   await checkScreen(page, 'home-downloading');
 });
 

@@ -49,7 +49,7 @@ test('a linked chart opens from its counts and leads back to them', async ({ pro
   await device.tapButton('Select this bar for Dancer 1');
   await device.tapButton('Chart');
   await device.tapButton('1 · Diagonal');
-  await device.tapButton('Open chart 1 · Diagonal');
+  await device.tapButton('Open 1 · Diagonal');
   await expect(page.getByText(/Chart 1 of 1 · counts 9–16/)).toBeVisible();
 
   await device.tapButton(/Bar 2/);

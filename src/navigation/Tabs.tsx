@@ -23,6 +23,8 @@ export function Tabs(): ReactElement {
         headerShown: false,
         tabBarActiveTintColor: colors.accentText,
         tabBarInactiveTintColor: colors.textSecondary,
+        // The bar has a fixed height, which a scaled label overflows.
+        tabBarAllowFontScaling: false,
         tabBarLabelStyle: textStyles.caption,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}

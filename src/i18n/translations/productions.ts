@@ -26,9 +26,8 @@ export const productions = {
   home: {
     callingScript: 'Calling script',
     continue: 'Continue',
-    chartNumber: 'Chart {{number}}',
-    chartPosition: 'Chart {{number}} of {{total}}',
     readOnly: 'You are a viewer: you can read and export this book.',
+    incomplete: 'This book is still arriving, so parts of it may look empty.',
     nextStep: 'Next step',
     steps: {
       Cast: { title: 'Add your cast', message: 'Type the names, or paste a list.' },

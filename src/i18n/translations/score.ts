@@ -74,7 +74,7 @@ export const score = {
   },
   grid: {
     selectRow: 'Select this bar for {{name}}',
-    openChart: 'Open chart {{caption}}',
+    openChart: 'Open {{caption}}',
     hint: 'Tap a count to write. Hold it to select more.',
     viewerHint: 'View only. Tap a count to read it in full.',
     noPerformersTitle: 'No performers yet',
@@ -96,6 +96,7 @@ export const score = {
     selectedRows: 'selected rows',
     chooseRows: '{{name}}. Choose who dances this',
     chooseRowsTitle: 'Who dances this?',
+    chooseRowsConfirm_zero: 'Choose performers',
     chooseRowsConfirm_one: 'Select {{count}} performer',
     chooseRowsConfirm_other: 'Select {{count}} performers',
     unsaved_one: '{{count}} move is not saved yet.',
@@ -111,6 +112,7 @@ export const score = {
     clear: 'Clear',
     apply: 'Apply to',
     applyTitle: 'Apply to performers',
+    applyConfirm_zero: 'Choose performers',
     applyConfirm_one: 'Apply to {{count}} performer',
     applyConfirm_other: 'Apply to {{count}} performers',
     applied_one: 'Applied to {{count}} performer',
@@ -127,6 +129,7 @@ export const score = {
   filter: {
     open: 'Performers',
     title: 'Show performers',
+    confirm_zero: 'Choose performers',
     confirm_one: 'Show {{count}} performer',
     confirm_other: 'Show {{count}} performers',
     summary: '{{shownCount}} of {{performerCount}} shown',

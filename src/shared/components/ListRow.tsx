@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** Secondary text at the trailing edge. */
+  /** Secondary text at the trailing edge, or under the title if both do not fit on one line. */
   value?: string;
   icon?: IconName;
   tone?: Tone;
@@ -40,20 +40,22 @@ export function ListRow({
     <>
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
       <View style={styles.texts}>
-        <AppText
-          color={isDestructive ? colors.dangerText : colors.text}
-          numberOfLines={2}
-          style={styles.title}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText
+            color={isDestructive ? colors.dangerText : colors.text}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {value ? (
+            <AppText variant="secondary" numberOfLines={2} style={styles.value}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>
-      {value ? (
-        <AppText variant="secondary" numberOfLines={2} style={styles.value}>
-          {value}
-        </AppText>
-      ) : null}
       {trailing}
       {onPress && hasChevron ? (
         <View style={styles.chevron}>
@@ -80,7 +82,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
-  title: { fontFamily: fonts.medium, fontSize: 16 },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, fontFamily: fonts.medium, fontSize: 16 },
   chevron: { marginLeft: -spacing.sm, marginRight: -2 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { flexShrink: 1 },
 });

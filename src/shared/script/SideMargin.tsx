@@ -41,7 +41,7 @@ function LinkedChart({
   if (chartStyle === 'tab') {
     return (
       <View style={styles.tab}>
-        <Icon name="people" size={10} color={colors.accentText} />
+        <Icon name="apps" size={10} color={colors.accentText} />
         <AppText
           variant="caption"
           color={colors.text}

@@ -32,11 +32,10 @@ export function ContinueCard({
   const content = chart
     ? {
         heading: t('productions.home.continue'),
-        title: chart.title || t('productions.home.chartNumber', { number: chart.number }),
-        message: t('productions.home.chartPosition', {
-          number: chart.number,
-          total: chartCount,
-        }),
+        title: chart.title || t('charts.untitled', { number: chart.number }),
+        message: chart.title
+          ? t('charts.position', { number: chart.number, total: chartCount })
+          : t('charts.chartCount', { count: chartCount }),
         onPress: () => navigation.navigate('ChartEditor', { productionId, chartId: chart.id }),
       }
     : {

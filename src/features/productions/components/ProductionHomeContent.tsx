@@ -7,6 +7,7 @@ import { LoadingState } from '../../../shared/components/LoadingState';
 import { Notice } from '../../../shared/components/Notice';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
+import { useSyncSummary } from '../../../shared/hooks/useSyncStatus';
 import { useProductionOverview } from '../hooks/useProductionOverview';
 import { productionHomeScreenStyles as styles } from '../styles/productionHomeScreenStyles';
 import { ContinueCard } from './ContinueCard';
@@ -19,13 +20,18 @@ export function ProductionHomeContent({ production }: { production: Production }
   const productionId = production.id;
   const canEdit = useCanEdit(productionId);
   const overview = useProductionOverview(production);
-  if (!overview) return <LoadingState />;
+  const syncSummary = useSyncSummary(productionId);
+  if (!overview || !syncSummary) return <LoadingState />;
 
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <SyncBanner productionId={productionId} />
       {!canEdit && <Notice icon="eye" message={t('productions.home.readOnly')} />}
-      <ContinueCard productionId={productionId} overview={overview} />
+      {syncSummary.hasAllRows ? (
+        <ContinueCard productionId={productionId} overview={overview} />
+      ) : (
+        <Notice icon="hourglass-outline" message={t('productions.home.incomplete')} />
+      )}
       <Button
         icon="headset"
         label={t('productions.home.callingScript')}

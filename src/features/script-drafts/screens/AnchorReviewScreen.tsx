@@ -32,7 +32,7 @@ export function AnchorReviewScreen({ route, navigation }: ScreenProps<'AnchorRev
   usePreventRemove(openIndex !== null, () => setOpenIndex(null));
 
   const undoButton = canEdit && (
-    <IconButton icon="arrow-undo" label={t('common.undo')} isDisabled={!canUndo} onPress={undo} />
+    <IconButton icon="arrow-undo-outline" label={t('common.undo')} isDisabled={!canUndo} onPress={undo} />
   );
 
   if (items?.length && currentFile && openIndex !== null) {

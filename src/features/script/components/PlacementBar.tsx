@@ -93,7 +93,7 @@ export function CueQueueBar({
       )}
       <View style={styles.row}>
         <IconButton
-          icon="arrow-undo"
+          icon="arrow-undo-outline"
           size={22}
           label={t('common.undo')}
           isDisabled={stepCount === 0}

@@ -35,7 +35,7 @@ export function ReadingBar({ script, navigation, canEdit, hasHint }: ReadingBarP
         {canEdit ? (
           <>
             <IconButton
-              icon="arrow-undo"
+              icon="arrow-undo-outline"
               size={22}
               label={t('common.undo')}
               isDisabled={!canUndo}
@@ -45,7 +45,7 @@ export function ReadingBar({ script, navigation, canEdit, hasHint }: ReadingBarP
               }}
             />
             <IconButton
-              icon="arrow-redo"
+              icon="arrow-redo-outline"
               size={22}
               label={t('common.redo')}
               isDisabled={!canRedo}

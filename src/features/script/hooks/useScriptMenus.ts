@@ -34,7 +34,7 @@ export function useScriptMenus(
   return {
     listMainItems: (hasPageCharts, zoomBy) => {
       const pageChartsItem: MenuItem = {
-        icon: 'people-outline',
+        icon: 'apps-outline',
         label: t('script.menu.pageCharts'),
         onPress: () => setSheet({ kind: 'pageCharts' }),
       };
@@ -111,7 +111,7 @@ export function useScriptMenus(
 
     listPageChartItems: (links) =>
       links.map((link) => ({
-        icon: 'people-outline',
+        icon: 'apps-outline',
         label: getLinkCaption(t, link),
         description: link.location.quoteText,
         onPress: () => setSheet({ kind: 'chartLink', link }),
