@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ChartTool } from '../../../domain/stage/chartGesture';
 import type { MenuItem } from '../../../shared/components/MenuSheet';
 import { Sheet } from '../../../shared/components/Sheet';
+import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
 import { getPresence } from '../utils/placementActions';
 import { useChartEditor } from '../hooks/useChartEditor';
@@ -44,6 +45,7 @@ export function ChartEditorView({
   const { productionId, chartWindow, stage } = data;
   const { chart } = chartWindow;
   const { canEdit, selection, dragState } = editor;
+  useBackHandler(selection.isMultiple, selection.clear);
 
   const editorMenuItems: MenuItem[] = [
     {
