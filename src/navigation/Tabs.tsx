@@ -26,7 +26,6 @@ export function Tabs(): ReactElement {
         // The bar has a fixed height, which a scaled label overflows.
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: textStyles.caption,
-        tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
       }}
     >
