@@ -14,7 +14,7 @@ class DemoRows {
   readonly ids = new Map<string, string>();
   private lastOrderKey: string | null = null;
 
-  add<Entity extends EntityName>(entity: Entity, fields: EntityFields[Entity], id = createId()): string {
+  addRow<Entity extends EntityName>(entity: Entity, fields: EntityFields[Entity], id = createId()): string {
     this.changes.push({ entity, id, op: 'create', fields } as RowChange);
     return id;
   }
@@ -37,17 +37,17 @@ function buildArrowPoints(start: number[], control: number[], end: number[]): nu
 }
 
 function addStage(rows: DemoRows): void {
-  for (const shape of DEMO_SHAPES) rows.add('planShape', shape);
+  for (const shape of DEMO_SHAPES) rows.addRow('planShape', shape);
   for (const [label, performer] of Object.entries(DEMO_PERFORMERS))
-    rows.ids.set(label, rows.add('performer', { ...performer, label }));
+    rows.ids.set(label, rows.addRow('performer', { ...performer, label }));
   for (const [key, item] of Object.entries(DEMO_SET_ITEMS))
-    rows.ids.set(key, rows.add('setItem', { ...item, imageKey: null }));
+    rows.ids.set(key, rows.addRow('setItem', { ...item, imageKey: null }));
 }
 
 function addCharts(rows: DemoRows): void {
   let previousPositions: Record<string, DemoPosition> = {};
   for (const { title, sceneTitle, moves, arrows = {} } of DEMO_CHARTS) {
-    const chartId = rows.add('chart', {
+    const chartId = rows.addRow('chart', {
       title,
       sceneTitle,
       orderKey: rows.createNextOrderKey(),
@@ -61,7 +61,7 @@ function addCharts(rows: DemoRows): void {
       const isPerformer = key in DEMO_PERFORMERS;
       const [x, y] = Array.isArray(position) ? position : [position === 'offstageLeft' ? 5 : -5, 4];
       const stagePresence = Array.isArray(position) ? 'onstage' : position;
-      rows.add(
+      rows.addRow(
         'placement',
         {
           chartId,
@@ -83,7 +83,7 @@ function addCharts(rows: DemoRows): void {
         positions[label] as number[],
       );
       const { color } = DEMO_PERFORMERS[label as keyof typeof DEMO_PERFORMERS];
-      rows.add('stroke', {
+      rows.addRow('stroke', {
         chartId,
         kind: 'arrow',
         subjectId: rows.ids.get(label)!,
@@ -98,7 +98,7 @@ function addCharts(rows: DemoRows): void {
 }
 
 function addScript(rows: DemoRows, script: TypesetScript, fileKey: string): string {
-  const scriptFileId = rows.add('scriptFile', {
+  const scriptFileId = rows.addRow('scriptFile', {
     fileKey,
     fileName: 'The Last Tram.pdf',
     pageCount: script.pageCount,
@@ -106,13 +106,13 @@ function addScript(rows: DemoRows, script: TypesetScript, fileKey: string): stri
     uploadedAt: Date.now(),
   });
   function addAnchor(page: number, phrase: string): string {
-    const anchorId = rows.add('scriptAnchor', {});
+    const anchorId = rows.addRow('scriptAnchor', {});
     const position = { anchorId, scriptFileId, needsReview: false, ...script.findPhrase(page, phrase) };
-    rows.add('anchorPosition', position, getAnchorPositionId(anchorId, scriptFileId));
+    rows.addRow('anchorPosition', position, getAnchorPositionId(anchorId, scriptFileId));
     return anchorId;
   }
   for (const [orderKey, [page, phrase, type, number, text]] of DEMO_CUES.entries()) {
-    rows.add('cue', {
+    rows.addRow('cue', {
       anchorId: addAnchor(page, phrase),
       type,
       number,
@@ -124,9 +124,9 @@ function addScript(rows: DemoRows, script: TypesetScript, fileKey: string): stri
     });
   }
   for (const [page, phrase, text] of DEMO_NOTES)
-    rows.add('note', { anchorId: addAnchor(page, phrase), text, authorId: null });
+    rows.addRow('note', { anchorId: addAnchor(page, phrase), text, authorId: null });
   for (const { title, link } of DEMO_CHARTS)
-    rows.add('chartLink', {
+    rows.addRow('chartLink', {
       chartId: rows.ids.get(title)!,
       anchorId: addAnchor(...link),
       scoreCellRange: null,
@@ -136,19 +136,19 @@ function addScript(rows: DemoRows, script: TypesetScript, fileKey: string): stri
 
 function addScore(rows: DemoRows): void {
   for (const section of DEMO_SECTIONS) {
-    const sectionId = rows.add('scoreSection', {
+    const sectionId = rows.addRow('scoreSection', {
       title: section.title,
       countsPerBar: 8,
       orderKey: rows.createNextOrderKey(),
     });
     const barIds = section.bars.map((bar) =>
-      rows.add('scoreBar', { ...bar, sectionId, orderKey: rows.createNextOrderKey() }),
+      rows.addRow('scoreBar', { ...bar, sectionId, orderKey: rows.createNextOrderKey() }),
     );
     for (const { subjects, moves } of section.rows) {
       for (const performerId of subjects?.map((label) => rows.ids.get(label)!) ?? [null]) {
         for (const [bar, count, countSpan, text] of moves) {
           const barId = barIds[bar - 1]!;
-          rows.add(
+          rows.addRow(
             'scoreCell',
             { barId, performerId, count, countSpan, text },
             getScoreCellId(barId, performerId, count),
@@ -164,7 +164,7 @@ function addScore(rows: DemoRows): void {
         barToId: barIds[barTo - 1]!,
         countTo: section.bars[barTo - 1]!.countTotal,
       };
-      rows.add('chartLink', { chartId: rows.ids.get(chartTitle)!, anchorId: null, scoreCellRange });
+      rows.addRow('chartLink', { chartId: rows.ids.get(chartTitle)!, anchorId: null, scoreCellRange });
     }
   }
 }

@@ -104,8 +104,8 @@ export class Simulation {
       [5, () => this.syncDuringOtherWork(participant)],
       [3, () => this.editBetweenRetries(participant)],
       [2, () => Promise.all(this.participants.map((each) => this.sync(each, null)))],
-      [6, () => this.crashDuring(device, 40, () => this.sync(participant, null))],
-      [2, () => this.crashDuring(device, 14, () => this.editRow(device))],
+      [6, () => this.runWithCrash(device, 40, () => this.sync(participant, null))],
+      [2, () => this.runWithCrash(device, 14, () => this.editRow(device))],
       [5, () => (participant.isOffline = !participant.isOffline)],
       [5, () => this.changeClock(device)],
       [4, () => this.changeMembership()],
@@ -213,7 +213,7 @@ export class Simulation {
     await this.sync(other, null);
   }
 
-  private async crashDuring(
+  private async runWithCrash(
     device: TestDevice,
     maxCallCount: number,
     work: () => Promise<void>,

@@ -24,7 +24,7 @@ function getCenterX(sheet: PrintedSheet, text: string): number {
 }
 
 /** Pages turned 0°, 90°, 180° and 270° with a crop box, then two with an annotation, and one with no content. */
-async function createAwkwardScript(): Promise<Uint8Array> {
+async function createIrregularScript(): Promise<Uint8Array> {
   const document = await PDFDocument.create();
   const { context } = document;
   for (const angle of [0, 90, 180, 270]) {
@@ -158,7 +158,7 @@ test('a protected script prints with its rotation, crop and annotations, and sta
   production,
 }, testInfo) => {
   const scriptPath = testInfo.outputPath('script.pdf');
-  const bytes = await createAwkwardScript();
+  const bytes = await createIrregularScript();
   await writeFile(scriptPath, bytes);
   const book = new BookSeeder(production.store, production.id);
   await book.addScript(await importFileBytes(production.owner.session, production.id, bytes), 7);

@@ -63,7 +63,7 @@ async function drawCharts(device: PreviewDevice): Promise<void> {
   await device.goBack();
 }
 
-async function cueScript(device: PreviewDevice, { scriptPath, phrase }: MainJobFiles): Promise<void> {
+async function annotateScript(device: PreviewDevice, { scriptPath, phrase }: MainJobFiles): Promise<void> {
   const { page } = device;
   const point = (await findPhraseCenter(scriptPath, CUE_PAGE, phrase))!;
   async function selectPhrase(): Promise<void> {
@@ -114,7 +114,7 @@ export async function runMainJob(
   await test.step('import the plan', () => importPlan(device, files));
   await test.step('add the performers', () => addPerformers(device));
   await test.step('draw two charts', () => drawCharts(device));
-  await test.step('cue the script', () => cueScript(device, files));
+  await test.step('cue the script', () => annotateScript(device, files));
   await test.step('read the calling script', () => readCallingScript(device));
   const pdf = await test.step('export', () => exportCallingScript(device));
 

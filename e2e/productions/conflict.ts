@@ -13,10 +13,10 @@ async function editVenueNote(device: PreviewDevice, venueNote: string): Promise<
 export async function createConflict(
   production: TestProduction,
   device: PreviewDevice,
-  losingText: string,
+  supersededText: string,
 ): Promise<void> {
   await device.setAirplaneMode(true);
-  await editVenueNote(device, losingText);
+  await editVenueNote(device, supersededText);
   await device.page.getByTestId('sync-banner').getByText('Pending 1 change').waitFor();
   await updateProduction(production.store, production.id, { venueNote: 'Town hall' });
   await production.owner.sync();

@@ -9,7 +9,7 @@ import {
   getPageImage,
   goToPage,
   searchScript,
-  seedCrowdedPage,
+  seedDensePage,
   seedScript,
   tapPhrase,
   waitUntilSheetCloses,
@@ -72,7 +72,7 @@ test('the calling script and show mode, for a viewer', async ({ demo }) => {
 
 test('a crowded page with cues to check and to place', async ({ production }) => {
   const script = await seedScript(production);
-  await seedCrowdedPage(script);
+  await seedDensePage(script);
   await script.addUnplacedCues(['LQ 200', 'LQ 201']);
   const device = await production.open('Script');
   await goToPage(device, 2);

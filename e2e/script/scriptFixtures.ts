@@ -66,7 +66,7 @@ export async function seedScript(
 }
 
 /** Twelve cues on page 2, the first three on one line. */
-export async function seedCrowdedPage(script: SeededScript): Promise<string[]> {
+export async function seedDensePage(script: SeededScript): Promise<string[]> {
   const phrases = [
     'Darkness.',
     'Rain',

@@ -8,7 +8,7 @@ import {
   getPageImage,
   goToPage,
   searchScript,
-  seedCrowdedPage,
+  seedDensePage,
   seedScript,
   tapPhrase,
   waitUntilSheetCloses,
@@ -130,7 +130,7 @@ test('the script reopens on the page that the scrubber left it on', async ({ pro
 test('twelve cues on a page, three on one line, stay whole, apart and in order at 360 pt', async ({
   production,
 }) => {
-  const numbers = await seedCrowdedPage(await seedScript(production));
+  const numbers = await seedDensePage(await seedScript(production));
   const device = await production.open('Script', { viewport: VIEWPORTS.small });
   await goToPage(device, 2);
 

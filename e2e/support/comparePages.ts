@@ -38,8 +38,10 @@ export async function readInk(path: string, pageNumber: number, box?: PrintedBox
 
 /** Returns the share of the original's ink that the copy lacks. What the export draws on top does not count. */
 export function getMissingInkFraction(original: number[], copy: number[]): number {
-  const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-  return sum(original.map((ink, index) => Math.max(0, ink - copy[index]!))) / (sum(original) || 1);
+  const sumValues = (values: number[]): number => values.reduce((total, value) => total + value, 0);
+  return (
+    sumValues(original.map((ink, index) => Math.max(0, ink - copy[index]!))) / (sumValues(original) || 1)
+  );
 }
 
 /** Works back from the highlight of `rect`, which is 0.8 pt wider than its words on each side, to the whole script page. */

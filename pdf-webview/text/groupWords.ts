@@ -38,7 +38,7 @@ const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 const CONTROL_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
 const LIGATURES = /[\ufb00-\ufdff\ufe70-\ufefc]/g;
 
-function rotatePoint(x: number, y: number, quarterTurns: number): [number, number] {
+function rotateByQuarterTurns(x: number, y: number, quarterTurns: number): [number, number] {
   const angle = (quarterTurns * Math.PI) / 2;
   return [x * Math.cos(angle) - y * Math.sin(angle), x * Math.sin(angle) + y * Math.cos(angle)];
 }
@@ -48,7 +48,7 @@ function convertToRun({ text, x, y, length, angle, fontSize }: PositionedGlyph):
   const isSkewed = Math.abs(angle - (signedTurns * Math.PI) / 2) > MAX_SKEW_RADIANS;
   if (isSkewed || !(fontSize > 0)) return null;
   const quarterTurns = (signedTurns + 4) % 4;
-  const [start, baseline] = rotatePoint(x, y, -quarterTurns);
+  const [start, baseline] = rotateByQuarterTurns(x, y, -quarterTurns);
   return { glyphTexts: [text], quarterTurns, start, end: start + length, baseline, fontSize };
 }
 
@@ -129,8 +129,8 @@ function roundFraction(fraction: number): number {
 /** The rect is clipped to the page, so it is empty for a word outside the crop. */
 function getRect({ start, end, baseline, fontSize, quarterTurns }: TextRun, pageSize: PageSize): PageRect {
   const corners = [
-    rotatePoint(start, baseline - ASCENT * fontSize, quarterTurns),
-    rotatePoint(end, baseline + DESCENT * fontSize, quarterTurns),
+    rotateByQuarterTurns(start, baseline - ASCENT * fontSize, quarterTurns),
+    rotateByQuarterTurns(end, baseline + DESCENT * fontSize, quarterTurns),
   ];
   const xs = corners.map(([x]) => roundFraction(clamp(x / pageSize.width, 0, 1)));
   const ys = corners.map(([, y]) => roundFraction(clamp(y / pageSize.height, 0, 1)));

@@ -6,16 +6,16 @@ import type { FileMethods, PdfMethods } from './protocol';
 import { RpcChannel, type CallOptions } from './RpcChannel';
 
 /** A WebView that owes an answer and sends nothing for this long is treated as dead. */
-export const SILENCE_TIMEOUT_MS = 90_000;
+export const INACTIVITY_TIMEOUT_MS = 90_000;
 /** The timeout is counted in ticks, so that the time for which the app is suspended counts as one tick. */
-const SILENCE_TICK_COUNT = 9;
+const INACTIVITY_TICK_COUNT = 9;
 
 /** The app's connection to one WebView process. Messages sent before its page loads are held until then. */
 export class HostConnection implements PdfHostListener {
   private readonly channel: RpcChannel<PdfMethods, FileMethods>;
   private heldMessages: string[] = [];
   private postToHost: ((message: string) => void) | null = null;
-  private silenceTimer: ReturnType<typeof setInterval> | undefined;
+  private inactivityTimer: ReturnType<typeof setInterval> | undefined;
   private isClosed = false;
 
   constructor(
@@ -32,11 +32,11 @@ export class HostConnection implements PdfHostListener {
     options: CallOptions,
   ): Promise<PdfMethods[Method]['result']> {
     const result = this.channel.call(method, params, options);
-    this.restartSilenceTimer();
+    this.restartInactivityTimer();
     try {
       return await result;
     } finally {
-      this.restartSilenceTimer();
+      this.restartInactivityTimer();
     }
   }
 
@@ -47,7 +47,7 @@ export class HostConnection implements PdfHostListener {
 
   onMessage(message: string): void {
     if (this.isClosed) return;
-    this.restartSilenceTimer();
+    this.restartInactivityTimer();
     this.channel.receive(message);
   }
 
@@ -64,12 +64,12 @@ export class HostConnection implements PdfHostListener {
     else this.heldMessages.push(message);
   }
 
-  private restartSilenceTimer(): void {
-    clearInterval(this.silenceTimer);
+  private restartInactivityTimer(): void {
+    clearInterval(this.inactivityTimer);
     if (!this.channel.hasPendingCalls) return;
     let tickCount = 0;
-    this.silenceTimer = setInterval(() => {
-      if (++tickCount === SILENCE_TICK_COUNT) this.onTerminate();
-    }, SILENCE_TIMEOUT_MS / SILENCE_TICK_COUNT);
+    this.inactivityTimer = setInterval(() => {
+      if (++tickCount === INACTIVITY_TICK_COUNT) this.onTerminate();
+    }, INACTIVITY_TIMEOUT_MS / INACTIVITY_TICK_COUNT);
   }
 }

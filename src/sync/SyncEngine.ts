@@ -140,8 +140,8 @@ export class SyncEngine {
     this.leftProductionIds.add(productionId);
     try {
       await this.options.api.leaveProduction(productionId).catch((error: unknown) => {
-        const goneCodes = ['production_not_found', 'membership_removed', 'production_deleted'] as const;
-        if (!hasErrorCode(error, ...goneCodes)) throw error;
+        const removalCodes = ['production_not_found', 'membership_removed', 'production_deleted'] as const;
+        if (!hasErrorCode(error, ...removalCodes)) throw error;
       });
       await this.syncTask.runExclusively(() => wipeProduction(this.context, productionId, null));
     } finally {

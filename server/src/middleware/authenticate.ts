@@ -1,11 +1,11 @@
 import type { RequestHandler, Response } from 'express';
 import type { User } from '../schemas/accounts.js';
 import type { ServiceContext } from '../services/context.js';
-import { authenticate, parseBearerToken } from '../services/sessions.js';
+import { authenticateAccessToken, parseBearerToken } from '../services/sessions.js';
 
 export function createAuthenticator(context: ServiceContext): RequestHandler {
   return async (request, response, next) => {
-    const { user } = await authenticate(context, parseBearerToken(request.headers.authorization));
+    const { user } = await authenticateAccessToken(context, parseBearerToken(request.headers.authorization));
     response.locals.user = user;
     next();
   };

@@ -3,13 +3,13 @@ import { parseInput } from '../schemas/parseInput.js';
 import { joinRequestSchema, type JoinResult } from '../schemas/socketEvents.js';
 import { requireAccess } from '../services/access.js';
 import type { ServiceContext } from '../services/context.js';
-import { authenticate, parseBearerToken, requireSession } from '../services/sessions.js';
+import { authenticateAccessToken, parseBearerToken, requireSession } from '../services/sessions.js';
 import { getRoomName, type ClientSocket, type SocketServer } from './socketServer.js';
 
 async function authenticateSocket(context: ServiceContext, socket: ClientSocket): Promise<void> {
   const { auth, headers } = socket.handshake;
   const accessToken = typeof auth.token === 'string' ? auth.token : parseBearerToken(headers.authorization);
-  const { user, sessionId } = await authenticate(context, accessToken);
+  const { user, sessionId } = await authenticateAccessToken(context, accessToken);
   socket.data = { userId: user.id, sessionId };
 }
 

@@ -44,7 +44,10 @@ function canCreateProduction(parsedChange: ParsedChange): boolean {
   return isProductionCreation(parsedChange) && isWellFormed && change.fields.currentScriptFileId === null;
 }
 
-function decideAll(push: ProductionPush, getCode: (parsedChange: ParsedChange) => ChangeCode): PushOutcome {
+function buildPushOutcome(
+  push: ProductionPush,
+  getCode: (parsedChange: ParsedChange) => ChangeCode,
+): PushOutcome {
   const decisions = push.parsedChanges.map((parsedChange) => {
     const code = getCode(parsedChange);
     return {
@@ -91,17 +94,19 @@ async function pushToProduction(transaction: Transaction, push: ProductionPush):
 
   const access = await findAccess(transaction, await transaction.productions.lock(productionId), user.id);
   if (access === 'production_not_found') {
-    if (hasCursor) return decideAll(push, () => 'reset_required');
-    return decideAll(push, (change) =>
+    if (hasCursor) return buildPushOutcome(push, () => 'reset_required');
+    return buildPushOutcome(push, (change) =>
       isProductionCreation(change) && !canCreateProduction(change) ? 'invalid_change' : access,
     );
   }
-  if (typeof access === 'string') return decideAll(push, () => access);
+  if (typeof access === 'string') return buildPushOutcome(push, () => access);
   if (hasCursor && (await transaction.productions.hasUnknownCursor(cursors)))
-    return decideAll(push, () => 'reset_required');
+    return buildPushOutcome(push, () => 'reset_required');
   if (access.membership.role === 'owner' && parsedChanges.some(isProductionDeletion)) {
     await purgeProduction(transaction, productionId);
-    return decideAll(push, (change) => (isProductionDeletion(change) ? 'applied' : 'production_deleted'));
+    return buildPushOutcome(push, (change) =>
+      isProductionDeletion(change) ? 'applied' : 'production_deleted',
+    );
   }
   return applyChanges(transaction, push, access);
 }

@@ -96,7 +96,7 @@ export async function requireSession(context: ServiceContext, sessionId: string)
   return { sessionId, user };
 }
 
-export async function authenticate(context: ServiceContext, accessToken: string): Promise<Caller> {
+export async function authenticateAccessToken(context: ServiceContext, accessToken: string): Promise<Caller> {
   return requireSession(context, readSessionId(accessToken, context.settings));
 }
 

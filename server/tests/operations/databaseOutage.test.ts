@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { buildCreate } from '../support/changes.js';
 import { applyChanges, createCompany, getOutcome, pullRow, sendRequest } from '../support/client.js';
 import { connectSocket, listenToProduction } from '../support/sockets.js';
-import { blockMidPush, setConnectionsAllowed, terminateConnections } from '../support/testDatabase.js';
+import { startBlockedPush, setConnectionsAllowed, terminateConnections } from '../support/testDatabase.js';
 import { startRealServer } from '../support/testServer.js';
 
 async function startServer(): ReturnType<typeof startRealServer> {
@@ -16,7 +16,7 @@ test('a push that loses its connection answers 503, stores nothing, and can be r
   const { owner, productionId } = await createCompany(server);
   const chart = buildCreate(productionId, 'chart');
   const body = { deviceId: owner.deviceId, cursor: '', changes: [chart] };
-  const blockedPush = await blockMidPush(server.database, () =>
+  const blockedPush = await startBlockedPush(server.database, () =>
     getOutcome(sendRequest(owner, 'post', '/sync/push', body)),
   );
 

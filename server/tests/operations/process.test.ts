@@ -4,7 +4,7 @@ import { buildCreate } from '../support/changes.js';
 import { createCompany, pushForCodes } from '../support/client.js';
 import { runEntry, startServerProcess } from '../support/serverProcess.js';
 import { connectSocket } from '../support/sockets.js';
-import { blockMidPush, createTestDatabase, type TestDatabase } from '../support/testDatabase.js';
+import { startBlockedPush, createTestDatabase, type TestDatabase } from '../support/testDatabase.js';
 import { createInfrastructure, setUpResource } from '../support/testServer.js';
 
 const infrastructure = setUpResource(createInfrastructure);
@@ -50,7 +50,7 @@ test('SIGTERM lets a push in progress finish, then exits with 0', async () => {
   onTestFinished(() => server.close());
   const { owner, productionId } = await createCompany(server);
   const { socket } = await connectSocket(owner);
-  const blockedPush = await blockMidPush(infrastructure.database, () =>
+  const blockedPush = await startBlockedPush(infrastructure.database, () =>
     pushForCodes(owner, [buildCreate(productionId, 'chart')]),
   );
 

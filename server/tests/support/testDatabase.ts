@@ -56,7 +56,7 @@ interface BlockedRequest<Result> {
 }
 
 /** Starts a push, and resolves once it has written its rows and waits to record its commit. */
-export async function blockMidPush<Result>(
+export async function startBlockedPush<Result>(
   database: TestDatabase,
   startPush: () => Promise<Result>,
 ): Promise<BlockedRequest<Result>> {

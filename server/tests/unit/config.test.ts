@@ -17,9 +17,9 @@ test.each([
   ['DATABASE_URL', 'mysql://127.0.0.1/spikebook'],
   ['SMTP_URL', 'https://127.0.0.1'],
 ])('an invalid %s is named, without its value', (name, value) => {
-  const parse = (): unknown => parseConfig({ ...BASE_ENVIRONMENT, [name]: value });
-  expect(parse).toThrow(name);
-  expect(parse).not.toThrow(value);
+  const parseInvalidConfig = (): unknown => parseConfig({ ...BASE_ENVIRONMENT, [name]: value });
+  expect(parseInvalidConfig).toThrow(name);
+  expect(parseInvalidConfig).not.toThrow(value);
 });
 
 test('CORS_ORIGINS is a comma-separated list', () => {

@@ -21,16 +21,17 @@ let store;
 let productionId;
 let deviceTime;
 
-const commit = (...changes) => commitAction(store, { productionId, undoScope: 'charts', changes });
-const undo = () => applyUndoStep(store, productionId, 'charts', 'undo');
-const movePlacement = (x) => commit({ entity: 'placement', id: placementId, op: 'update', fields: { x } });
+const commitChanges = (...changes) => commitAction(store, { productionId, undoScope: 'charts', changes });
+const undoAction = () => applyUndoStep(store, productionId, 'charts', 'undo');
+const movePlacement = (x) =>
+  commitChanges({ entity: 'placement', id: placementId, op: 'update', fields: { x } });
 const getPlacement = () => getRow(store, 'placement', productionId, placementId);
 const listQueue = () => store.query('SELECT * FROM pending_changes ORDER BY sequence', []);
 
 beforeEach(async () => {
   deviceTime = 1000;
   ({ store, productionId } = await openTestProduction(() => deviceTime));
-  await commit(
+  await commitChanges(
     {
       entity: 'performer',
       id: performerId,
@@ -44,7 +45,7 @@ beforeEach(async () => {
       fields: { orderKey: 'a0', title: '', sceneTitle: '', countStart: null, countEnd: null },
     },
   );
-  await commit({ entity: 'placement', id: placementId, op: 'create', fields: placementFields });
+  await commitChanges({ entity: 'placement', id: placementId, op: 'create', fields: placementFields });
 });
 
 test('reads a created row back unchanged', async () => {
@@ -74,7 +75,7 @@ test('stamps a change after the row when the device clock moves back', async () 
 });
 
 test('saves no part of an action that fails', async () => {
-  const action = commit(
+  const action = commitChanges(
     { entity: 'placement', id: placementId, op: 'update', fields: { x: 3 } },
     { entity: 'performer', id: performerId, op: 'update', fields: { name: null } },
   );
@@ -83,31 +84,31 @@ test('saves no part of an action that fails', async () => {
 });
 
 test('hides a row whose required parent is deleted', async () => {
-  await commit({ entity: 'performer', id: performerId, op: 'delete' });
+  await commitChanges({ entity: 'performer', id: performerId, op: 'delete' });
   expect(await listRows(store, 'placement', productionId, { chartId })).toEqual([]);
 });
 
 test('undo of a delete shows the children again', async () => {
-  await commit({ entity: 'chart', id: chartId, op: 'delete' });
-  await undo();
+  await commitChanges({ entity: 'chart', id: chartId, op: 'delete' });
+  await undoAction();
   expect(await getPlacement()).not.toBeNull();
 });
 
 test('undo of a create clears a row with a derived id', async () => {
-  await undo();
+  await undoAction();
   expect((await getPlacement()).stagePresence).toBe('absent');
 });
 
 test('two concurrent undo calls reverse two actions', async () => {
   await movePlacement(3);
   await movePlacement(4);
-  await Promise.all([undo(), undo()]);
+  await Promise.all([undoAction(), undoAction()]);
   expect((await getPlacement()).x).toBe(1);
 });
 
 test('redo applies the undone action again', async () => {
   await movePlacement(3);
-  await undo();
+  await undoAction();
   await applyUndoStep(store, productionId, 'charts', 'redo');
   expect((await getPlacement()).x).toBe(3);
 });

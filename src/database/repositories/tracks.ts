@@ -59,7 +59,7 @@ async function readScriptLinks(
   return scriptLinks;
 }
 
-async function readScoreRows(
+async function readScoreRowsBySection(
   reader: SqlReader,
   productionId: string,
   sectionIds: string[],
@@ -103,6 +103,6 @@ export async function readTrackSource(
   return {
     charts,
     placementsBySubjectId: groupBy(placements, ({ subjectId }) => subjectId),
-    scoreRowsBySectionId: await readScoreRows(reader, productionId, sectionIds, subjectIds),
+    scoreRowsBySectionId: await readScoreRowsBySection(reader, productionId, sectionIds, subjectIds),
   };
 }

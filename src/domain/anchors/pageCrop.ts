@@ -22,7 +22,7 @@ export const WHOLE_PAGE_CROP: PageCrop = { left: 0, width: 1 };
 const CONTENT_PADDING = 0.012;
 /** Keeps a nearly empty page from being magnified. */
 const MIN_CROP_WIDTH = 0.5;
-const USUAL_TYPE_SIZE = 12;
+const DEFAULT_FONT_SIZE = 12;
 const SAMPLE_POSITIONS = [0.25, 0.5, 0.75];
 
 /** The pages whose content decides a script's crop. They avoid the title page and the last page. */
@@ -38,7 +38,7 @@ export function getTypicalPage(pageCount: number): number {
 /** The median height of `words` in PDF points, or the usual size of a script's type if there are none. */
 export function getTypeSize(words: readonly PageWord[], pageSize: PageSize): number {
   const heights = words.map(({ rect }) => rect[3] * pageSize.height).sort((first, second) => first - second);
-  return heights[Math.floor(heights.length / 2)] ?? USUAL_TYPE_SIZE;
+  return heights[Math.floor(heights.length / 2)] ?? DEFAULT_FONT_SIZE;
 }
 
 /** Returns a crop that fits the widest of `contentBounds`, so that the text has one size on every page. */

@@ -20,7 +20,7 @@ const VERTICAL_DISTANCE_WEIGHT = 2;
 const MIN_FREE_WIDTH = 0.08;
 const MIN_FREE_HEIGHT = 0.02;
 
-function getDistance({ x, y }: PagePoint, [left, top, width, height]: PageRect): number {
+function getWeightedDistance({ x, y }: PagePoint, [left, top, width, height]: PageRect): number {
   const distanceX = Math.abs(x - clamp(x, left, left + width));
   const distanceY = Math.abs(y - clamp(y, top, top + height));
   return Math.hypot(distanceX, distanceY * VERTICAL_DISTANCE_WEIGHT);
@@ -35,7 +35,7 @@ function findWordIndex(
   let nearestIndex: number | null = null;
   let nearestDistance = maxDistance;
   words.forEach((word, index) => {
-    const distance = getDistance(point, word.rect);
+    const distance = getWeightedDistance(point, word.rect);
     if (distance >= nearestDistance) return;
     nearestIndex = index;
     nearestDistance = distance;
@@ -159,7 +159,7 @@ export function getQuoteContext(
   contextWordCount: number,
 ): QuoteContext | null {
   const indexes = words.flatMap(({ rect: [left, top, width, height] }, index) =>
-    getDistance({ x: left + width / 2, y: top + height / 2 }, rect) === 0 ? [index] : [],
+    getWeightedDistance({ x: left + width / 2, y: top + height / 2 }, rect) === 0 ? [index] : [],
   );
   return indexes.length === 0
     ? null

@@ -53,11 +53,11 @@ interface CueImportTarget {
 
 /** Also finds a page that is written "p. 12", or "12.0" by a spreadsheet's number format. */
 function findPage(scriptFile: LabelledPages, label: string): number | null {
-  const bareLabel = label
+  const normalizedLabel = label
     .normalize('NFKC')
     .replace(/^(?:page|pg|p)\.?\s*(?=\d)/i, '')
     .replace(/[.,]0+$/, '');
-  return findPageByLabel(scriptFile, label) ?? findPageByLabel(scriptFile, bareLabel);
+  return findPageByLabel(scriptFile, label) ?? findPageByLabel(scriptFile, normalizedLabel);
 }
 
 function isSameText(first: string, second: string): boolean {

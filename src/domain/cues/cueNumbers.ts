@@ -28,8 +28,10 @@ function parseDecimal(text: string): number {
 export function normalizeCueNumber(type: CueType, number: string): string {
   const compactNumber = number.replace(/\s+/g, '').toUpperCase();
   if (type === 'other') return compactNumber;
-  const bareNumber = compactNumber.replace(DEPARTMENT_PREFIX, '');
-  return type === 'light' && DECIMAL.test(bareNumber) ? String(parseDecimal(bareNumber)) : bareNumber;
+  const unprefixedNumber = compactNumber.replace(DEPARTMENT_PREFIX, '');
+  return type === 'light' && DECIMAL.test(unprefixedNumber)
+    ? String(parseDecimal(unprefixedNumber))
+    : unprefixedNumber;
 }
 
 /** Equal for two cues exactly if they are duplicates. */
@@ -44,9 +46,9 @@ export function findDuplicateCueIds(cues: readonly Cue[]): Set<string> {
 }
 
 function parseLetteredNumber(number: string): ParsedCueNumber | null {
-  const [bareNumber, letters, point = ''] =
+  const [unprefixedNumber, letters, point = ''] =
     LETTERS_WITH_POINT.exec(normalizeCueNumber('sound', number)) ?? [];
-  if (!bareNumber || !letters) return null;
+  if (!unprefixedNumber || !letters) return null;
   const wholeValue = [...letters].reduce(
     (sum, letter) => sum * ALPHABET.length + ALPHABET.indexOf(letter) + 1,
     0,
@@ -54,7 +56,7 @@ function parseLetteredNumber(number: string): ParsedCueNumber | null {
   return {
     series: 'sound:letters',
     value: Number(`${wholeValue}${point}`),
-    prefix: number.trim().slice(0, -bareNumber.length),
+    prefix: number.trim().slice(0, -unprefixedNumber.length),
     isLettered: true,
   };
 }

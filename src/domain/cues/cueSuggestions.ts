@@ -64,7 +64,7 @@ function suggestNumberBeside(
 }
 
 /** Nothing comes before cue 0 or cue A. */
-function hasRoomBelow({ value, isLettered }: ParsedCueNumber): boolean {
+function isAboveSeriesMinimum({ value, isLettered }: ParsedCueNumber): boolean {
   return value > (isLettered ? 1 : 0);
 }
 
@@ -83,7 +83,7 @@ export function suggestCueNumber(
     else next ??= parseCueNumber(cue);
   }
   if (previous) return suggestNumberBeside(cuesOfType, previous, 1, true);
-  if (next) return suggestNumberBeside(cuesOfType, next, hasRoomBelow(next) ? -1 : 1, true);
+  if (next) return suggestNumberBeside(cuesOfType, next, isAboveSeriesMinimum(next) ? -1 : 1, true);
   const first = parseCueNumber({ type, number: FIRST_NUMBERS[type] })!;
   return suggestNumberBeside(cuesOfType, { ...first, value: 0 }, 1, true);
 }
@@ -100,7 +100,7 @@ export function suggestPointCue(
   const origin = parseCueNumber(duplicate);
   if (!origin) return null;
   const isEarlier = selection && duplicate.location && compareSelections(selection, duplicate.location) < 0;
-  const direction = isEarlier && hasRoomBelow(origin) ? -1 : 1;
+  const direction = isEarlier && isAboveSeriesMinimum(origin) ? -1 : 1;
   const number = suggestNumberBeside(cues, origin, direction, false);
   const adjacentNumber = findAdjacentNumber(cues, origin, direction)?.number ?? null;
   return direction === 1

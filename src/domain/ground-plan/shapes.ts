@@ -49,7 +49,7 @@ export function moveHandle(shape: Shape, handleIndex: number, point: Point): Sha
 }
 
 /** Limits `offset` so that no value ends further outside `minimum` to `maximum` than it began. */
-function limitOffset(offset: number, values: number[], minimum: number, maximum: number): number {
+function limitAxisOffset(offset: number, values: number[], minimum: number, maximum: number): number {
   'worklet';
   return clamp(
     offset,
@@ -62,13 +62,13 @@ function limitOffset(offset: number, values: number[], minimum: number, maximum:
 export function translateShape(shape: Shape, offset: Point, { stageWidth, stageDepth }: StageSize): Shape {
   'worklet';
   const points = decodePoints(shape.points, 2);
-  const offsetX = limitOffset(
+  const offsetX = limitAxisOffset(
     offset.x,
     points.map(({ x }) => x),
     -stageWidth / 2,
     stageWidth / 2,
   );
-  const offsetY = limitOffset(
+  const offsetY = limitAxisOffset(
     offset.y,
     points.map(({ y }) => y),
     0,

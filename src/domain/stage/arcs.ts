@@ -3,7 +3,7 @@ import { getDistance, rotatePoint, normalizeDegrees, type Point } from './geomet
 const ARC_SEGMENT_COUNT = 48;
 const COLLINEAR_TOLERANCE = 1e-9;
 
-function getAngle(center: Point, point: Point): number {
+function getPolarAngle(center: Point, point: Point): number {
   'worklet';
   return (Math.atan2(point.y - center.y, point.x - center.x) * 180) / Math.PI;
 }
@@ -22,7 +22,7 @@ export function sampleArc(start: Point, middle: Point, end: Point): Point[] {
     x: start.x + (toEnd.y * middleSquared - toMiddle.y * endSquared) / determinant,
     y: start.y + (toMiddle.x * endSquared - toEnd.x * middleSquared) / determinant,
   };
-  const positiveSweep = normalizeDegrees(getAngle(center, end) - getAngle(center, start));
+  const positiveSweep = normalizeDegrees(getPolarAngle(center, end) - getPolarAngle(center, start));
   const sweep = determinant > 0 ? positiveSweep : positiveSweep - 360;
   return Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) => {
     const offset = rotatePoint(

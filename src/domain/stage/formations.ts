@@ -113,7 +113,7 @@ function assignSlots(points: readonly Point[], slots: readonly Point[]): Point[]
 }
 
 /** Evens the gaps along the group's longer axis. The outermost two stay, and the other axis is kept. */
-function spaceEvenly(points: readonly Point[], bounds: Bounds): Point[] {
+function distributePoints(points: readonly Point[], bounds: Bounds): Point[] {
   const [axis, length] =
     bounds.width >= bounds.depth ? (['x', bounds.width] as const) : (['y', bounds.depth] as const);
   const sorted = [...points].sort((first, second) => first[axis] - second[axis]);
@@ -133,7 +133,7 @@ export function arrangePoints(arrangement: Arrangement, points: readonly Point[]
     case 'alignDeep':
       return points.map(({ y }) => ({ x: bounds.center.x, y }));
     case 'spaceEvenly':
-      return spaceEvenly(points, bounds);
+      return distributePoints(points, bounds);
     case 'swap':
       return points.map(({ x, y }) => ({ x, y })).reverse();
     default:

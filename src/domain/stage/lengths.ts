@@ -25,7 +25,7 @@ const NUMBER = String.raw`((?:\d+[ -])?\d+/\d+|\d+\.?\d*|\.\d+)`;
 const FOOT_MARK = String.raw`(?:'|ft\.?|feet|foot)`;
 const INCH_MARK = String.raw`(?:"|in\.?|inch|inches)`;
 
-const BARE_NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
+const UNITLESS_NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
 const FEET_AND_INCHES_PATTERN = new RegExp(`^${NUMBER} ?${FOOT_MARK}[ -]*${NUMBER} ?${INCH_MARK}?$`);
 const SINGLE_UNITS = [
   { mark: '(?:m|met(?:re|er)s?)', meters: 1 },
@@ -53,7 +53,8 @@ function parseNumber(text: string): number {
 }
 
 function parseMagnitude(text: string, defaultUnit: LengthUnit): number {
-  if (BARE_NUMBER_PATTERN.test(text)) return parseNumber(text) * (defaultUnit === 'm' ? 1 : METERS_PER_FOOT);
+  if (UNITLESS_NUMBER_PATTERN.test(text))
+    return parseNumber(text) * (defaultUnit === 'm' ? 1 : METERS_PER_FOOT);
   const [, feet, inches] = FEET_AND_INCHES_PATTERN.exec(text) ?? [];
   if (feet && inches) return parseNumber(feet) * METERS_PER_FOOT + parseNumber(inches) * METERS_PER_INCH;
   for (const { pattern, meters } of SINGLE_UNITS) {

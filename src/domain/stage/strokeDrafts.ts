@@ -53,7 +53,7 @@ function smoothPath(path: readonly Point[]): Point[] {
 }
 
 /** Smooths or straightens a hand-drawn arrow, and ends it short of a performer that it points at. */
-export function tidyArrow(
+export function normalizeArrowPath(
   points: readonly number[],
   targets: readonly HitTarget[],
   projection: Projection,

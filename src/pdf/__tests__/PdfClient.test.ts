@@ -2,7 +2,7 @@ import { createNodeFileStorage } from '../../../dev/node/nodeFileStorage';
 import { connectFakePdfHost, createFakePdf } from '../../../dev/testing/FakePdfHost';
 import { createTemporaryDirectory } from '../../../dev/testing/temporaryDirectories';
 import type { FileStorageAdapter } from '../../adapters/fileStorage';
-import { SILENCE_TIMEOUT_MS, type HostConnection } from '../HostConnection';
+import { INACTIVITY_TIMEOUT_MS, type HostConnection } from '../HostConnection';
 import { PdfClient } from '../PdfClient';
 
 const PATH = 'scripts/play';
@@ -63,10 +63,10 @@ test('fails a request that terminates two WebViews', async () => {
   await expect(client.inspect(PATH)).rejects.toMatchObject({ code: 'terminated' });
 });
 
-test('treats a silent WebView as terminated', async () => {
+test('treats an unresponsive WebView as terminated', async () => {
   jest.useFakeTimers();
   const result = createClient(() => {}).call('inspect', { path: PATH });
-  jest.advanceTimersByTime(SILENCE_TIMEOUT_MS);
+  jest.advanceTimersByTime(INACTIVITY_TIMEOUT_MS);
   await expect(result).rejects.toMatchObject({ code: 'terminated' });
 });
 

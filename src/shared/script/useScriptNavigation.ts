@@ -17,7 +17,7 @@ const SAVE_DELAY_MS = 300;
 export interface ScriptNavigation {
   currentPage: number;
   /** The page at which scrolling last paused. */
-  restingPage: number;
+  settledPage: number;
   goToPage: (page: number) => void;
   goToSelection: (selection: ScriptSelection) => void;
   handlePositionChange: (position: ScrollPosition) => void;
@@ -37,7 +37,7 @@ export function useScriptNavigation(
   const getPage = ({ scriptOffset }: ScrollPosition): number =>
     Math.min(Math.floor(scriptOffset), pageSizes.length);
   const [currentPage, setCurrentPage] = useState(getPage(initialPosition));
-  const [restingPage, setRestingPage] = useState(currentPage);
+  const [settledPage, setSettledPage] = useState(currentPage);
   const writePosition = useSettingWriter<ScrollPosition>(productionId, settingKey);
   const pendingSaveRef = useRef<{ position: ScrollPosition; timer: ReturnType<typeof setTimeout> } | null>(
     null,
@@ -47,7 +47,7 @@ export function useScriptNavigation(
     if (!pendingSaveRef.current) return;
     clearTimeout(pendingSaveRef.current.timer);
     writePosition(pendingSaveRef.current.position);
-    setRestingPage(getPage(pendingSaveRef.current.position));
+    setSettledPage(getPage(pendingSaveRef.current.position));
     pendingSaveRef.current = null;
   });
   const isFocused = useIsFocused();
@@ -55,7 +55,7 @@ export function useScriptNavigation(
 
   return {
     currentPage,
-    restingPage,
+    settledPage,
     goToPage: useStableCallback((page) =>
       pagesRef.current?.scrollToPosition({ scriptOffset: page, viewFraction: 0 }),
     ),

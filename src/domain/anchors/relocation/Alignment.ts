@@ -4,11 +4,11 @@ import type { IndexRange, ScriptText } from './scriptText';
 /** A token that occurs at most this often in the script identifies its position by itself. */
 const MAX_RARE_TOKEN_COUNT = 5;
 /** Up to this many common tokens can match by chance. */
-const MAX_CHANCE_LENGTH = 3;
+const MAX_COINCIDENTAL_MATCH_LENGTH = 3;
 /** How far from a phrase, in tokens, a copy of it is looked for. */
 const COPY_DISTANCE = 12;
 /** Text without punctuation has no sentences, so at most this many tokens on each side count as one. */
-const MAX_SENTENCE_REACH = 20;
+const MAX_SENTENCE_RADIUS = 20;
 
 /** Counts the runs that cover each token of one draft. */
 function countCoverage(runs: Run[], side: 'oldStart' | 'newStart', tokenCount: number): Uint16Array {
@@ -113,7 +113,7 @@ export class Alignment {
     const depth = Math.min(end - run.oldStart, run.oldStart + run.length - start);
     return (
       matchedLength === sentence.end - sentence.start ||
-      Math.max(matchedLength, depth) > MAX_CHANCE_LENGTH ||
+      Math.max(matchedLength, depth) > MAX_COINCIDENTAL_MATCH_LENGTH ||
       this.oldText.tokens.slice(start, end).some((token) => this.tokenCounts[token]! <= MAX_RARE_TOKEN_COUNT)
     );
   }
@@ -122,8 +122,8 @@ export class Alignment {
   private getSentenceRange(range: IndexRange): IndexRange {
     const { sentenceBoundaries } = this.oldText;
     let { start, end } = range;
-    while (!sentenceBoundaries.has(start) && range.start - start < MAX_SENTENCE_REACH) start--;
-    while (!sentenceBoundaries.has(end) && end - range.end < MAX_SENTENCE_REACH) end++;
+    while (!sentenceBoundaries.has(start) && range.start - start < MAX_SENTENCE_RADIUS) start--;
+    while (!sentenceBoundaries.has(end) && end - range.end < MAX_SENTENCE_RADIUS) end++;
     return { start, end };
   }
 }

@@ -60,14 +60,14 @@ export function findSelectedWords(text: ScriptText, selection: ScriptSelection):
   // The last word of a quote at its length limit may have been cut.
   if (selection.quoteText.length >= TEXT_LIMITS.anchorPosition.quoteText && quotedTexts.length > 1)
     quotedTexts.pop();
-  const measureMisfit = (range: IndexRange): number =>
+  const measureRectError = (range: IndexRange): number =>
     measureDifference(selectWordRange(text, range).rect, selection.rect);
   const [quotedRange] = coveredIndexes
     .filter((start) =>
       quotedTexts.every((quotedText, offset) => text.words[start + offset]?.text === quotedText),
     )
     .map((start) => ({ start, end: start + quotedTexts.length }))
-    .sort((a, b) => measureMisfit(a) - measureMisfit(b));
+    .sort((a, b) => measureRectError(a) - measureRectError(b));
   return quotedRange ?? { start: coveredIndexes[0]!, end: coveredIndexes[coveredIndexes.length - 1]! + 1 };
 }
 

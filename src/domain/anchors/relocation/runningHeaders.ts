@@ -34,7 +34,7 @@ function listLines(pageWords: PageWord[]): Line[] {
   });
 }
 
-function increment(counts: Map<string, number>, key: string): void {
+function incrementCount(counts: Map<string, number>, key: string): void {
   counts.set(key, (counts.get(key) ?? 0) + 1);
 }
 
@@ -52,8 +52,8 @@ export async function removeRunningHeaders(
   for (const pageWords of pages) {
     const lines = listLines(pageWords);
     for (const { pattern, edgeKey } of lines) {
-      if (edgeKey === null) increment(bodyCounts, pattern);
-      else increment(edgeCounts, edgeKey);
+      if (edgeKey === null) incrementCount(bodyCounts, pattern);
+      else incrementCount(edgeCounts, edgeKey);
     }
     pageLines.push(lines);
     await checkpoint();

@@ -65,8 +65,8 @@ test.each([
   ['extra_cells', 'Light,2,Dawn, slow,1'],
   ['extra_cells', 'Light,LQ 12,5,Dawn,'],
 ])('reports %s with the row number that a spreadsheet shows', (code, row) => {
-  const parse = (): unknown => parseLines('Title', HEADER, 'Light,1,"Two\nlines",1', '', row);
-  expect(captureError(parse)).toMatchObject({ code, rowNumber: 5 });
+  const parseInvalidRow = (): unknown => parseLines('Title', HEADER, 'Light,1,"Two\nlines",1', '', row);
+  expect(captureError(parseInvalidRow)).toMatchObject({ code, rowNumber: 5 });
 });
 
 test('rejects two columns that could each be the number', () => {

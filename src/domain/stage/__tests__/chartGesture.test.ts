@@ -13,7 +13,7 @@ import {
   createPlacement,
   createStroke,
   MARA,
-  near,
+  matchPoint,
   NUMBER_LINE,
   PLATFORM,
   PROJECTION,
@@ -39,10 +39,10 @@ const CONTEXT: GestureContext = {
   isZoomed: false,
 };
 
-const at = (x: number, y: number) => toScreenPoint({ x, y }, PROJECTION);
+const projectPoint = (x: number, y: number) => toScreenPoint({ x, y }, PROJECTION);
 const createEvent = (x: number, y: number, isPen = false): ToolEvent => ({
   type: 'move',
-  point: at(x, y),
+  point: projectPoint(x, y),
   isPen,
   pressure: 0.9,
 });
@@ -60,7 +60,7 @@ function performGesture(
 }
 
 test('a performer is hit before the platform under them', () => {
-  expect(findTarget(TARGETS, at(-0.7, 6), PROJECTION)?.subjectId).toBe('mara');
+  expect(findTarget(TARGETS, projectPoint(-0.7, 6), PROJECTION)?.subjectId).toBe('mara');
 });
 
 test('turned scenery is hit along its turned outline', () => {
@@ -70,7 +70,9 @@ test('turned scenery is hit along its turned outline', () => {
     SCENE_STYLE,
   );
   expect(
-    [at(1.8, 2.2), at(1.8, 5.8)].map((point) => findTarget(targets, point, PROJECTION)?.subjectId),
+    [projectPoint(1.8, 2.2), projectPoint(1.8, 5.8)].map(
+      (point) => findTarget(targets, point, PROJECTION)?.subjectId,
+    ),
   ).toEqual(['platform', undefined]);
 });
 
@@ -84,7 +86,7 @@ test('a marker keeps its offset from the finger', () => {
       [3.2, 2],
       [1.5, 3.3],
     ]),
-  ).toMatchObject({ positions: { tobias: near(1.3, 3.3) } });
+  ).toMatchObject({ positions: { tobias: matchPoint(1.3, 3.3) } });
 });
 
 test('a marker snaps to a half number and still reaches a quarter', () => {
@@ -93,7 +95,7 @@ test('a marker snaps to a half number and still reaches a quarter', () => {
       [3, 2],
       [1.55, 3.25],
     ]),
-  ).toMatchObject({ positions: { tobias: near(1.5, 3.25) } });
+  ).toMatchObject({ positions: { tobias: matchPoint(1.5, 3.25) } });
 });
 
 test('landing on a snap line counts once', () => {
@@ -113,7 +115,7 @@ test('a group stops at the edge without losing its shape', () => {
       [4, 6],
     ]),
   ).toMatchObject({
-    positions: { mara: near(1, 6), tobias: near(5, 2) },
+    positions: { mara: matchPoint(1, 6), tobias: matchPoint(5, 2) },
   });
 });
 
@@ -140,13 +142,13 @@ test('a pen on the empty floor draws without changing tool', () => {
 });
 
 test('a finger on the empty floor pans once the stage is zoomed', () => {
-  expect(acceptsFinger({ ...CONTEXT, isZoomed: true }, at(-4, 1), PROJECTION)).toBe(false);
+  expect(acceptsFinger({ ...CONTEXT, isZoomed: true }, projectPoint(-4, 1), PROJECTION)).toBe(false);
 });
 
 test('a finger does not draw while finger drawing is off', () => {
-  expect(acceptsFinger({ ...CONTEXT, tool: 'draw', isFingerDrawing: false }, at(-4, 1), PROJECTION)).toBe(
-    false,
-  );
+  expect(
+    acceptsFinger({ ...CONTEXT, tool: 'draw', isFingerDrawing: false }, projectPoint(-4, 1), PROJECTION),
+  ).toBe(false);
 });
 
 test('the eraser catches a stroke that it jumps across, and no other', () => {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { arrangePoints, findFreePositions, FORMATIONS } from '../formations';
 import { clampToStage, getDistance } from '../geometry';
 import { buildMirrorPatch } from '../placementEdits';
-import { createPlacement, near, STAGE } from './stageFixtures';
+import { createPlacement, matchPoint, STAGE } from './stageFixtures';
 
 const stage = STAGE.plan;
 const SCATTERED = [
@@ -24,7 +24,11 @@ test.each(FORMATIONS)('a %s keeps any group on the stage, each on a spot of thei
 });
 
 test('a line keeps the order from side to side', () => {
-  expect(arrangePoints('line', SCATTERED, stage)).toEqual([near(2, 4), near(-2, 4), near(0, 4)]);
+  expect(arrangePoints('line', SCATTERED, stage)).toEqual([
+    matchPoint(2, 4),
+    matchPoint(-2, 4),
+    matchPoint(0, 4),
+  ]);
 });
 
 test('a V points at the audience', () => {
@@ -42,11 +46,19 @@ test('a circle is equally far from its centre', () => {
 });
 
 test('aligning across changes depth only', () => {
-  expect(arrangePoints('alignAcross', SCATTERED, stage)).toEqual([near(2, 4), near(-2, 4), near(1, 4)]);
+  expect(arrangePoints('alignAcross', SCATTERED, stage)).toEqual([
+    matchPoint(2, 4),
+    matchPoint(-2, 4),
+    matchPoint(1, 4),
+  ]);
 });
 
 test('spacing evenly keeps the outermost two', () => {
-  expect(arrangePoints('spaceEvenly', SCATTERED, stage)).toEqual([near(2, 3), near(-2, 2), near(0, 6)]);
+  expect(arrangePoints('spaceEvenly', SCATTERED, stage)).toEqual([
+    matchPoint(2, 3),
+    matchPoint(-2, 2),
+    matchPoint(0, 6),
+  ]);
 });
 
 test('a swap exchanges two positions', () => {

@@ -3,15 +3,25 @@ import { sampleArc } from '../arcs';
 import { getDistance, rotatePoint } from '../geometry';
 import { getFloorRect } from '../planScene';
 import { applyZoom, fitStage, NO_ZOOM, toScreenPoint, toStagePoint, updateZoom } from '../projection';
-import { near, PROJECTION, STAGE } from './stageFixtures';
+import { matchPoint, PROJECTION, STAGE } from './stageFixtures';
 
 const SEEDED = { seed: 4 };
 
-const between = (min: number, max: number) => fc.double({ min, max, noNaN: true });
-const anyPoint = fc.record({ x: between(-100, 100), y: between(-100, 100) });
-const anyStage = fc.record({ stageWidth: between(1, 200), stageDepth: between(1, 200) });
-const anyCanvas = fc.record({ width: between(100, 1400), height: between(100, 1400) });
-const anyZoom = fc.record({ x: between(-3000, 0), y: between(-3000, 0), scale: between(1, 8) });
+const createDoubleArbitrary = (min: number, max: number) => fc.double({ min, max, noNaN: true });
+const anyPoint = fc.record({ x: createDoubleArbitrary(-100, 100), y: createDoubleArbitrary(-100, 100) });
+const anyStage = fc.record({
+  stageWidth: createDoubleArbitrary(1, 200),
+  stageDepth: createDoubleArbitrary(1, 200),
+});
+const anyCanvas = fc.record({
+  width: createDoubleArbitrary(100, 1400),
+  height: createDoubleArbitrary(100, 1400),
+});
+const anyZoom = fc.record({
+  x: createDoubleArbitrary(-3000, 0),
+  y: createDoubleArbitrary(-3000, 0),
+  scale: createDoubleArbitrary(1, 8),
+});
 const anyProjection = fc
   .tuple(anyStage, anyCanvas, fc.boolean())
   .map(([stage, canvas, isPerformerView]) => fitStage(stage, canvas, { isPerformerView }));
@@ -20,7 +30,9 @@ test('a stage point survives the trip to the screen and back, under any zoom and
   fc.assert(
     fc.property(anyProjection, anyZoom, anyPoint, (fitted, zoom, point) => {
       const projection = applyZoom(fitted, zoom);
-      expect(toStagePoint(toScreenPoint(point, projection), projection)).toEqual(near(point.x, point.y));
+      expect(toStagePoint(toScreenPoint(point, projection), projection)).toEqual(
+        matchPoint(point.x, point.y),
+      );
     }),
     SEEDED,
   );
@@ -31,7 +43,7 @@ test('a zoomed projection agrees with transforming the fitted canvas', () => {
     fc.property(anyProjection, anyZoom, anyPoint, (fitted, zoom, point) => {
       const { x, y } = toScreenPoint(point, fitted);
       expect(toScreenPoint(point, applyZoom(fitted, zoom))).toEqual(
-        near(x * zoom.scale + zoom.x, y * zoom.scale + zoom.y),
+        matchPoint(x * zoom.scale + zoom.x, y * zoom.scale + zoom.y),
       );
     }),
     SEEDED,
@@ -53,7 +65,7 @@ test('performer’s view is the audience’s turned 180° about the centre of th
     fc.property(anyStage, anyCanvas, anyPoint, (stage, canvas, point) => {
       const { x, y } = toScreenPoint(point, fitStage(stage, canvas));
       const turned = toScreenPoint(point, fitStage(stage, canvas, { isPerformerView: true }));
-      expect(turned).toEqual(near(canvas.width - x, canvas.height - y));
+      expect(turned).toEqual(matchPoint(canvas.width - x, canvas.height - y));
     }),
     SEEDED,
   );
@@ -66,12 +78,18 @@ test('stage left is on the right of the screen, and upstage is above', () => {
 
 test('a pinch keeps the stage point between the fingers still', () => {
   fc.assert(
-    fc.property(anyProjection, between(0, 1), between(0, 1), between(1, 20), (fitted, left, top, factor) => {
-      const focus = { x: left * fitted.width, y: top * fitted.height };
-      const { x, y } = toStagePoint(focus, fitted);
-      const zoom = updateZoom(NO_ZOOM, fitted, focus, focus, factor);
-      expect(toStagePoint(focus, applyZoom(fitted, zoom))).toEqual(near(x, y));
-    }),
+    fc.property(
+      anyProjection,
+      createDoubleArbitrary(0, 1),
+      createDoubleArbitrary(0, 1),
+      createDoubleArbitrary(1, 20),
+      (fitted, left, top, factor) => {
+        const focus = { x: left * fitted.width, y: top * fitted.height };
+        const { x, y } = toStagePoint(focus, fitted);
+        const zoom = updateZoom(NO_ZOOM, fitted, focus, focus, factor);
+        expect(toStagePoint(focus, applyZoom(fitted, zoom))).toEqual(matchPoint(x, y));
+      },
+    ),
     SEEDED,
   );
 });
@@ -79,7 +97,7 @@ test('a pinch keeps the stage point between the fingers still', () => {
 test('zooming fully out fits the stage again', () => {
   fc.assert(
     fc.property(anyCanvas, anyZoom, anyPoint, (canvas, zoom, focus) => {
-      expect(updateZoom(zoom, canvas, focus, focus, 0)).toEqual({ ...near(0, 0), scale: 1 });
+      expect(updateZoom(zoom, canvas, focus, focus, 0)).toEqual({ ...matchPoint(0, 0), scale: 1 });
     }),
     SEEDED,
   );
@@ -87,8 +105,8 @@ test('zooming fully out fits the stage again', () => {
 
 test('a rotation is reversed by its negative', () => {
   fc.assert(
-    fc.property(anyPoint, between(-360, 360), (point, degrees) => {
-      expect(rotatePoint(rotatePoint(point, degrees), -degrees)).toEqual(near(point.x, point.y));
+    fc.property(anyPoint, createDoubleArbitrary(-360, 360), (point, degrees) => {
+      expect(rotatePoint(rotatePoint(point, degrees), -degrees)).toEqual(matchPoint(point.x, point.y));
     }),
     SEEDED,
   );

@@ -1,6 +1,6 @@
 import type { Placement, Stroke } from '../../entities';
 import { buildRoutes, getPose } from '../routes';
-import { createPlacement, createStroke, near, STAGE } from './stageFixtures';
+import { createPlacement, createStroke, matchPoint, STAGE } from './stageFixtures';
 
 const START = createPlacement('mara', -3, 2);
 const END = createPlacement('mara', 3, 2);
@@ -12,7 +12,7 @@ function buildRoute(from: Placement, to: Placement, strokes: Stroke[] = []) {
 }
 
 test('a performer with no path travels in a straight line', () => {
-  expect(getPose(buildRoute(START, END), 0.5)).toMatchObject(near(0, 2));
+  expect(getPose(buildRoute(START, END), 0.5)).toMatchObject(matchPoint(0, 2));
 });
 
 test('a performer follows their drawn path', () => {
@@ -24,7 +24,7 @@ test('a performer follows their drawn path', () => {
     ],
     { subjectId: 'mara' },
   );
-  expect(getPose(buildRoute(START, END, [stroke]), 0.5)).toMatchObject(near(0, 6));
+  expect(getPose(buildRoute(START, END, [stroke]), 0.5)).toMatchObject(matchPoint(0, 6));
 });
 
 test('a path that stops short still delivers the performer to their mark', () => {
@@ -36,7 +36,7 @@ test('a path that stops short still delivers the performer to their mark', () =>
     ],
     { subjectId: 'mara' },
   );
-  expect(getPose(buildRoute(START, END, [stroke]), 1)).toMatchObject(near(3, 2));
+  expect(getPose(buildRoute(START, END, [stroke]), 1)).toMatchObject(matchPoint(3, 2));
 });
 
 test('a path to the next chart is not used for this move', () => {

@@ -74,6 +74,6 @@ export function createStroke(path: [number, number][], fields: Partial<Stroke> =
   };
 }
 
-export function near(x: number, y: number) {
+export function matchPoint(x: number, y: number) {
   return { x: expect.closeTo(x, 5), y: expect.closeTo(y, 5) };
 }

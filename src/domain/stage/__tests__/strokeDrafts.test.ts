@@ -1,6 +1,6 @@
 import { LIMITS } from '../../limits';
 import { buildHitTargets } from '../hitTesting';
-import { findStrokeOwnerId, splitStrokePoints, tidyArrow } from '../strokeDrafts';
+import { findStrokeOwnerId, splitStrokePoints, normalizeArrowPath } from '../strokeDrafts';
 import { createPlacement, createStroke, PROJECTION, SCENE_STYLE, STAGE } from './stageFixtures';
 
 const TARGETS = buildHitTargets(
@@ -43,7 +43,7 @@ test('a stroke away from everyone has no owner', () => {
 
 test('a nearly straight arrow is straightened', () => {
   expect(
-    tidyArrow(
+    normalizeArrowPath(
       createStroke([
         [-4, 0],
         [-2, 0.1],
@@ -63,7 +63,7 @@ test('an arrow stops short of the marker that it points at', () => {
     [2.8, 2],
     [3, 2],
   ]);
-  expect(tidyArrow(points, TARGETS, PROJECTION).slice(-3)).toEqual([2, 2, 0.5]);
+  expect(normalizeArrowPath(points, TARGETS, PROJECTION).slice(-3)).toEqual([2, 2, 0.5]);
 });
 
 test('a stroke past the point limit continues from its last point as a second one', () => {

@@ -1,25 +1,25 @@
 import fc from 'fast-check';
 import { IDLE_TOUCH_STATE, reduceTouchInput, type TouchInput, type TouchOutput } from '../touchTracker';
 
-const finger = (id: number, x: number, time = 0): TouchInput => ({
+const pressFinger = (id: number, x: number, time = 0): TouchInput => ({
   type: 'down',
   id,
   point: { x, y: 0 },
   isPen: false,
   time,
 });
-const pen = (id: number, x: number, time = 0): TouchInput => ({
+const pressPen = (id: number, x: number, time = 0): TouchInput => ({
   type: 'down',
   id,
   point: { x, y: 0 },
   isPen: true,
   time,
 });
-const move = (id: number, x: number): TouchInput => ({ type: 'move', id, point: { x, y: 0 } });
-const lift = (id: number, time = 0): TouchInput => ({ type: 'up', id, time });
+const moveTouch = (id: number, x: number): TouchInput => ({ type: 'move', id, point: { x, y: 0 } });
+const liftTouch = (id: number, time = 0): TouchInput => ({ type: 'up', id, time });
 const PRESSURE: TouchInput = { type: 'pressure', pressure: 0.8 };
 
-function track(inputs: TouchInput[], acceptsFinger = true): TouchOutput[] {
+function trackInputs(inputs: TouchInput[], acceptsFinger = true): TouchOutput[] {
   let state = IDLE_TOUCH_STATE;
   return inputs.flatMap((input) => {
     const transition = reduceTouchInput(state, input, () => acceptsFinger);
@@ -29,39 +29,49 @@ function track(inputs: TouchInput[], acceptsFinger = true): TouchOutput[] {
 }
 
 /** For example "start 10": the type, and the x of a tool event. */
-function summarize(outputs: TouchOutput[]): string[] {
+function summarizeOutputs(outputs: TouchOutput[]): string[] {
   return outputs.map((output) => ('point' in output ? `${output.type} ${output.point.x}` : output.type));
 }
 
 test('a finger that the tool accepts drives it', () => {
-  expect(summarize(track([finger(0, 10), move(0, 50), lift(0)]))).toEqual(['start 10', 'move 50', 'end 50']);
+  expect(summarizeOutputs(trackInputs([pressFinger(0, 10), moveTouch(0, 50), liftTouch(0)]))).toEqual([
+    'start 10',
+    'move 50',
+    'end 50',
+  ]);
 });
 
 test('a finger that the tool declines pans', () => {
-  expect(track([finger(0, 10), move(0, 50), lift(0)], false)).toEqual([
+  expect(trackInputs([pressFinger(0, 10), moveTouch(0, 50), liftTouch(0)], false)).toEqual([
     { type: 'navigate', from: { x: 10, y: 0 }, to: { x: 50, y: 0 }, scaleFactor: 1 },
   ]);
 });
 
 test('a finger that trembles is a tap', () => {
-  expect(summarize(track([finger(0, 10), move(0, 12), lift(0)]))).toEqual(['start 10', 'end 10', 'tap 10']);
+  expect(summarizeOutputs(trackInputs([pressFinger(0, 10), moveTouch(0, 12), liftTouch(0)]))).toEqual([
+    'start 10',
+    'end 10',
+    'tap 10',
+  ]);
 });
 
 test('a second finger cancels the tool and pinches', () => {
-  expect(track([finger(0, 0), finger(1, 100), move(1, 200)]).slice(1)).toMatchObject([
+  expect(trackInputs([pressFinger(0, 0), pressFinger(1, 100), moveTouch(1, 200)]).slice(1)).toMatchObject([
     { type: 'cancel' },
     { type: 'navigate', from: { x: 50 }, to: { x: 100 }, scaleFactor: 2 },
   ]);
 });
 
 test('the finger that remains after a pinch does not draw', () => {
-  expect(summarize(track([finger(0, 0), finger(1, 100), lift(1), move(0, 50), lift(0)])).slice(2)).toEqual([
-    'navigate',
-  ]);
+  expect(
+    summarizeOutputs(
+      trackInputs([pressFinger(0, 0), pressFinger(1, 100), liftTouch(1), moveTouch(0, 50), liftTouch(0)]),
+    ).slice(2),
+  ).toEqual(['navigate']);
 });
 
 test('a pen drives the tool where a finger would pan, with its pressure', () => {
-  expect(track([pen(0, 10), PRESSURE, move(0, 50)], false).at(-1)).toMatchObject({
+  expect(trackInputs([pressPen(0, 10), PRESSURE, moveTouch(0, 50)], false).at(-1)).toMatchObject({
     type: 'move',
     isPen: true,
     pressure: 0.8,
@@ -69,37 +79,39 @@ test('a pen drives the tool where a finger would pan, with its pressure', () => 
 });
 
 test('a pen with no pressure sensor draws at medium pressure', () => {
-  expect(track([pen(0, 10), { type: 'pressure', pressure: NaN }, move(0, 50)]).at(-1)).toMatchObject({
+  expect(
+    trackInputs([pressPen(0, 10), { type: 'pressure', pressure: NaN }, moveTouch(0, 50)]).at(-1),
+  ).toMatchObject({
     pressure: 0.5,
   });
 });
 
 test('a palm that lands after the pen is ignored, even once the pen has lifted', () => {
   const inputs = [
-    pen(0, 10),
-    finger(1, 200),
-    move(1, 260),
-    move(0, 50),
-    lift(0),
+    pressPen(0, 10),
+    pressFinger(1, 200),
+    moveTouch(1, 260),
+    moveTouch(0, 50),
+    liftTouch(0),
     PRESSURE,
-    move(1, 300),
-    lift(1),
+    moveTouch(1, 300),
+    liftTouch(1),
   ];
-  expect(summarize(track(inputs))).toEqual(['start 10', 'move 50', 'end 50']);
+  expect(summarizeOutputs(trackInputs(inputs))).toEqual(['start 10', 'move 50', 'end 50']);
 });
 
 test('a palm that lands before the pen is undone when the pen reports pressure', () => {
   const inputs = [
-    finger(0, 200),
-    finger(1, 10),
-    move(0, 220),
+    pressFinger(0, 200),
+    pressFinger(1, 10),
+    moveTouch(0, 220),
     PRESSURE,
-    move(1, 50),
-    move(0, 260),
-    lift(1),
-    lift(0),
+    moveTouch(1, 50),
+    moveTouch(0, 260),
+    liftTouch(1),
+    liftTouch(0),
   ];
-  expect(summarize(track(inputs))).toEqual([
+  expect(summarizeOutputs(trackInputs(inputs))).toEqual([
     'start 200',
     'cancel 200',
     'navigate',
@@ -111,13 +123,27 @@ test('a palm that lands before the pen is undone when the pen reports pressure',
 });
 
 test('the pen draws again beside a palm that stays down', () => {
-  const inputs = [pen(0, 10), finger(1, 200), lift(0), finger(0, 70, 5000), PRESSURE, move(0, 90)];
-  expect(summarize(track(inputs)).slice(-2)).toEqual(['start 70', 'move 90']);
+  const inputs = [
+    pressPen(0, 10),
+    pressFinger(1, 200),
+    liftTouch(0),
+    pressFinger(0, 70, 5000),
+    PRESSURE,
+    moveTouch(0, 90),
+  ];
+  expect(summarizeOutputs(trackInputs(inputs)).slice(-2)).toEqual(['start 70', 'move 90']);
 });
 
 test('a hand that brushes the screen as the pen lifts is ignored', () => {
-  const inputs = [pen(0, 10), move(0, 50), lift(0, 1000), finger(0, 200, 1100), move(0, 260), lift(0)];
-  expect(summarize(track(inputs))).toEqual(['start 10', 'move 50', 'end 50']);
+  const inputs = [
+    pressPen(0, 10),
+    moveTouch(0, 50),
+    liftTouch(0, 1000),
+    pressFinger(0, 200, 1100),
+    moveTouch(0, 260),
+    liftTouch(0),
+  ];
+  expect(summarizeOutputs(trackInputs(inputs))).toEqual(['start 10', 'move 50', 'end 50']);
 });
 
 test('every start is closed exactly once, whatever the touches', () => {
@@ -125,14 +151,17 @@ test('every start is closed exactly once, whatever the touches', () => {
   const anyInput = fc.oneof(
     fc
       .tuple(id, fc.boolean(), fc.nat(2000))
-      .map(([pointerId, isPen, time]) => [lift(pointerId, time), (isPen ? pen : finger)(pointerId, 0, time)]),
-    fc.tuple(id, fc.nat(300)).map(([pointerId, x]) => [move(pointerId, x)]),
-    id.map((pointerId) => [lift(pointerId)]),
+      .map(([pointerId, isPen, time]) => [
+        liftTouch(pointerId, time),
+        (isPen ? pressPen : pressFinger)(pointerId, 0, time),
+      ]),
+    fc.tuple(id, fc.nat(300)).map(([pointerId, x]) => [moveTouch(pointerId, x)]),
+    id.map((pointerId) => [liftTouch(pointerId)]),
     fc.constant([PRESSURE]),
   );
   fc.assert(
     fc.property(fc.array(anyInput, { maxLength: 30 }), (inputs) => {
-      const types = track([...inputs.flat(), { type: 'cancel' }])
+      const types = trackInputs([...inputs.flat(), { type: 'cancel' }])
         .map(({ type }) => type)
         .filter((type) => ['start', 'move', 'end', 'cancel'].includes(type));
       expect(types.join('')).toMatch(/^(start(move)*(end|cancel))*$/);

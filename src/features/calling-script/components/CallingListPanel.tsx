@@ -20,12 +20,12 @@ export function CallingListPanel({ children }: { children: ReactNode }): ReactEl
   const { bottom } = useSafeAreaInsets();
   const [sizeIndex, setSizeIndex] = useState(INITIAL_SIZE_INDEX);
   const lastSizeIndex = HEIGHT_FRACTIONS.length - 1;
-  const resize = (step: number): void => setSizeIndex(clamp(sizeIndex + step, 0, lastSizeIndex));
+  const resizePanel = (step: number): void => setSizeIndex(clamp(sizeIndex + step, 0, lastSizeIndex));
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onEnd((event) => resize(-Math.sign(event.translationY || event.velocityY)));
+    .onEnd((event) => resizePanel(-Math.sign(event.translationY || event.velocityY)));
 
   return (
     <View style={styles.panel}>
@@ -45,14 +45,14 @@ export function CallingListPanel({ children }: { children: ReactNode }): ReactEl
             size={20}
             label={t('callingScript.list.collapse')}
             isDisabled={sizeIndex === 0}
-            onPress={() => resize(-1)}
+            onPress={() => resizePanel(-1)}
           />
           <IconButton
             icon="chevron-up"
             size={20}
             label={t('callingScript.list.expand')}
             isDisabled={sizeIndex === lastSizeIndex}
-            onPress={() => resize(1)}
+            onPress={() => resizePanel(1)}
           />
         </View>
       </GestureDetector>

@@ -68,7 +68,7 @@ export function CallingScript({ script, annotations, initialPosition }: CallingS
       script={script}
       pages={pages}
       isFiltered={cueTypes.length > 0}
-      currentPage={navigation.restingPage}
+      currentPage={navigation.settledPage}
       onShowLocation={navigation.goToSelection}
       onOpenChart={openChart}
     />

@@ -32,7 +32,7 @@ export function JumpSheet({
   const [error, setError] = useState<string | null>(null);
   const matches = findCuesByNumber(annotations.cues, number);
 
-  function submit(): void {
+  function submitNumber(): void {
     if (number.trim() === '') return;
     if (matches.length === 1) return onJump(matches[0]!);
     if (matches.length > 1) return setError(t('callingScript.jump.ambiguous'));
@@ -47,7 +47,11 @@ export function JumpSheet({
       title={t('callingScript.jump.open')}
       onClose={onClose}
       footer={
-        <Button label={t('callingScript.jump.submit')} isDisabled={number.trim() === ''} onPress={submit} />
+        <Button
+          label={t('callingScript.jump.submit')}
+          isDisabled={number.trim() === ''}
+          onPress={submitNumber}
+        />
       }
     >
       <TextField
@@ -65,7 +69,7 @@ export function JumpSheet({
           setNumber(text);
           setError(null);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitNumber}
       />
       {matches.length > 0 && (
         <View>

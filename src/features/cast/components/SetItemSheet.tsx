@@ -13,7 +13,7 @@ import { useSave } from '../../../shared/hooks/useSave';
 import { ImageStatusNotice } from '../../../shared/images/ImageStatusNotice';
 import { useImageImport } from '../../../shared/images/useImageImport';
 import { DeleteSubjectButton } from './DeleteSubjectButton';
-import { PictureField } from './PictureField';
+import { ImageField } from './ImageField';
 
 /** Metres, round in each unit: scenery is 2 × 1 m or 6 × 3 ft, and a prop 0.3 m or 1 ft square. */
 const DEFAULT_SIZES = {
@@ -90,7 +90,7 @@ export function SetItemSheet({
         <LengthField label={t('groundPlan.length.width')} input={width} />
         <LengthField label={t('groundPlan.length.depth')} input={depth} />
       </FieldPair>
-      <PictureField
+      <ImageField
         productionId={productionId}
         kind={kind}
         imageKey={imageKey}

@@ -17,7 +17,7 @@ const CANVAS = { width: 390, height: 420 };
 const PROJECTION = fitStage({ stageWidth: 10, stageDepth: 8 }, CANVAS);
 
 /** Opens a chart of 60 performers and 100 strokes. The first performer stands at (-4.5, 1). */
-async function openCrowdedChart() {
+async function openDenseChart() {
   const app = await openTestApp();
   const { store } = app.session;
   const productionId = await createProduction(store, { title: 'Spring Musical', venueNote: '', unit: 'm' });
@@ -84,7 +84,7 @@ test('a drag among 60 markers and 100 strokes renders no other marker and no str
     ChartMarker as unknown as { type: (props: { subject: { id: string } }) => unknown },
     'type',
   );
-  const { store, productionId, draggedId } = await openCrowdedChart();
+  const { store, productionId, draggedId } = await openDenseChart();
   expect(renderMarker.mock.calls.length).toBeGreaterThanOrEqual(60);
   renderMarker.mockClear();
   const buildStroke = jest.spyOn(strokeShapes, 'buildStrokePrimitives');

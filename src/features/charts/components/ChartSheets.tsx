@@ -45,7 +45,7 @@ export function ChartSheets({
   const canEdit = useCanEdit(productionId);
   if (!sheet) return null;
   const { chart } = sheet;
-  const close = (): void => onChange(null);
+  const closeSheet = (): void => onChange(null);
 
   function addChart(create: (store: LocalStore) => Promise<string>): void {
     void save(async (store) => onChartAdded(await create(store)));
@@ -53,7 +53,7 @@ export function ChartSheets({
 
   async function moveTo(target: NumberedChart): Promise<void> {
     if (!(await save((store) => moveChart(store, productionId, chart.id, target.id)))) return;
-    close();
+    closeSheet();
     showToast({ message: t('charts.menu.moved', { number: target.number }) });
   }
 
@@ -107,11 +107,11 @@ export function ChartSheets({
         <MenuSheet
           title={getChartCaption(t, chart)}
           items={canEdit ? editItems : [shareItem]}
-          onClose={close}
+          onClose={closeSheet}
         />
       );
     case 'details':
-      return <ChartDetailsSheet productionId={productionId} chart={chart} onClose={close} />;
+      return <ChartDetailsSheet productionId={productionId} chart={chart} onClose={closeSheet} />;
     case 'move':
       return (
         <ChartPickerSheet
@@ -119,10 +119,10 @@ export function ChartSheets({
           title={t('charts.menu.moveTitle')}
           selectedChartIds={[chart.id]}
           onPick={(target) => void moveTo(target)}
-          onClose={close}
+          onClose={closeSheet}
         />
       );
     case 'share':
-      return <ShareChartSheet productionId={productionId} chart={chart} onClose={close} />;
+      return <ShareChartSheet productionId={productionId} chart={chart} onClose={closeSheet} />;
   }
 }

@@ -6,7 +6,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
 import { BAR_MAX_FONT_SCALE } from '../../../shared/constants/theme';
 import { describeReadout } from '../../../shared/stage/describePosition';
-import { describeWhereabouts } from '../utils/describeWhereabouts';
+import { describeSubjectLocation } from '../utils/describeSubjectLocation';
 import { listOnstagePlacements } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useDragReadout } from '../hooks/useDragReadout';
@@ -26,7 +26,7 @@ function Readout({ editor, entry }: { editor: ChartEditor; entry: ChartSubject }
     if (dragReadout) return describeReadout(dragReadout, plan.unit);
     return editor.canEdit && !isOnstage(entry.placement)
       ? t('charts.selection.tapToPlace')
-      : describeWhereabouts(t, entry, plan);
+      : describeSubjectLocation(t, entry, plan);
   }
 
   return (

@@ -29,17 +29,17 @@ export function ShareChartSheet({ productionId, chart, onClose }: ShareChartShee
   const { files } = useSession();
   const production = useRow('production', productionId, productionId);
   const scoreLinks = useScoreLinks(productionId, { chartId: chart.id }) ?? [];
-  const pictureRef = useRef<View>(null);
+  const imageRef = useRef<View>(null);
   const [width, setWidth] = useState(0);
   const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
   const details = [production?.title, chart.sceneTitle, describeCounts(t, getChartCounts(chart, scoreLinks))];
 
-  async function sharePicture(): Promise<void> {
+  async function shareImage(): Promise<void> {
     setStatus('sharing');
     try {
       const fileName = `${t('charts.untitled', { number: chart.number })}.png`;
       const path = `${files.getCacheDirectory(productionId)}/${fileName}`;
-      await fileStorage.copyFromUri(await viewCapture.capturePng(pictureRef.current!), path);
+      await fileStorage.copyFromUri(await viewCapture.capturePng(imageRef.current!), path);
       await shareSheet.share({ uri: await fileStorage.getUri(path), fileName, mimeType: 'image/png' });
       setStatus('idle');
     } catch (error) {
@@ -57,13 +57,13 @@ export function ShareChartSheet({ productionId, chart, onClose }: ShareChartShee
           icon="share-outline"
           label={t('charts.share.action')}
           isBusy={status === 'sharing'}
-          onPress={sharePicture}
+          onPress={shareImage}
         />
       }
     >
       {status === 'failed' && <Notice icon="alert-circle" tone="danger" message={t('charts.share.failed')} />}
       <View
-        ref={pictureRef}
+        ref={imageRef}
         collapsable={false}
         style={styles.picture}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}

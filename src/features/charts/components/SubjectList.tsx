@@ -10,7 +10,7 @@ import { ChipRow } from '../../../shared/components/ChipRow';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
-import { describeWhereabouts } from '../utils/describeWhereabouts';
+import { describeSubjectLocation } from '../utils/describeSubjectLocation';
 import type { ChartSubject, Selection } from '../hooks/useSelection';
 import { SubjectAvatar } from './SubjectAvatar';
 
@@ -41,7 +41,7 @@ export const SubjectList = memo(function SubjectList({
         <View style={styles.texts}>
           <AppText numberOfLines={1}>{entry.subject.name}</AppText>
           <AppText variant="secondary" isTabular>
-            {describeWhereabouts(t, entry, plan)}
+            {describeSubjectLocation(t, entry, plan)}
           </AppText>
         </View>
         <Icon

@@ -44,15 +44,15 @@ function useNeighborPrefetch(productionId: string, chartWindow: ChartWindow | un
   const queryClient = useQueryClient();
   useEffect(() => {
     if (!chartWindow) return;
-    const prefetch = <Data>(query: LocalQuery<Data>): void =>
+    const prefetchQuery = <Data>(query: LocalQuery<Data>): void =>
       void queryClient.prefetchQuery(getLocalQueryOptions(store, query));
     for (const [nearest, second] of [chartWindow.nextCharts, chartWindow.previousCharts]) {
       if (!nearest) continue;
-      prefetch(getChartWindowQuery(productionId, nearest.id));
-      prefetch(getChartRowsQuery('placement', productionId, nearest.id));
-      prefetch(getChartRowsQuery('stroke', productionId, nearest.id));
-      prefetch(getChartLinksQuery(productionId, nearest.id));
-      prefetch(getChartRowsQuery('placement', productionId, second?.id ?? null));
+      prefetchQuery(getChartWindowQuery(productionId, nearest.id));
+      prefetchQuery(getChartRowsQuery('placement', productionId, nearest.id));
+      prefetchQuery(getChartRowsQuery('stroke', productionId, nearest.id));
+      prefetchQuery(getChartLinksQuery(productionId, nearest.id));
+      prefetchQuery(getChartRowsQuery('placement', productionId, second?.id ?? null));
     }
   }, [store, queryClient, productionId, chartWindow]);
 }

@@ -14,7 +14,7 @@ import { INK_COLOR } from '../../../domain/stage/palettes';
 import { buildAnglePatch, buildMovePatch, type Wing } from '../../../domain/stage/placementEdits';
 import { toStagePoint } from '../../../domain/stage/projection';
 import { isOnstage } from '../../../domain/stage/stageData';
-import { findStrokeOwnerId, splitStrokePoints, tidyArrow } from '../../../domain/stage/strokeDrafts';
+import { findStrokeOwnerId, splitStrokePoints, normalizeArrowPath } from '../../../domain/stage/strokeDrafts';
 import { useSession } from '../../../shared/hooks/useSession';
 import { getPresence } from '../utils/placementActions';
 import type { ChartEditor } from './useChartEditor';
@@ -51,7 +51,7 @@ export function useGestureHandlers(
   }
 
   /** Places the selected offstage subject, then selects the next who is not placed, so that a cast takes one tap each. */
-  function placeSelected(point: Point): void {
+  function placeSelectedSubject(point: Point): void {
     const entry = selection.selected[0]!;
     actions.placeAt(entry, snapPoint(toStagePoint(point, projection), context.snapNumberLine, projection));
     if (getPresence(entry) !== 'absent') return;
@@ -73,7 +73,7 @@ export function useGestureHandlers(
     // Someone can be placed right beside a performer, but a tap on the performer selects them.
     const isOnPerformer =
       target?.isPerformer && getDistance(getMarkerPoint(target, projection), point) <= target.halfWidth;
-    if (isPlacing && !isOnPerformer) return placeSelected(point);
+    if (isPlacing && !isOnPerformer) return placeSelectedSubject(point);
     if (target) selection.pick(target.subjectId);
     else if (!isMultiple) selection.clear();
   }
@@ -118,7 +118,7 @@ export function useGestureHandlers(
           authorId: userId,
         };
         const parts = splitStrokePoints(
-          kind === 'arrow' ? tidyArrow(gesture.points, targets, projection) : gesture.points,
+          kind === 'arrow' ? normalizeArrowPath(gesture.points, targets, projection) : gesture.points,
         );
         return edits.addStrokes(
           chartId,

@@ -21,13 +21,13 @@ export function ChartEditorScreen({ route, navigation }: ScreenProps<'ChartEdito
   const [mode, setMode] = useState<EditorMode>('move');
   const openChart = useCallback((id: string) => navigation.setParams({ chartId: id }), [navigation]);
 
-  const shownWindow = data?.chartWindow;
-  const shownChartId = shownWindow?.chart.id;
-  useLastChartSetting(productionId, shownChartId);
+  const displayedWindow = data?.chartWindow;
+  const displayedChartId = displayedWindow?.chart.id;
+  useLastChartSetting(productionId, displayedChartId);
 
   // When the open chart is deleted, here or by a collaborator, its neighbour takes over.
-  const neighborId = (shownWindow?.previousCharts[0] ?? shownWindow?.nextCharts[0])?.id;
-  const fallbackChartId = isMissing && shownChartId === chartId ? neighborId : undefined;
+  const neighborId = (displayedWindow?.previousCharts[0] ?? displayedWindow?.nextCharts[0])?.id;
+  const fallbackChartId = isMissing && displayedChartId === chartId ? neighborId : undefined;
   useEffect(() => {
     if (fallbackChartId) openChart(fallbackChartId);
   }, [fallbackChartId, openChart]);

@@ -55,28 +55,28 @@ export function createPlacementActions(
   const placements = listOnstagePlacements(selection.selected);
   const points = placements.map((placement) => clampToStage(placement, plan));
 
-  function patchEach(buildPatch: (placement: Placement, index: number) => PlacementPatch): void {
+  function patchPlacements(buildPatch: (placement: Placement, index: number) => PlacementPatch): void {
     void edits.patch(chartId, placements.map(buildPatch));
   }
 
   function moveTo(newPoints: Point[]): void {
-    patchEach(({ subjectId }, index) => buildMovePatch(subjectId, newPoints[index]!, plan));
+    patchPlacements(({ subjectId }, index) => buildMovePatch(subjectId, newPoints[index]!, plan));
   }
 
   return {
     arrange: (arrangement) => moveTo(arrangePoints(arrangement, points, plan)),
-    mirror: () => patchEach((placement) => buildMirrorPatch(placement, plan)),
+    mirror: () => patchPlacements((placement) => buildMirrorPatch(placement, plan)),
     nudge(direction) {
       const distance = plan.groundPlan.numberLine.spacing * NUDGE_DISTANCE;
       const offset = limitOffset(points, { x: direction.x * distance, y: direction.y * distance }, plan);
       moveTo(points.map(({ x, y }) => ({ x: x + offset.x, y: y + offset.y })));
     },
     turn: (stepCount) =>
-      patchEach((placement) =>
+      patchPlacements((placement) =>
         buildAnglePatch(placement, getAngle(placement) + stepCount * TURN_STEP_DEGREES),
       ),
     toggleAngle: () =>
-      patchEach((placement) =>
+      patchPlacements((placement) =>
         placements.some(hasAngle)
           ? { subjectId: placement.subjectId, facing: null, rotation: 0 }
           : buildAnglePatch(placement, 0),

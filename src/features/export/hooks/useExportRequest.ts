@@ -23,9 +23,13 @@ export function useExportRequest(
   const printedScript = options.content === 'script' ? script : null;
   const pdfInfo = usePdfInfo(printedScript?.path ?? null);
   const { pages, error: rangeError } = parsePageRange(rangeText, labelledPages);
-  const block = (blockingMessage?: string): RequestState => ({ request: null, rangeError, blockingMessage });
+  const buildBlockedState = (blockingMessage?: string): RequestState => ({
+    request: null,
+    rangeError,
+    blockingMessage,
+  });
 
-  if (!pages) return block(t('pdfExport.preview.invalidRange'));
+  if (!pages) return buildBlockedState(t('pdfExport.preview.invalidRange'));
   const request = {
     productionId,
     options,
@@ -37,9 +41,9 @@ export function useExportRequest(
 
   const { scriptFile, path } = printedScript;
   const { fileName } = scriptFile;
-  if (path === null) return block(t('pdfExport.script.waiting', { fileName }));
+  if (path === null) return buildBlockedState(t('pdfExport.script.waiting', { fileName }));
   if (!pdfInfo.data)
-    return block(pdfInfo.isError ? t('pdfExport.script.unreadable', { fileName }) : undefined);
+    return buildBlockedState(pdfInfo.isError ? t('pdfExport.script.unreadable', { fileName }) : undefined);
   return {
     request: { ...request, script: { scriptFile, path, pageSizes: pdfInfo.data.pageSizes } },
     rangeError,

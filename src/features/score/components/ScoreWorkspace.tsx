@@ -9,7 +9,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { useSettingWriter } from '../../../shared/hooks/useSetting';
 import { useBarInsertion } from '../hooks/useBarInsertion';
-import { PERFORMER_FILTER_KEY } from '../hooks/useShownRowKeys';
+import { PERFORMER_FILTER_KEY } from '../hooks/useVisibleRowKeys';
 import { useEditorState, useOpenScore } from '../state/scoreContext';
 import { scoreStyles as styles } from '../styles/scoreStyles';
 import { getScoreLayout } from '../utils/scoreLayout';

@@ -16,7 +16,7 @@ export interface ScrollAxis {
   firstIndex: number;
   mountedRange: IndexRange;
   /** What `mountedRange` was when the scroll last came to rest. */
-  restingRange: IndexRange;
+  settledRange: IndexRange;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   getOffset: () => number;
   scrollTo: (offset: number) => void;
@@ -33,7 +33,7 @@ export function useScrollAxis(
   const offsetRef = useRef(0);
   const restTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [firstIndex, setFirstIndex] = useState(0);
-  const [restingIndex, setRestingIndex] = useState(0);
+  const [settledIndex, setSettledIndex] = useState(0);
   useEffect(() => () => clearTimeout(restTimerRef.current), []);
 
   const maxOffset = Math.max(0, contentLength - viewportLength);
@@ -47,7 +47,7 @@ export function useScrollAxis(
       offsetRef.current = offset;
       clearTimeout(restTimerRef.current);
       setFirstIndex(Math.round(offset / itemLength));
-      setRestingIndex(Math.round(offset / itemLength));
+      setSettledIndex(Math.round(offset / itemLength));
     },
     [scrollViewRef, axis, itemLength, maxOffset],
   );
@@ -62,7 +62,7 @@ export function useScrollAxis(
     const index = Math.round(offsetRef.current / itemLength);
     if (index !== previousIndex) startTransition(() => setFirstIndex(index));
     clearTimeout(restTimerRef.current);
-    restTimerRef.current = setTimeout(() => startTransition(() => setRestingIndex(index)), REST_DELAY_MS);
+    restTimerRef.current = setTimeout(() => startTransition(() => setSettledIndex(index)), REST_DELAY_MS);
   }
 
   function getRange(index: number): IndexRange {
@@ -72,7 +72,7 @@ export function useScrollAxis(
   return {
     firstIndex,
     mountedRange: getRange(firstIndex),
-    restingRange: getRange(restingIndex),
+    settledRange: getRange(settledIndex),
     handleScroll,
     getOffset,
     scrollTo,

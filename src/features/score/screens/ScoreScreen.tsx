@@ -14,7 +14,7 @@ import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useScoreLinks } from '../../../shared/score/useScoreLinks';
 import { ScoreProvider } from '../components/ScoreProvider';
 import { ScoreWorkspace } from '../components/ScoreWorkspace';
-import { useShownRowKeys } from '../hooks/useShownRowKeys';
+import { useVisibleRowKeys } from '../hooks/useVisibleRowKeys';
 
 export function ScoreScreen({ route: { params }, navigation }: ScreenProps<'Score'>): ReactElement {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function ScoreScreen({ route: { params }, navigation }: ScreenProps<'Scor
     () => unsortedPerformers && sortPerformers(unsortedPerformers),
     [unsortedPerformers],
   );
-  const rowKeys = useShownRowKeys(productionId, performers);
+  const rowKeys = useVisibleRowKeys(productionId, performers);
 
   if (section && timeline && links && performers && rowKeys) {
     return (

@@ -29,7 +29,7 @@ export function ReplacementSummary({
   const { t } = useTranslation();
   const { scriptFile, movedCount, reviewCount, orphanCount, mismatchCause } = plan;
   const hasAnchors = movedCount + reviewCount + orphanCount > 0;
-  const isMostlyUnmatched = movedCount < reviewCount + orphanCount;
+  const isMajorityUnmatched = movedCount < reviewCount + orphanCount;
   return (
     <>
       <ScrollContent>
@@ -40,7 +40,7 @@ export function ReplacementSummary({
             details={t('scriptDrafts.summary.pageCount', { count: scriptFile.pageCount, previousPageCount })}
           />
         </Card>
-        {isMostlyUnmatched && (
+        {isMajorityUnmatched && (
           <Notice
             icon="warning"
             tone="warning"

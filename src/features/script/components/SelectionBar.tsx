@@ -28,7 +28,8 @@ export function SelectionBar({ path, selection, onChange, onOpenSheet }: Selecti
   const { t } = useTranslation();
   const isOneRow = useWindowDimensions().width >= CONTENT_MAX_WIDTH;
   const words = usePageWords(path, selection.page).data;
-  const extend = (edge: SelectionEdge): void => words && onChange(extendSelection(selection, words, edge));
+  const extendEdge = (edge: SelectionEdge): void =>
+    words && onChange(extendSelection(selection, words, edge));
   return (
     <BottomBar style={[styles.bar, isOneRow && styles.row]}>
       <View style={[styles.row, isOneRow && styles.half]}>
@@ -53,13 +54,13 @@ export function SelectionBar({ path, selection, onChange, onOpenSheet }: Selecti
           icon="play-skip-back-outline"
           size={18}
           label={t('script.selection.extendStart')}
-          onPress={() => extend('start')}
+          onPress={() => extendEdge('start')}
         />
         <IconButton
           icon="play-skip-forward-outline"
           size={18}
           label={t('script.selection.extendEnd')}
-          onPress={() => extend('end')}
+          onPress={() => extendEdge('end')}
         />
       </View>
       <View style={[styles.row, isOneRow && styles.half]}>

@@ -57,7 +57,7 @@ export function useCueQueue({ productionId, allCues, initialCueIds, showLocation
   const waitingCues = cueIds.flatMap((id) => (finishedIds.has(id) ? [] : (cuesById.get(id) ?? [])));
   const [currentCue = null, followingCue] = waitingCues;
 
-  function advance(step: QueueStep): void {
+  function appendStep(step: QueueStep): void {
     setSteps([...steps, step]);
     if (followingCue?.location) showLocation(followingCue.location);
   }
@@ -66,7 +66,7 @@ export function useCueQueue({ productionId, allCues, initialCueIds, showLocation
     if (!currentCue) return;
     const step = { cueId: currentCue.id, isPlaced: true };
     // The queue advances first, so that a quick second tap places the next cue.
-    advance(step);
+    appendStep(step);
     const isSaved = await save((store) =>
       writeQueue.enqueue(() => placeCue(store, productionId, step.cueId, target)),
     );
@@ -90,7 +90,7 @@ export function useCueQueue({ productionId, allCues, initialCueIds, showLocation
     placedCount,
     skippedCount: steps.length - placedCount,
     place,
-    skip: () => currentCue && advance({ cueId: currentCue.id, isPlaced: false }),
+    skip: () => currentCue && appendStep({ cueId: currentCue.id, isPlaced: false }),
     undo,
   };
   return { queue, startQueue, stopQueue };

@@ -16,7 +16,7 @@ function findAnchor(pages: string[], phrase: string, occurrenceIndex = 0): Ancho
   return { anchorId: 'anchor', page, rect, quoteText, needsReview: false };
 }
 
-async function relocate(location: AnchorLocation, oldPages: string[], newPages: string[]) {
+async function relocateAnchor(location: AnchorLocation, oldPages: string[], newPages: string[]) {
   const input = {
     locations: [location],
     oldPages: oldPages.map(layOutWords),
@@ -33,7 +33,7 @@ describe('an anchor whose words are found', () => {
     ['a change of case and punctuation', [LAMP, ROCKS.toUpperCase().replace(',', '!'), BELL]],
   ])('follows them across %s', async (_name, newPages) => {
     const oldPages = [LAMP, ROCKS, BELL];
-    expect(await relocate(findAnchor(oldPages, 'the matches'), oldPages, newPages)).toEqual(
+    expect(await relocateAnchor(findAnchor(oldPages, 'the matches'), oldPages, newPages)).toEqual(
       findAnchor(newPages, 'the matches'),
     );
   });
@@ -41,14 +41,14 @@ describe('an anchor whose words are found', () => {
   test('follows the right one of two equal lines', async () => {
     const oldPages = [[LAMP, YES, ROCKS, YES, BELL].join('\n')];
     const newPages = [[MAYOR, YES].join('\n'), ...oldPages];
-    expect(await relocate(findAnchor(oldPages, 'Yes', 1), oldPages, newPages)).toEqual(
+    expect(await relocateAnchor(findAnchor(oldPages, 'Yes', 1), oldPages, newPages)).toEqual(
       findAnchor(newPages, 'Yes', 2),
     );
   });
 
   test('covers both parts of a word that is now hyphenated', async () => {
     const newPages = [MAYOR.replace('municipal', 'muni-\ncipal')];
-    expect(await relocate(findAnchor([MAYOR], 'municipal'), [MAYOR], newPages)).toMatchObject({
+    expect(await relocateAnchor(findAnchor([MAYOR], 'municipal'), [MAYOR], newPages)).toMatchObject({
       quoteText: 'muni- cipal',
       needsReview: false,
     });
@@ -56,7 +56,7 @@ describe('an anchor whose words are found', () => {
 
   test('keeps its whole quote when a page break and a page number split it', async () => {
     const newPages = ['TOBIAS\nNobody has lit that lamp\n1', 'since the winter the ferry stopped.\n2'];
-    expect(await relocate(findAnchor([LAMP], 'lamp since'), [LAMP], newPages)).toEqual({
+    expect(await relocateAnchor(findAnchor([LAMP], 'lamp since'), [LAMP], newPages)).toEqual({
       ...findAnchor(newPages, 'lamp'),
       quoteText: 'lamp since',
     });
@@ -64,7 +64,10 @@ describe('an anchor whose words are found', () => {
 
   test('keeps a review mark that it already had', async () => {
     const location = { ...findAnchor([LAMP], 'ferry'), needsReview: true };
-    expect(await relocate(location, [LAMP], [MAYOR, LAMP])).toMatchObject({ page: 2, needsReview: true });
+    expect(await relocateAnchor(location, [LAMP], [MAYOR, LAMP])).toMatchObject({
+      page: 2,
+      needsReview: true,
+    });
   });
 });
 
@@ -72,7 +75,7 @@ describe('an anchor that needs review', () => {
   test('stays with the rest of its page when its words change, and keeps its quote', async () => {
     const oldPages = [`${LAMP}\n${ROCKS}`];
     const newPages = [MAYOR, `${LAMP}\n${ROCKS.replace('matches', 'lantern')}`];
-    expect(await relocate(findAnchor(oldPages, 'matches'), oldPages, newPages)).toEqual({
+    expect(await relocateAnchor(findAnchor(oldPages, 'matches'), oldPages, newPages)).toEqual({
       ...findAnchor(newPages, 'lantern'),
       quoteText: 'matches,',
       needsReview: true,
@@ -84,7 +87,9 @@ describe('an anchor that needs review', () => {
     async (occurrenceIndex) => {
       const oldPages = [[LAMP, YES, ROCKS, YES, BELL].join('\n')];
       const newPages = [[LAMP, YES, BELL].join('\n')];
-      expect(await relocate(findAnchor(oldPages, 'Yes', occurrenceIndex), oldPages, newPages)).toMatchObject({
+      expect(
+        await relocateAnchor(findAnchor(oldPages, 'Yes', occurrenceIndex), oldPages, newPages),
+      ).toMatchObject({
         needsReview: true,
       });
     },
@@ -92,7 +97,10 @@ describe('an anchor that needs review', () => {
 
   test('stays on its page number when the new draft has no text', async () => {
     const location = findAnchor([LAMP, ROCKS], 'rocks');
-    expect(await relocate(location, [LAMP, ROCKS], ['', ''])).toEqual({ ...location, needsReview: true });
+    expect(await relocateAnchor(location, [LAMP, ROCKS], ['', ''])).toEqual({
+      ...location,
+      needsReview: true,
+    });
   });
 
   test('stays on its page number when the old draft has no text', async () => {
@@ -103,12 +111,15 @@ describe('an anchor that needs review', () => {
       quoteText: '',
       needsReview: false,
     };
-    expect(await relocate(location, ['', ''], [LAMP, ROCKS])).toEqual({ ...location, needsReview: true });
+    expect(await relocateAnchor(location, ['', ''], [LAMP, ROCKS])).toEqual({
+      ...location,
+      needsReview: true,
+    });
   });
 });
 
 test('orphans an anchor whose words and page are both gone', async () => {
-  expect(await relocate(findAnchor([LAMP, BELL], 'bell'), [LAMP, BELL], [LAMP])).toBeNull();
+  expect(await relocateAnchor(findAnchor([LAMP, BELL], 'bell'), [LAMP, BELL], [LAMP])).toBeNull();
 });
 
 test('moves an anchor in the margin with the line beside it', async () => {
@@ -127,7 +138,7 @@ test('moves an anchor in the margin with the line beside it', async () => {
     0.07,
     0.015,
   ];
-  expect(await relocate(location, [LAMP], newPages)).toEqual({ ...location, page: 2, rect });
+  expect(await relocateAnchor(location, [LAMP], newPages)).toEqual({ ...location, page: 2, rect });
 });
 
 test('rejects once it is aborted', async () => {

@@ -43,9 +43,9 @@ export function GridBody({ viewport }: { viewport: GridViewport }): ReactElement
   const hasDrawn = useDeferredValue(true, false);
   const allRows = useMemo(() => buildGridRows(t, rowKeys, performers), [t, rowKeys, performers]);
   const drawnRows = useRowSlice(allRows, rows.mountedRange);
-  const touchableRows = useRowSlice(allRows, rows.restingRange);
+  const touchableRows = useRowSlice(allRows, rows.settledRange);
   const drawnCounts = getColumnCounts(columns.mountedRange);
-  const touchableCounts = getColumnCounts(columns.restingRange);
+  const touchableCounts = getColumnCounts(columns.settledRange);
   const readCounts = { start: drawnCounts.start - PREFETCH_COUNTS, end: drawnCounts.end + PREFETCH_COUNTS };
 
   return (

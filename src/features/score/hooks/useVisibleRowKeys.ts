@@ -7,7 +7,7 @@ import { useSetting } from '../../../shared/hooks/useSetting';
 export const PERFORMER_FILTER_KEY = 'scorePerformerIds';
 
 /** The lyrics row, then the rows of the performers to show. Returns undefined while it loads. */
-export function useShownRowKeys(
+export function useVisibleRowKeys(
   productionId: string,
   performers: Performer[] | undefined,
 ): string[] | undefined {

@@ -11,7 +11,7 @@ import { ImageSourceChips } from '../../../shared/images/ImageSourceChips';
 import type { ImageImport } from '../../../shared/images/useImageImport';
 import { SetItemThumbnail } from '../../../shared/stage/SetItemThumbnail';
 
-interface PictureFieldProps {
+interface ImageFieldProps {
   productionId: string;
   kind: SetItem['kind'];
   imageKey: string | null;
@@ -19,13 +19,13 @@ interface PictureFieldProps {
   onRemove: () => void;
 }
 
-export function PictureField({
+export function ImageField({
   productionId,
   kind,
   imageKey,
   imageImport,
   onRemove,
-}: PictureFieldProps): ReactElement {
+}: ImageFieldProps): ReactElement {
   const { t } = useTranslation();
   const { uri } = useStoredFile(productionId, imageKey);
   return (
