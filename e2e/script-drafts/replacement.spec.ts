@@ -85,6 +85,17 @@ test('an orphaned cue is placed on words found by search', async ({ production }
   await pollCueLocation(production, 'LQ 3').toMatchObject({ page: 2, quoteText: 'lost its rails.' });
 });
 
+test('an orphaned cue whose words are in the current draft is offered on them', async ({ production }) => {
+  const script = await seedScript(production);
+  await seedRewrite(production);
+  await script.addCue(2, 'thermos', 'LQ 1');
+  const device = await openDrafts(production);
+  await device.tapButton('1 mark orphaned');
+  await device.tapButton(/LQ 1/);
+  await device.tapButton('Place here');
+  await pollCueLocation(production, 'LQ 1').toMatchObject({ page: 3, needsReview: false });
+});
+
 test('names the cause of each rejected file, and keeps the script', async ({ production }) => {
   await seedScript(production);
   const device = await openDrafts(production);

@@ -20,6 +20,7 @@ import type { Highlight } from '../../../shared/script/PageHighlight';
 import { ScriptSearchSheet } from '../../../shared/script/ScriptSearchSheet';
 import { useScriptAnnotations } from '../../../shared/script/useScriptAnnotations';
 import { getAttachmentText, getOriginalQuote } from '../describeReviewItem';
+import { useSuggestedLocation } from '../hooks/useSuggestedLocation';
 import { styles } from '../styles/anchorReviewStyles';
 import { AnchorAttachments } from './AnchorAttachments';
 import { DraftPage } from './DraftPage';
@@ -56,15 +57,18 @@ export function AnchorComparison({
   onSkip,
 }: AnchorComparisonProps): ReactElement {
   const { t } = useTranslation();
-  const { location, source } = item;
+  const { source } = item;
+  const suggestion = useSuggestedLocation(productionId, item, currentFile, sourceFile);
+  const location = item.location ?? suggestion.data ?? null;
   const canEdit = useCanEdit(productionId);
   const { width, height } = useWindowDimensions();
   const isSideBySide = useIsTablet() || width > height;
   const isShort = height < MIN_HEIGHT_FOR_HINT;
-  const [view, setView] = useState({
+  const [chosenView, setChosenView] = useState<{ page: number; focusY: number } | null>(null);
+  const view = chosenView ?? {
     page: location?.page ?? Math.min(source?.location.page ?? 1, currentFile.pageCount),
     focusY: location ? getCenterY(location) : 0,
-  });
+  };
   const [selection, setSelection] = useState<PageSelection | null>(null);
   const [isSearching, setIsSearching] = useState(false);
   const { path } = useStoredFile(productionId, currentFile.fileKey);
@@ -74,7 +78,7 @@ export function AnchorComparison({
   const quote = getOriginalQuote(item);
 
   function showPage(page: number, focus: ScriptSelection | null = location): void {
-    setView({ page, focusY: focus?.page === page ? getCenterY(focus) : 0 });
+    setChosenView({ page, focusY: focus?.page === page ? getCenterY(focus) : 0 });
     setSelection(null);
   }
 
@@ -86,13 +90,12 @@ export function AnchorComparison({
     onPlace({ ...visibleLocation, quoteText });
   }
 
-  const confirmLabel = selection
-    ? location
-      ? 'moveHere'
-      : 'placeHere'
-    : visibleLocation
-      ? 'keepHere'
-      : 'selectWords';
+  function getConfirmKey(): 'selectWords' | 'placeHere' | 'moveHere' | 'keepHere' {
+    if (!selection && !visibleLocation) return 'selectWords';
+    if (!item.location) return 'placeHere';
+    return selection ? 'moveHere' : 'keepHere';
+  }
+
   return (
     <>
       <View style={styles.subject}>
@@ -156,6 +159,7 @@ export function AnchorComparison({
             productionId={productionId}
             scriptFile={currentFile}
             {...view}
+            isLoading={suggestion.isLoading && !chosenView}
             highlights={visibleLocation && !selection ? [createHighlight(visibleLocation, true)] : []}
             selection={selection}
             onSelect={canEdit ? setSelection : undefined}
@@ -179,7 +183,7 @@ export function AnchorComparison({
           )}
           {canEdit && (
             <Button
-              label={t(`scriptDrafts.review.${confirmLabel}`)}
+              label={t(`scriptDrafts.review.${getConfirmKey()}`)}
               isDisabled={!selection && !visibleLocation}
               onPress={confirmPlacement}
               style={styles.mainButton}

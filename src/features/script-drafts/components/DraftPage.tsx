@@ -24,6 +24,8 @@ interface DraftPageProps {
   page: number;
   /** The height to open at, as a fraction of the page. */
   focusY: number;
+  /** True while it is not yet known which page to show. */
+  isLoading?: boolean;
   highlights: Highlight[];
   selection?: PageSelection | null;
   onSelect?: SelectionListener;
@@ -35,6 +37,7 @@ export function DraftPage({
   scriptFile,
   page,
   focusY,
+  isLoading,
   ...pageProps
 }: DraftPageProps): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +56,7 @@ export function DraftPage({
       const action = { label: t('common.retry'), onPress: info.refetch };
       return <Notice icon="alert-circle" tone="danger" message={t('common.errorMessage')} action={action} />;
     }
-    if (path === null || !pageSize || bounds.isPending || paneSize.width === 0) {
+    if (isLoading || path === null || !pageSize || bounds.isPending || paneSize.width === 0) {
       return (
         <ActivityIndicator
           color={colors.textSecondary}

@@ -30,7 +30,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  subjectQuote: { flexShrink: 1 },
+  subjectQuote: { flex: 1 },
   panes: { flex: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.sm, columnGap: spacing.md },
   panesSideBySide: { flexDirection: 'row' },
   missingSource: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
