@@ -20,7 +20,9 @@ interface Fiber {
 export async function applyFontScale(page: Page, fontScale: number): Promise<() => Promise<void>> {
   const styleSheet = await page.evaluateHandle((scale) => {
     const rules: string[] = [];
-    for (const [index, element] of document.querySelectorAll('[dir=auto], input, textarea').entries()) {
+    for (const [index, element] of document
+      .querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')
+      .entries()) {
       const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber$'));
       const hostFiber = Reflect.get(element, fiberKey ?? '') as Fiber | undefined;
       let props: TextProps = {};

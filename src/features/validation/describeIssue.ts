@@ -90,7 +90,7 @@ export function describeIssue(
     case 'duplicateCueNumber':
       return {
         title: t('validation.issues.duplicate', { number: issue.cues[0]!.number, count: issue.cues.length }),
-        subtitle: issue.cues.map(describePage).join(' · '),
+        subtitle: [...new Set(issue.cues.map(describePage))].join(' · '),
       };
     case 'cueOutOfOrder':
       return {

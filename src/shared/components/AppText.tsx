@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, textStyles } from '../constants/theme';
+import { colors, MAX_FONT_SCALE, textStyles } from '../constants/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -21,7 +21,7 @@ export function AppText({
   const isMuted = variant === 'secondary' || variant === 'overline' || variant === 'caption';
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         textStyles[variant],

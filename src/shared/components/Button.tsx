@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radii, spacing, TOUCH_TARGET } from '../constants/theme';
+import { BAR_MAX_FONT_SCALE, colors, MAX_FONT_SCALE, radii, spacing, TOUCH_TARGET } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -46,7 +46,14 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={labelColor} />
       )}
-      <AppText variant="bodyStrong" color={labelColor} isCentered style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={labelColor}
+        isCentered
+        // A plain button shares its line with a title or a message.
+        maxFontSizeMultiplier={variant === 'plain' ? BAR_MAX_FONT_SCALE : MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

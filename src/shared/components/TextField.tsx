@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { countCodePoints, truncateText } from '../../domain/text';
-import { colors, fonts, radii, spacing } from '../constants/theme';
+import { colors, MAX_FONT_SCALE, fonts, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
@@ -66,7 +66,7 @@ export function TextField({
           selectionColor={colors.accent}
           keyboardAppearance="dark"
           disableFullscreenUI
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           value={value}
           onChangeText={(text) => onChangeText(truncateText(text, maxCodePoints ?? Infinity))}

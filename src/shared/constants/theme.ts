@@ -65,5 +65,8 @@ export const TABLET_MIN_WIDTH = 768;
 /** The widest that a column of rows or a form grows. */
 export const CONTENT_MAX_WIDTH = 680;
 
+/** The largest system text scale. */
+export const MAX_FONT_SCALE = 2;
+
 /** The largest system text scale in bars, whose height must leave room for the content. */
 export const BAR_MAX_FONT_SCALE = 1.3;

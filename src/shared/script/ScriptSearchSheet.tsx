@@ -11,7 +11,7 @@ import { Badge } from '../components/Badge';
 import { ListRow } from '../components/ListRow';
 import { Sheet } from '../components/Sheet';
 import { TextField } from '../components/TextField';
-import { colors, spacing } from '../constants/theme';
+import { BAR_MAX_FONT_SCALE, colors, spacing } from '../constants/theme';
 import { CueFlag } from './CueFlag';
 import { CUE_ROW_FLAG_WIDTH, CueRow } from './CueRow';
 import type { OpenScript } from './openScript';
@@ -94,7 +94,11 @@ export function ScriptSearchSheet({
         );
         return (
           <CueRow
-            flag={<AppText variant="secondary">{getName(result.selection.page)}</AppText>}
+            flag={
+              <AppText variant="secondary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+                {getName(result.selection.page)}
+              </AppText>
+            }
             title={title}
             onPress={onPress}
           />

@@ -8,7 +8,7 @@ import { FormError } from '../../../shared/components/FormError';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
-import { colors } from '../../../shared/constants/theme';
+import { BAR_MAX_FONT_SCALE, colors } from '../../../shared/constants/theme';
 import { EmailField, PasswordField } from '../../../shared/credentials/CredentialFields';
 import { validateCurrentPassword, validateEmail } from '../../../shared/credentials/validators';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
@@ -39,7 +39,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             accessibilityLabel=""
             style={styles.logo}
           />
-          <AppText role="heading" variant="largeTitle">
+          <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
             {t('common.appName')}
           </AppText>
           <AppText color={colors.textSecondary} isCentered>

@@ -41,7 +41,13 @@ export function ImportSummary({ plan, hasScript, ignoredColumnTitles }: ImportSu
               <AppText variant="title" color={textColor} isTabular maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
                 {count}
               </AppText>
-              <AppText variant="caption" color={colors.text} numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                variant="caption"
+                color={colors.text}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              >
                 {t(`summary.${name}`)}
               </AppText>
             </View>

@@ -6,7 +6,7 @@ import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
-import { colors, spacing, TOUCH_TARGET } from '../../../shared/constants/theme';
+import { BAR_MAX_FONT_SCALE, colors, spacing, TOUCH_TARGET } from '../../../shared/constants/theme';
 import { CueFlag } from '../../../shared/script/CueFlag';
 import { CUE_ROW_FLAG_WIDTH } from '../../../shared/script/CueRow';
 import type { CueQueue } from '../hooks/useCueQueue';
@@ -24,10 +24,14 @@ function Prompt({ leading, title, subtitle, action }: PromptProps): ReactElement
     <View style={[styles.row, styles.prompt]}>
       {leading}
       <View aria-live="polite" style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
           {title}
         </AppText>
-        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText variant="secondary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {action}
     </View>

@@ -10,7 +10,6 @@ import { useUndo } from '../../../shared/hooks/useUndo';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { PageScrubber } from '../../../shared/script/PageScrubber';
 import type { ScriptNavigation } from '../../../shared/script/useScriptNavigation';
-import { dismissToast } from '../../../shared/utils/toasts';
 
 interface ReadingBarProps {
   script: OpenScript;
@@ -39,10 +38,7 @@ export function ReadingBar({ script, navigation, canEdit, hasHint }: ReadingBarP
               size={22}
               label={t('common.undo')}
               isDisabled={!canUndo}
-              onPress={() => {
-                dismissToast();
-                undo();
-              }}
+              onPress={undo}
             />
             <IconButton
               icon="arrow-redo-outline"
