@@ -1,7 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { buildThumbnailPrimitives, createSceneStyle } from '../../domain/stage/chartScene';
+import { buildThumbnailPrimitives, createSceneStyle, type SceneStyle } from '../../domain/stage/chartScene';
 import { fitStage } from '../../domain/stage/projection';
+import type { StageData } from '../../domain/stage/stageData';
 import { useLocalQuery } from '../hooks/useLocalQuery';
 import { PlanLayer } from './PlanLayer';
 import { getChartRowsQuery, useStageData } from './stageQueries';
@@ -18,25 +19,32 @@ interface ChartThumbnailProps {
   highlightedSubjectId?: string;
 }
 
-/** Decorative: the control around it carries the chart's name. */
-export const ChartThumbnail = memo(function ChartThumbnail({
-  productionId,
-  chartId,
-  width,
-  highlightedSubjectId,
-}: ChartThumbnailProps): ReactElement {
-  const stage = useStageData(productionId);
+type SubjectDotsProps = Omit<ChartThumbnailProps, 'width'> & { stage: StageData; sceneStyle: SceneStyle };
+
+/** Reads the placements itself, so that their arrival does not render the plan again. */
+function SubjectDots({ productionId, chartId, highlightedSubjectId, stage, sceneStyle }: SubjectDotsProps): ReactElement {
   const placements = useLocalQuery(getChartRowsQuery('placement', productionId, chartId));
-  const size = { width, height: Math.round(width * THUMBNAIL_ASPECT_RATIO) };
-  if (!stage) return <View style={size} />;
-  const style = createSceneStyle(stage, fitStage(stage.plan, size, { detail: 'thumbnail' }), 'dark');
   return (
-    <View aria-hidden style={[styles.thumbnail, size]}>
-      <PlanLayer productionId={productionId} plan={stage.plan} projection={style.projection}>
-        <SvgPrimitives
-          primitives={buildThumbnailPrimitives(stage, placements ?? [], style, highlightedSubjectId)}
-        />
-      </PlanLayer>
+    <SvgPrimitives primitives={buildThumbnailPrimitives(stage, placements ?? [], sceneStyle, highlightedSubjectId)} />
+  );
+}
+
+/** Decorative: the control around it carries the chart's name. */
+export const ChartThumbnail = memo(function ChartThumbnail({ width, ...dotProps }: ChartThumbnailProps): ReactElement {
+  const { productionId } = dotProps;
+  const stage = useStageData(productionId);
+  const height = Math.round(width * THUMBNAIL_ASPECT_RATIO);
+  const sceneStyle = useMemo(
+    () => stage && createSceneStyle(stage, fitStage(stage.plan, { width, height }, { detail: 'thumbnail' }), 'dark'),
+    [stage, width, height],
+  );
+  return (
+    <View aria-hidden style={[styles.thumbnail, { width, height }]}>
+      {stage && sceneStyle && (
+        <PlanLayer productionId={productionId} plan={stage.plan} projection={sceneStyle.projection}>
+          <SubjectDots {...dotProps} stage={stage} sceneStyle={sceneStyle} />
+        </PlanLayer>
+      )}
     </View>
   );
 });

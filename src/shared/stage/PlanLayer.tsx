@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPalette } from '../../domain/stage/palettes';
@@ -29,7 +29,7 @@ export const PlanLayer = memo(function PlanLayer({
   children,
 }: PlanLayerProps): ReactElement {
   const { t } = useTranslation();
-  const scene = buildPlanScene(plan, projection, getPalette(plan, 'dark'), getStageLabels(t));
+  const scene = useMemo(() => buildPlanScene(plan, projection, getPalette(plan, 'dark'), getStageLabels(t)), [plan, projection, t]);
   const { x, y, width, height, color } = scene.floor;
   return (
     <>

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Path, Text } from 'react-native-svg';
 import type { Primitive } from '../../domain/stage/primitives';
 import { fonts } from '../constants/theme';
 
 /** Goes inside an `Svg`. */
-export function SvgPrimitives({ primitives }: { primitives: readonly Primitive[] }): ReactElement {
+export const SvgPrimitives = memo(function SvgPrimitives({ primitives }: { primitives: readonly Primitive[] }): ReactElement {
   return (
     <>
       {primitives.map((primitive, index) =>
@@ -36,4 +36,4 @@ export function SvgPrimitives({ primitives }: { primitives: readonly Primitive[]
       )}
     </>
   );
-}
+});
