@@ -7,6 +7,10 @@ import { UndoHistory } from './UndoHistory';
 const CONNECTION_PRAGMAS =
   'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000;';
 
+/** Long enough for a screen to render a result and ask for the next. */
+const READ_PAUSE_MS = 30;
+const MAX_READ_PAUSE_COUNT = 20;
+
 export interface SqlReader {
   query<Result>(sql: string, parameters: SqlValue[]): Promise<Result[]>;
 }
@@ -28,6 +32,7 @@ export class LocalStore implements SqlReader {
   readonly undoHistory = new UndoHistory();
   private readonly listeners = new Set<(changedTopics: ChangedTopics) => void>();
   private readonly queue = new SerialQueue();
+  private queryCount = 0;
 
   private constructor(
     private readonly connection: SqlConnection,
@@ -51,7 +56,23 @@ export class LocalStore implements SqlReader {
   }
 
   query<Result>(sql: string, parameters: SqlValue[]): Promise<Result[]> {
+    this.queryCount++;
     return this.queue.enqueue(() => this.connection.query<Result>(sql, parameters));
+  }
+
+  /**
+   * Runs one step of long work. If queries arrived meanwhile, it resolves only once they and their
+   * successors have run. A screen's queries follow one another, and each would otherwise wait for a step.
+   */
+  async runYieldingToReads<Result>(step: () => Promise<Result>): Promise<Result> {
+    let seenCount = this.queryCount;
+    const result = await step();
+    for (let index = 0; index < MAX_READ_PAUSE_COUNT && seenCount !== this.queryCount; index++) {
+      seenCount = this.queryCount;
+      await this.queue.waitUntilIdle();
+      await new Promise<void>((resolve) => setTimeout(resolve, READ_PAUSE_MS));
+    }
+    return result;
   }
 
   /** `work` must use its `transaction` argument: a call on the store would wait for `work` for ever. */

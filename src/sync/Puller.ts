@@ -55,7 +55,8 @@ export class Puller {
     const response = prefetchedResponse ?? (await this.fetchPage(query, signal));
     if (!prefetchedResponse) await updateClockOffset(store, response.serverTime);
     if (response.hasMore) await this.startPrefetch(buildNextQuery(states, response), signal);
-    const outcome = await storePulledPage(this.context, states, response);
+    const storePage = (): Promise<PullOutcome> => storePulledPage(this.context, states, response);
+    const outcome = await (response.hasMore ? store.runYieldingToReads(storePage) : storePage());
     // A prefetched page can predate a socket event that has since been handled, so it never ends a pull.
     return prefetchedResponse ? { ...outcome, hasMore: true } : outcome;
   }
