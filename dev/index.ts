@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '../src/App';
 import { createBrowserAdapters } from './browser/createBrowserAdapters';
+import { keepCoveredScreensLaidOut } from './browser/keepCoveredScreensLaidOut';
 import { DEV_PORTS } from './ports';
 
 // End-to-end tests start their services on free ports and pass the addresses in the query string.
@@ -13,4 +14,5 @@ const printServiceUrl =
 
 const adapters = createBrowserAdapters({ printServiceUrl });
 
+keepCoveredScreensLaidOut();
 registerRootComponent(() => createElement(App, { adapters, serverUrl }));
