@@ -26,7 +26,7 @@ export class PreviewDevice {
   }
 
   static async open(
-    browser: Browser,
+    browser: Pick<Browser, 'newContext'>,
     urls: PreviewStackUrls,
     viewport = VIEWPORTS.phone,
   ): Promise<PreviewDevice> {

@@ -22,20 +22,33 @@ interface ChartThumbnailProps {
 type SubjectDotsProps = Omit<ChartThumbnailProps, 'width'> & { stage: StageData; sceneStyle: SceneStyle };
 
 /** Reads the placements itself, so that their arrival does not render the plan again. */
-function SubjectDots({ productionId, chartId, highlightedSubjectId, stage, sceneStyle }: SubjectDotsProps): ReactElement {
+function SubjectDots({
+  productionId,
+  chartId,
+  highlightedSubjectId,
+  stage,
+  sceneStyle,
+}: SubjectDotsProps): ReactElement {
   const placements = useLocalQuery(getChartRowsQuery('placement', productionId, chartId));
   return (
-    <SvgPrimitives primitives={buildThumbnailPrimitives(stage, placements ?? [], sceneStyle, highlightedSubjectId)} />
+    <SvgPrimitives
+      primitives={buildThumbnailPrimitives(stage, placements ?? [], sceneStyle, highlightedSubjectId)}
+    />
   );
 }
 
 /** Decorative: the control around it carries the chart's name. */
-export const ChartThumbnail = memo(function ChartThumbnail({ width, ...dotProps }: ChartThumbnailProps): ReactElement {
+export const ChartThumbnail = memo(function ChartThumbnail({
+  width,
+  ...dotProps
+}: ChartThumbnailProps): ReactElement {
   const { productionId } = dotProps;
   const stage = useStageData(productionId);
   const height = Math.round(width * THUMBNAIL_ASPECT_RATIO);
   const sceneStyle = useMemo(
-    () => stage && createSceneStyle(stage, fitStage(stage.plan, { width, height }, { detail: 'thumbnail' }), 'dark'),
+    () =>
+      stage &&
+      createSceneStyle(stage, fitStage(stage.plan, { width, height }, { detail: 'thumbnail' }), 'dark'),
     [stage, width, height],
   );
   return (

@@ -29,7 +29,10 @@ export const PlanLayer = memo(function PlanLayer({
   children,
 }: PlanLayerProps): ReactElement {
   const { t } = useTranslation();
-  const scene = useMemo(() => buildPlanScene(plan, projection, getPalette(plan, 'dark'), getStageLabels(t)), [plan, projection, t]);
+  const scene = useMemo(
+    () => buildPlanScene(plan, projection, getPalette(plan, 'dark'), getStageLabels(t)),
+    [plan, projection, t],
+  );
   const { x, y, width, height, color } = scene.floor;
   return (
     <>

@@ -4,7 +4,11 @@ import type { Primitive } from '../../domain/stage/primitives';
 import { fonts } from '../constants/theme';
 
 /** Goes inside an `Svg`. */
-export const SvgPrimitives = memo(function SvgPrimitives({ primitives }: { primitives: readonly Primitive[] }): ReactElement {
+export const SvgPrimitives = memo(function SvgPrimitives({
+  primitives,
+}: {
+  primitives: readonly Primitive[];
+}): ReactElement {
   return (
     <>
       {primitives.map((primitive, index) =>
