@@ -96,7 +96,12 @@ export function ChartCanvas({
           <SvgLayer size={projection}>
             <SvgPrimitives primitives={outlines} />
           </SvgLayer>
-          <StrokeLayer strokes={strokes} hiddenStrokeIds={handlers.erasedStrokeIds} sceneStyle={sceneStyle} />
+          <StrokeLayer
+            key={context.chartId}
+            strokes={strokes}
+            hiddenStrokeIds={handlers.erasedStrokeIds}
+            sceneStyle={sceneStyle}
+          />
           <GestureOverlay
             gesture={gesture}
             projection={projection}
