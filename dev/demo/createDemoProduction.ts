@@ -1,7 +1,7 @@
 import { commitAction } from '../../src/database/commitAction';
 import { createProduction } from '../../src/database/repositories/productions';
 import type { Session } from '../../src/sync/Session';
-import { importFileBytes } from '../stack/HeadlessAccount';
+import { importFileBytes } from '../testing/importFileBytes';
 import { buildDemoChanges } from './buildDemoChanges';
 import { typesetDemoScript } from './demoScript';
 

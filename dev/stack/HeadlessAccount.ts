@@ -3,27 +3,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { CollaboratorRole } from '../../src/api/types';
 import type { LocalStore } from '../../src/database/LocalStore';
-import { createId } from '../../src/domain/ids';
 import type { Session } from '../../src/sync/Session';
 import { SessionManager } from '../../src/sync/SessionManager';
 import { createNodeAdapters } from '../node/createNodeAdapters';
-import { waitForMailedCode } from './mailbox';
+import { addMember, signUpAndConfirm } from '../testing/testAccounts';
 
 export interface Login {
   displayName: string;
   email: string;
   password: string;
-}
-
-/** Stores `bytes` as a file of the production, and returns its key. It uploads once a row refers to it. */
-export async function importFileBytes(
-  { files }: Session,
-  productionId: string,
-  bytes: Uint8Array | string,
-): Promise<string> {
-  const sourcePath = `cache/${createId()}`;
-  await files.storage.write(sourcePath, bytes);
-  return files.importFile({ productionId, sourcePath });
 }
 
 /** A new account on a device with no screen, which runs the app's own storage and sync code in Node. */
@@ -46,8 +34,7 @@ export class HeadlessAccount {
   ): Promise<HeadlessAccount> {
     const directory = await mkdtemp(join(tmpdir(), 'spikebook-device-'));
     const sessionManager = new SessionManager({ adapters: createNodeAdapters(directory), serverUrl });
-    const session = await sessionManager.signUp(login);
-    await sessionManager.confirmEmail(await waitForMailedCode(mailboxUrl, login.email, /^Confirm/));
+    const session = await signUpAndConfirm(sessionManager, mailboxUrl, login);
     return new HeadlessAccount(login, sessionManager, session, directory);
   }
 
@@ -60,11 +47,7 @@ export class HeadlessAccount {
   /** Invites `member`, who accepts and pulls the production. */
   async addMember(productionId: string, member: HeadlessAccount, role: CollaboratorRole): Promise<void> {
     await this.sync();
-    const { members } = await this.session.api.inviteMember(productionId, {
-      email: member.login.email,
-      role,
-    });
-    await member.session.api.acceptInvitation(members.find(({ email }) => email === member.login.email)!.id);
+    await addMember(this.session, member.sessionManager, productionId, role);
     await member.sync();
   }
 

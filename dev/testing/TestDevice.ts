@@ -4,12 +4,12 @@ import { join } from 'node:path';
 import { commitAction } from '../../src/database/commitAction';
 import type { LocalStore } from '../../src/database/LocalStore';
 import type { RowChange } from '../../src/domain/entities';
-import { createId } from '../../src/domain/ids';
 import type { Session } from '../../src/sync/Session';
 import { SessionManager } from '../../src/sync/SessionManager';
 import type { SyncNotice } from '../../src/sync/types';
 import { createNodeAdapters, type NodeAdapters } from '../node/createNodeAdapters';
 import { CrashableProcess } from './CrashableProcess';
+import { importFileBytes } from './importFileBytes';
 
 /** The app's storage and sync code on a temporary directory. Its sync engine runs only when told to. */
 export class TestDevice {
@@ -49,10 +49,8 @@ export class TestDevice {
   }
 
   /** Returns the file key. */
-  async importFile(productionId: string, content: Uint8Array | string): Promise<string> {
-    const sourcePath = `cache/${createId()}`;
-    await this.adapters.fileStorage.write(sourcePath, content);
-    return this.session.files.importFile({ productionId, sourcePath });
+  importFile(productionId: string, content: Uint8Array | string): Promise<string> {
+    return importFileBytes(this.session, productionId, content);
   }
 
   syncRows(): Promise<void> {

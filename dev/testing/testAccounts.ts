@@ -12,11 +12,20 @@ export interface TestAccount {
 /** Server settings for a run that signs up many users from one address. */
 export const MANY_ACCOUNTS_SETTINGS = { BCRYPT_COST: '4', RATE_LIMIT_PER_IP: '1000000' };
 
+export async function signUpAndConfirm(
+  manager: SessionManager,
+  mailboxUrl: string,
+  login: TestAccount & { displayName: string },
+): Promise<Session> {
+  const session = await manager.signUp(login);
+  await manager.confirmEmail(await waitForMailedCode(mailboxUrl, login.email, /^Confirm/));
+  return session;
+}
+
 /** Signs `manager` in to a new account whose address is confirmed. */
 export async function signUpTestAccount(manager: SessionManager, mailboxUrl: string): Promise<TestAccount> {
   const account = { email: `${createId()}@spikebook.test`, password: createId() };
-  await manager.signUp({ ...account, displayName: 'Test User' });
-  await manager.confirmEmail(await waitForMailedCode(mailboxUrl, account.email, /confirm/i));
+  await signUpAndConfirm(manager, mailboxUrl, { ...account, displayName: 'Test User' });
   return account;
 }
 

@@ -1,6 +1,7 @@
 import { createPerformers } from '../../src/database/repositories/subjects';
-import { dragFinger, expectMarkerAt, getCenter, toPagePoint } from '../charts/chartFixtures';
+import { expectMarkerAt, getCenter, toPagePoint } from '../charts/chartFixtures';
 import { expect, test } from '../support/fixtures';
+import { dragFinger } from '../support/stageInput';
 
 test('a new chart starts with the last positions, and moving in it leaves the first unchanged', async ({
   production,

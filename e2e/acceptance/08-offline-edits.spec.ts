@@ -1,5 +1,6 @@
-import { dragFinger, expectMarkerAt, openChart, seedChart, toPagePoint } from '../charts/chartFixtures';
+import { expectMarkerAt, openChart, seedChart, toPagePoint } from '../charts/chartFixtures';
 import { expect, test } from '../support/fixtures';
+import { dragFinger } from '../support/stageInput';
 
 const FORTY_POSITIONS = Object.fromEntries(
   Array.from({ length: 40 }, (_, index) => [

@@ -1,5 +1,6 @@
-import { dragFinger, expectMarkerAt, getCanvas, seedChart, toPagePoint } from '../charts/chartFixtures';
+import { expectMarkerAt, getCanvas, seedChart, toPagePoint } from '../charts/chartFixtures';
 import { test } from '../support/fixtures';
+import { dragFinger } from '../support/stageInput';
 
 test('the owner sees the move of an editor whom they invited', async ({
   production,

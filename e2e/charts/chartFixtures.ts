@@ -6,7 +6,6 @@ import { createPerformers } from '../../src/database/repositories/subjects';
 import { PERFORMER_COLORS } from '../../src/domain/cast/performerColors';
 import type { Point } from '../../src/domain/stage/geometry';
 import { fitStage, toScreenPoint, toStagePoint, type Projection } from '../../src/domain/stage/projection';
-import { Finger } from '../support/Finger';
 import type { TestProduction } from '../support/fixtures';
 
 const STAGE = { stageWidth: 10, stageDepth: 8 };
@@ -93,22 +92,9 @@ export async function tapStage(page: Page, x: number, y: number): Promise<void> 
   await page.touchscreen.tap(point.x, point.y);
 }
 
-/** Comes to rest before lifting, because Chromium drops the first tap after a fling. */
-export async function dragFinger(page: Page, from: Point, to: Point): Promise<void> {
-  const finger = await Finger.attach(page);
-  await finger.press(from);
-  await finger.moveTo({ x: to.x, y: to.y + 1 });
-  await finger.moveTo(to);
-  await finger.lift();
-}
-
 /** Asserts where the marker is drawn, to 5 cm. */
 export async function expectMarkerAt(page: Page, name: string, x: number, y: number): Promise<void> {
   await expect
     .poll(() => readStagePoint(getMarker(page, name), getCanvas(page)), { message: name })
     .toEqual({ x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) });
-}
-
-export async function chooseTool(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).tap();
 }

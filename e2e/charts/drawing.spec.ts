@@ -3,9 +3,8 @@ import { listRows } from '../../src/database/visibleRows';
 import type { Stroke } from '../../src/domain/entities';
 import { Finger } from '../support/Finger';
 import { expect, test, type TestProduction } from '../support/fixtures';
+import { chooseTool, dragFinger } from '../support/stageInput';
 import {
-  chooseTool,
-  dragFinger,
   expectMarkerAt,
   getCenter,
   getMarker,

@@ -6,9 +6,8 @@ import { listRows } from '../../src/database/visibleRows';
 import { createId } from '../../src/domain/ids';
 import { Finger } from '../support/Finger';
 import { expect, test } from '../support/fixtures';
+import { chooseTool, dragFinger } from '../support/stageInput';
 import {
-  chooseTool,
-  dragFinger,
   expectMarkerAt,
   getCenter,
   getMarker,

@@ -1,4 +1,4 @@
-import { importFileBytes } from '../../dev/stack/HeadlessAccount';
+import { importFileBytes } from '../../dev/testing/importFileBytes';
 import { insertChart, updateChart } from '../../src/database/repositories/charts';
 import { setBackdrop } from '../../src/database/repositories/groundPlan';
 import { updateSetItem } from '../../src/database/repositories/subjects';
@@ -7,10 +7,9 @@ import { createId } from '../../src/domain/ids';
 import { checkScreen } from '../support/checkScreen';
 import { Finger } from '../support/Finger';
 import { expect, test } from '../support/fixtures';
+import { chooseTool, dragFinger } from '../support/stageInput';
 import { createPlanPng } from '../support/testImages';
 import {
-  chooseTool,
-  dragFinger,
   getCanvas,
   getCenter,
   getMarker,

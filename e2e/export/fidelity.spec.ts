@@ -1,15 +1,16 @@
 import { writeFile } from 'node:fs/promises';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
-import { importFileBytes } from '../../dev/stack/HeadlessAccount';
 import { BookSeeder } from '../../dev/testing/BookSeeder';
+import { importFileBytes } from '../../dev/testing/importFileBytes';
 import { setBackdrop } from '../../src/database/repositories/groundPlan';
 import { createStrokes } from '../../src/database/repositories/strokes';
 import { createId } from '../../src/domain/ids';
-import { dragFinger, expectMarkerAt, getCenter, getMarker, toPagePoint } from '../charts/chartFixtures';
+import { expectMarkerAt, getCenter, getMarker, toPagePoint } from '../charts/chartFixtures';
 import { getMissingInkFraction, getScriptPageBox, readInk } from '../support/comparePages';
 import { exportPdf, receivePdf } from '../support/exportPdf';
 import { expect, test } from '../support/fixtures';
 import { findSheetNumbers, findText, readGraphics, type PrintedSheet } from '../support/readPdf';
+import { dragFinger } from '../support/stageInput';
 import { createPlanPng } from '../support/testImages';
 import { addEmptyCharts, BACKDROP_TRANSFORM, waitForPreview } from './exportFixtures';
 

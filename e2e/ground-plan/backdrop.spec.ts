@@ -1,8 +1,9 @@
 import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
 import type { BackdropTransform } from '../../src/domain/entities';
 import { expect, test, type TestProduction } from '../support/fixtures';
+import { dragFinger } from '../support/stageInput';
 import { createDrawingSetPdf, createPlanPng, type TestFile } from '../support/testImages';
-import { dragFinger, fetchPlan, getBackdrop, getBackdropPoint } from './planCanvas';
+import { fetchPlan, getBackdrop, getBackdropPoint } from './planCanvas';
 
 async function importBackdrop(production: TestProduction, file: TestFile): Promise<PreviewDevice> {
   const device = await production.open('Ground plan');

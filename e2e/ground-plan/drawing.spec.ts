@@ -1,6 +1,7 @@
 import { createPlanShape } from '../../src/database/repositories/groundPlan';
 import { expect, test, type TestProduction } from '../support/fixtures';
-import { chooseTool, dragOnStage, fetchPlan, getCanvas, tapOnStage } from './planCanvas';
+import { chooseTool } from '../support/stageInput';
+import { dragOnStage, fetchPlan, getCanvas, tapOnStage } from './planCanvas';
 
 function seedBox({ store, id }: TestProduction): Promise<string> {
   return createPlanShape(store, id, { type: 'rectangle', points: [-3, 2, 1, 5], text: '' });

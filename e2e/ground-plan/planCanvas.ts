@@ -3,8 +3,8 @@ import { readStageData } from '../../src/database/repositories/stageData';
 import type { Point } from '../../src/domain/stage/geometry';
 import { fitStage, toScreenPoint } from '../../src/domain/stage/projection';
 import type { StagePlan } from '../../src/domain/stage/stageData';
-import { Finger } from '../support/Finger';
 import type { TestProduction } from '../support/fixtures';
+import { dragFinger } from '../support/stageInput';
 
 const DEFAULT_STAGE = { stageWidth: 10, stageDepth: 8 };
 
@@ -14,10 +14,6 @@ export function getCanvas(page: Page): Locator {
 
 export function getBackdrop(page: Page): Locator {
   return getCanvas(page).locator('img').last();
-}
-
-export function chooseTool(page: Page, name: string): Promise<void> {
-  return page.getByRole('radio', { name, exact: true }).tap();
 }
 
 /** Converts metres on the default stage to page coordinates, with no zoom and outside the Backdrop tool. */
@@ -31,11 +27,6 @@ async function toPagePoint(page: Page, stagePoint: Point): Promise<Point> {
 export async function getBackdropPoint(page: Page, xFraction: number, yFraction: number): Promise<Point> {
   const box = (await getBackdrop(page).boundingBox())!;
   return { x: box.x + box.width * xFraction, y: box.y + box.height * yFraction };
-}
-
-export async function dragFinger(page: Page, from: Point, to: Point): Promise<void> {
-  const finger = await Finger.attach(page);
-  await finger.drag(from, to);
 }
 
 export async function dragOnStage(page: Page, from: Point, to: Point): Promise<void> {

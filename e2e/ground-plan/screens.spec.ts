@@ -2,8 +2,9 @@ import { setBackdrop, updateStage } from '../../src/database/repositories/ground
 import { createId } from '../../src/domain/ids';
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
+import { chooseTool } from '../support/stageInput';
 import { createDrawingSetPdf, createPlanPng } from '../support/testImages';
-import { chooseTool, getBackdrop, getBackdropPoint } from './planCanvas';
+import { getBackdrop, getBackdropPoint } from './planCanvas';
 
 test('an empty plan and its forms', async ({ production }) => {
   const device = await production.open('Ground plan');

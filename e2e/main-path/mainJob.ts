@@ -1,10 +1,11 @@
 import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
-import { dragFinger, expectMarkerAt, getCanvas, getCenter, toPagePoint } from '../charts/chartFixtures';
+import { expectMarkerAt, getCanvas, getCenter, toPagePoint } from '../charts/chartFixtures';
 import { getBackdrop } from '../ground-plan/planCanvas';
 import { findPhraseCenter } from '../samples/findPhraseCenter';
 import { getFlag, getPageImage, goToPage, waitUntilSheetCloses } from '../script/scriptFixtures';
 import { exportPdf, type SharedPdf } from '../support/exportPdf';
 import { createLogin, expect, test } from '../support/fixtures';
+import { dragFinger } from '../support/stageInput';
 
 const TITLE = 'Spring Musical';
 const CUE_PAGE = 3;

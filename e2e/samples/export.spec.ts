@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { importFileBytes } from '../../dev/stack/HeadlessAccount';
 import { BookSeeder } from '../../dev/testing/BookSeeder';
+import { importFileBytes } from '../../dev/testing/importFileBytes';
 import type { PageRect } from '../../src/domain/anchors/anchorLocations';
 import { getMissingInkFraction, getScriptPageBox, readInk } from '../support/comparePages';
 import { expect, test } from '../support/fixtures';

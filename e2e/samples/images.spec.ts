@@ -1,8 +1,9 @@
 import { extname } from 'node:path';
 import { imageDimensionsFromData } from 'image-dimensions';
 import { LIMITS } from '../../src/domain/limits';
-import { chooseTool, fetchPlan, getBackdrop, getCanvas } from '../ground-plan/planCanvas';
+import { fetchPlan, getBackdrop, getCanvas } from '../ground-plan/planCanvas';
 import { expect, test, type TestProduction } from '../support/fixtures';
+import { chooseTool } from '../support/stageInput';
 import { listSamples, type Sample } from './manifest';
 
 const samples = listSamples(/^images\//);

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { typesetScript, type TypesetScript } from '../../dev/demo/typesetScript';
-import { importFileBytes } from '../../dev/stack/HeadlessAccount';
 import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
+import { importFileBytes } from '../../dev/testing/importFileBytes';
 import { createNote } from '../../src/database/repositories/notes';
 import { readScriptAnnotations } from '../../src/database/repositories/scriptAnnotations';
 import { addScriptFile, listDrafts } from '../../src/database/repositories/scriptFiles';

@@ -1,8 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { typesetDemoScript } from '../../dev/demo/demoScript';
 import type { TypesetScript } from '../../dev/demo/typesetScript';
-import { importFileBytes } from '../../dev/stack/HeadlessAccount';
 import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
+import { importFileBytes } from '../../dev/testing/importFileBytes';
 import { commitScriptAction, type AnchorTarget } from '../../src/database/repositories/anchors';
 import { createCue, type CueDetails } from '../../src/database/repositories/cues';
 import { readScriptAnnotations } from '../../src/database/repositories/scriptAnnotations';
@@ -10,7 +10,7 @@ import { addScriptFile } from '../../src/database/repositories/scriptFiles';
 import type { PageRect } from '../../src/domain/anchors/anchorLocations';
 import type { ScriptAnnotations } from '../../src/domain/cues/scriptAnnotations';
 import { createId } from '../../src/domain/ids';
-import type { ScreenPoint } from '../support/Finger';
+import type { Point } from '../../src/domain/stage/geometry';
 import { expect, type TestProduction } from '../support/fixtures';
 
 const BLANK_DETAILS = { type: 'light', text: '', standbyText: '', isAutoFollow: false } as const;
@@ -106,7 +106,7 @@ export async function findPhrasePoint(
   script: TypesetScript,
   pageNumber: number,
   phrase: string,
-): Promise<ScreenPoint> {
+): Promise<Point> {
   const [left, top, width, height] = script.findPhrase(pageNumber, phrase).rect as PageRect;
   const box = (await getPageImage(page, pageNumber).boundingBox())!;
   return { x: box.x + (left + width / 2) * box.width, y: box.y + (top + height / 2) * box.height };

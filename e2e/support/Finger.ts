@@ -1,19 +1,11 @@
 import type { CDPSession, Page } from '@playwright/test';
-
-export interface ScreenPoint {
-  x: number;
-  y: number;
-}
+import { interpolatePoint, type Point } from '../../src/domain/stage/geometry';
 
 const MOVE_STEP_COUNT = 8;
 
-function interpolate(from: ScreenPoint, to: ScreenPoint, fraction: number): ScreenPoint {
-  return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
-}
-
 /** Real touch events, which scroll the page as a finger does. */
 export class Finger {
-  private points: ScreenPoint[] = [];
+  private points: Point[] = [];
 
   private constructor(private readonly session: CDPSession) {}
 
@@ -22,16 +14,16 @@ export class Finger {
   }
 
   /** Two points make a pinch. */
-  async press(...points: ScreenPoint[]): Promise<void> {
+  async press(...points: Point[]): Promise<void> {
     this.points = points;
     await this.dispatch('touchStart', points);
   }
 
-  async moveTo(...targets: ScreenPoint[]): Promise<void> {
+  async moveTo(...targets: Point[]): Promise<void> {
     for (let step = 1; step <= MOVE_STEP_COUNT; step++) {
       await this.dispatch(
         'touchMove',
-        this.points.map((point, index) => interpolate(point, targets[index]!, step / MOVE_STEP_COUNT)),
+        this.points.map((point, index) => interpolatePoint(point, targets[index]!, step / MOVE_STEP_COUNT)),
       );
     }
     this.points = targets;
@@ -41,21 +33,18 @@ export class Finger {
     await this.dispatch('touchEnd', []);
   }
 
-  async drag(from: ScreenPoint, to: ScreenPoint): Promise<void> {
+  async drag(from: Point, to: Point): Promise<void> {
     await this.press(from);
     await this.moveTo(to);
     await this.lift();
   }
 
   /** Sent without waiting between the touches, so that a busy machine cannot turn it into two taps. */
-  async doubleTap(point: ScreenPoint): Promise<void> {
+  async doubleTap(point: Point): Promise<void> {
     await Promise.all([this.press(point), this.lift(), this.press(point), this.lift()]);
   }
 
-  private async dispatch(
-    type: 'touchStart' | 'touchMove' | 'touchEnd',
-    points: ScreenPoint[],
-  ): Promise<void> {
+  private async dispatch(type: 'touchStart' | 'touchMove' | 'touchEnd', points: Point[]): Promise<void> {
     await this.session.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: points.map((point, id) => ({ ...point, id })),

@@ -5,7 +5,7 @@ import { ResetPasswordScreen } from '../features/auth/screens/ResetPasswordScree
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { SignUpScreen } from '../features/auth/screens/SignUpScreen';
 import { colors, fonts } from '../shared/constants/theme';
-import { useSessionState } from '../shared/hooks/useSession';
+import { useSessionSelector } from '../shared/hooks/useSession';
 import type { RootStackParams } from '../shared/navigation/routes';
 import { PRODUCTION_SCREENS } from './productionScreens';
 import { ProductionGuard } from './ProductionGuard';
@@ -54,8 +54,8 @@ function renderProductionLayout({
 }
 
 export function RootNavigator({ initialState }: { initialState?: InitialState }): ReactElement {
-  const isSignedIn = useSessionState((state) => state.status === 'signedIn');
-  const isAuthenticationExpired = useSessionState((state) => state.isAuthenticationExpired);
+  const isSignedIn = useSessionSelector((state) => state.status === 'signedIn');
+  const isAuthenticationExpired = useSessionSelector((state) => state.isAuthenticationExpired);
   return (
     <NavigationContainer
       theme={NAVIGATION_THEME}

@@ -26,7 +26,7 @@ async function listSharedOwnedProductions(
   return sharedProductions;
 }
 
-async function lockUser(transaction: Transaction, userId: string): Promise<UserRecord> {
+async function lockUserRow(transaction: Transaction, userId: string): Promise<UserRecord> {
   const user = await transaction.users.lock(userId);
   if (!user) throw new ServiceError('unauthorized', 'The account is deleted');
   return user;
@@ -66,7 +66,7 @@ export async function getAccount({ database, settings }: ServiceContext, user: U
 
 export function renameUser(context: ServiceContext, userId: string, displayName: string): Promise<User> {
   return runTransaction(context, async (transaction) => {
-    const user = { ...(await lockUser(transaction, userId)), displayName };
+    const user = { ...(await lockUserRow(transaction, userId)), displayName };
     await transaction.users.update(user);
     for (const production of await lockProductions(transaction, userId)) {
       await commitChanges(transaction, production, { hasMemberChanges: true });
@@ -85,7 +85,7 @@ export async function deleteAccount(
   if (!isMatch) throw new ServiceError('wrong_password', 'password is wrong');
 
   await runTransaction(context, async (transaction) => {
-    await lockUser(transaction, userId);
+    await lockUserRow(transaction, userId);
     const productions = await lockProductions(transaction, userId);
     const sharedCount = (await listSharedOwnedProductions(transaction, userId)).length;
     if (sharedCount > 0) {

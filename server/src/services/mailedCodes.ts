@@ -17,7 +17,7 @@ interface CodeAttempt {
 }
 
 /** Keyed, because a plain hash of six digits is reversed in a moment. */
-function hashCode({ userId, purpose, code }: CodeAttempt, settings: Settings): string {
+function hashMailedCode({ userId, purpose, code }: CodeAttempt, settings: Settings): string {
   return createHmac('sha256', settings.jwtSecret).update(`${purpose}:${userId}:${code}`).digest('hex');
 }
 
@@ -27,7 +27,7 @@ export async function sendCode(context: ServiceContext, user: User, purpose: Cod
   await context.database.mailedCodes.save({
     userId: user.id,
     purpose,
-    codeHash: hashCode({ userId: user.id, purpose, code }, context.settings),
+    codeHash: hashMailedCode({ userId: user.id, purpose, code }, context.settings),
     attemptCount: 0,
     expiresAt: Date.now() + CODE_LIFETIME_MINUTES * 60_000,
   });
@@ -45,7 +45,10 @@ export async function consumeCode(
 ): Promise<boolean> {
   const stored = await mailedCodes.find(attempt.userId, attempt.purpose);
   if (!stored || stored.expiresAt <= Date.now() || stored.attemptCount >= MAX_ATTEMPT_COUNT) return false;
-  const isMatch = timingSafeEqual(Buffer.from(hashCode(attempt, settings)), Buffer.from(stored.codeHash));
+  const isMatch = timingSafeEqual(
+    Buffer.from(hashMailedCode(attempt, settings)),
+    Buffer.from(stored.codeHash),
+  );
   if (isMatch) await mailedCodes.delete(attempt.userId, attempt.purpose);
   else await mailedCodes.save({ ...stored, attemptCount: stored.attemptCount + 1 });
   return isMatch;

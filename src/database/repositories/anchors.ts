@@ -44,6 +44,20 @@ export function commitScriptAction(
   return commitAction(store, { productionId, undoScope: 'script', changes });
 }
 
+/** Gives one row a new anchor at `target`, so that whatever shares its old anchor stays where it is. */
+export function reanchorRow(
+  store: LocalStore,
+  productionId: string,
+  row: { entity: 'cue' | 'note' | 'chartLink'; id: string },
+  target: AnchorTarget,
+): Promise<void> {
+  const { anchorId, changes } = buildAnchorChanges(target);
+  return commitScriptAction(store, productionId, [
+    ...changes,
+    { ...row, op: 'update', fields: { anchorId } },
+  ]);
+}
+
 /** Moves an anchor with everything on it, and clears its review mark. */
 export function moveAnchor(
   store: LocalStore,

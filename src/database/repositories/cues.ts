@@ -1,7 +1,7 @@
 import type { Cue, RowChange } from '../../domain/entities';
 import { createId } from '../../domain/ids';
 import type { LocalStore, SqlReader } from '../LocalStore';
-import { buildAnchorChanges, commitScriptAction, type AnchorTarget } from './anchors';
+import { buildAnchorChanges, commitScriptAction, reanchorRow, type AnchorTarget } from './anchors';
 
 export type CueDetails = Pick<Cue, 'type' | 'number' | 'text' | 'standbyText' | 'isAutoFollow'>;
 
@@ -39,18 +39,13 @@ export function updateCue(
   return commitScriptAction(store, productionId, [{ entity: 'cue', id, op: 'update', fields }]);
 }
 
-/** Gives the cue a new anchor, so that whatever shares its old one stays where it is. */
 export function placeCue(
   store: LocalStore,
   productionId: string,
   id: string,
   target: AnchorTarget,
 ): Promise<void> {
-  const { anchorId, changes } = buildAnchorChanges(target);
-  return commitScriptAction(store, productionId, [
-    ...changes,
-    { entity: 'cue', id, op: 'update', fields: { anchorId } },
-  ]);
+  return reanchorRow(store, productionId, { entity: 'cue', id }, target);
 }
 
 function buildStandbyChanges(cueIds: string[], standbyAnchorId: string | null): RowChange[] {

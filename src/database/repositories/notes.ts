@@ -1,7 +1,7 @@
 import type { Note } from '../../domain/entities';
 import { createId } from '../../domain/ids';
 import type { LocalStore } from '../LocalStore';
-import { buildAnchorChanges, commitScriptAction, type AnchorTarget } from './anchors';
+import { buildAnchorChanges, commitScriptAction, reanchorRow, type AnchorTarget } from './anchors';
 
 export async function createNote(
   store: LocalStore,
@@ -33,11 +33,7 @@ export function moveNote(
   id: string,
   target: AnchorTarget,
 ): Promise<void> {
-  const { anchorId, changes } = buildAnchorChanges(target);
-  return commitScriptAction(store, productionId, [
-    ...changes,
-    { entity: 'note', id, op: 'update', fields: { anchorId } },
-  ]);
+  return reanchorRow(store, productionId, { entity: 'note', id }, target);
 }
 
 export function deleteNote(store: LocalStore, productionId: string, id: string): Promise<void> {

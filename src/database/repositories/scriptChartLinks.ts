@@ -1,6 +1,6 @@
 import { createId } from '../../domain/ids';
 import type { LocalStore } from '../LocalStore';
-import { buildAnchorChanges, commitScriptAction, type AnchorTarget } from './anchors';
+import { buildAnchorChanges, commitScriptAction, reanchorRow, type AnchorTarget } from './anchors';
 
 export async function linkChartToScript(
   store: LocalStore,
@@ -23,11 +23,7 @@ export function moveScriptChartLink(
   id: string,
   target: AnchorTarget,
 ): Promise<void> {
-  const { anchorId, changes } = buildAnchorChanges(target);
-  return commitScriptAction(store, productionId, [
-    ...changes,
-    { entity: 'chartLink', id, op: 'update', fields: { anchorId } },
-  ]);
+  return reanchorRow(store, productionId, { entity: 'chartLink', id }, target);
 }
 
 export function deleteScriptChartLink(store: LocalStore, productionId: string, id: string): Promise<void> {

@@ -22,7 +22,6 @@ export const charts = {
   search: {
     label: 'Search charts',
     placeholder: 'Title, scene or number',
-    clear: 'Clear search',
     noMatchTitle: 'No matching charts',
     noMatchMessage: 'Try part of a title or scene, or a chart’s number.',
   },

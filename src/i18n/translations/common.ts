@@ -9,6 +9,7 @@ export const common = {
   delete: 'Delete',
   more: 'More',
   search: 'Search',
+  clearSearch: 'Clear search',
   undo: 'Undo',
   redo: 'Redo',
   retry: 'Try again',

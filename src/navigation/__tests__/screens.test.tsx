@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { buildDemoChanges } from '../../../dev/demo/buildDemoChanges';
 import { typesetDemoScript } from '../../../dev/demo/demoScript';
-import { importFileBytes } from '../../../dev/stack/HeadlessAccount';
 import { createFakePdf } from '../../../dev/testing/FakePdfHost';
+import { importFileBytes } from '../../../dev/testing/importFileBytes';
 import { layOutViews } from '../../../dev/testing/layOutViews';
 import { openTestApp, type TestApp } from '../../../dev/testing/renderScreen';
 import { commitAction } from '../../database/commitAction';

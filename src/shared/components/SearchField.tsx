@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../constants/theme';
 import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
-interface SearchFieldProps {
-  label: string;
-  placeholder: string;
-  value: string;
-  onChangeText: (text: string) => void;
-}
+type SearchFieldProps = Pick<
+  TextFieldProps,
+  | 'label'
+  | 'placeholder'
+  | 'value'
+  | 'onChangeText'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'onSubmitEditing'
+  | 'containerStyle'
+>;
 
 /** Stands above a list, within the screen's margins. */
 export function SearchField(props: SearchFieldProps): ReactElement {
@@ -22,14 +27,14 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       icon="search"
       autoCorrect={false}
       returnKeyType="search"
-      containerStyle={styles.field}
+      containerStyle={props.containerStyle ?? styles.field}
       trailing={
         props.value !== '' && (
           <IconButton
             icon="close-circle"
             size={18}
             color={colors.textSecondary}
-            label={t('charts.search.clear')}
+            label={t('common.clearSearch')}
             onPress={() => props.onChangeText('')}
           />
         )

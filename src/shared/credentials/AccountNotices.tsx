@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/Notice';
-import { useSessionState, useUser } from '../hooks/useSession';
+import { useSessionSelector, useUser } from '../hooks/useSession';
 import { EmailConfirmationSheet } from './EmailConfirmationSheet';
 
 /** Asks for what the account needs: a new sign-in, or the confirmation of its address. */
@@ -10,7 +10,7 @@ export function AccountNotices(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isEmailConfirmed = useUser().emailVerifiedAt !== null;
-  const isAuthenticationExpired = useSessionState((state) => state.isAuthenticationExpired);
+  const isAuthenticationExpired = useSessionSelector((state) => state.isAuthenticationExpired);
   const [isConfirming, setIsConfirming] = useState(false);
 
   if (isAuthenticationExpired) {

@@ -11,7 +11,7 @@ export const [SessionManagerContext, useSessionManager] =
 /** Provided only while a user is signed in. */
 export const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');
 
-export function useSessionState<Selection>(select: (state: SessionState) => Selection): Selection {
+export function useSessionSelector<Selection>(select: (state: SessionState) => Selection): Selection {
   return useZustandStore(useSessionManager().state, select);
 }
 
@@ -20,7 +20,7 @@ export function useStore(): LocalStore {
 }
 
 export function useUser(): User {
-  const user = useSessionState((state) => state.user);
+  const user = useSessionSelector((state) => state.user);
   if (!user) throw new Error('useUser requires a signed-in user');
   return user;
 }

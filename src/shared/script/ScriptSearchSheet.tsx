@@ -9,8 +9,8 @@ import type { ScriptAnnotations } from '../../domain/cues/scriptAnnotations';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { ListRow } from '../components/ListRow';
+import { SearchField } from '../components/SearchField';
 import { Sheet } from '../components/Sheet';
-import { TextField } from '../components/TextField';
 import { BAR_MAX_FONT_SCALE, colors, spacing } from '../constants/theme';
 import { CueFlag } from './CueFlag';
 import { CUE_ROW_FLAG_WIDTH, CueRow } from './CueRow';
@@ -120,19 +120,14 @@ export function ScriptSearchSheet({
 
   return (
     <Sheet title={t('script.search.title')} onClose={onClose} hasOwnScrolling>
-      <TextField
+      <SearchField
         label={t('script.search.label')}
         placeholder={t('script.search.label')}
-        isLabelHidden
-        icon="search"
         autoFocus
-        autoCorrect={false}
         autoCapitalize="none"
-        returnKeyType="search"
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() => results[0] && openResult(results[0])}
-        containerStyle={styles.field}
       />
       <FlashList
         data={results}
@@ -153,6 +148,5 @@ export function ScriptSearchSheet({
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   message: { padding: spacing.xl },
 });

@@ -12,6 +12,7 @@ import { Sheet } from '../components/Sheet';
 import { spacing } from '../constants/theme';
 import { ChartSearchField } from './ChartSearchField';
 import { ChartThumbnail } from './ChartThumbnail';
+import { NoMatchingCharts } from './NoMatchingCharts';
 import { useNumberedCharts } from './stageQueries';
 import { getChartCaption } from './stageText';
 
@@ -52,11 +53,7 @@ export function ChartPickerSheet({
       <>
         <ChartSearchField value={searchText} onChangeText={setSearchText} />
         {matches.length === 0 ? (
-          <EmptyState
-            icon="search"
-            title={t('charts.search.noMatchTitle')}
-            message={t('charts.search.noMatchMessage')}
-          />
+          <NoMatchingCharts />
         ) : (
           <FlashList
             key={searchText}

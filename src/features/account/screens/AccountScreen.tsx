@@ -8,7 +8,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { TabHeader } from '../../../shared/components/TabHeader';
-import { UserAvatar } from '../../../shared/components/UserAvatar';
+import { InitialsAvatar } from '../../../shared/components/InitialsAvatar';
 import { colors } from '../../../shared/constants/theme';
 import { AccountNotices } from '../../../shared/credentials/AccountNotices';
 import { useUser } from '../../../shared/hooks/useSession';
@@ -35,7 +35,7 @@ export function AccountScreen(): ReactElement {
       <ScrollContent>
         <AccountNotices />
         <Card style={styles.profile}>
-          <UserAvatar name={displayName} size={72} />
+          <InitialsAvatar name={displayName} size={72} />
           <AppText variant="title" isCentered style={styles.name}>
             {displayName}
           </AppText>

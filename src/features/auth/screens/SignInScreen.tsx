@@ -12,7 +12,7 @@ import { BAR_MAX_FONT_SCALE, colors } from '../../../shared/constants/theme';
 import { EmailField, PasswordField } from '../../../shared/credentials/CredentialFields';
 import { validateCurrentPassword, validateEmail } from '../../../shared/credentials/validators';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
-import { useSessionManager, useSessionState } from '../../../shared/hooks/useSession';
+import { useSessionManager, useSessionSelector } from '../../../shared/hooks/useSession';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { authStyles as styles } from '../styles/authStyles';
 
@@ -20,7 +20,7 @@ import { authStyles as styles } from '../styles/authStyles';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const sessionManager = useSessionManager();
-  const expiredUser = useSessionState((state) => state.user);
+  const expiredUser = useSessionSelector((state) => state.user);
   const passwordInput = useRef<TextInput>(null);
   const form = useRequestForm({
     initialValues: { email: expiredUser?.email ?? '', password: '' },

@@ -12,6 +12,7 @@ import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
+import { CueTypeFilter } from '../../../shared/script/CueTypeFilter';
 import { ItemDetailsSheet, type DetailedItem } from '../../../shared/script/ItemDetailsSheet';
 import type { MarginItem, OpenScript } from '../../../shared/script/openScript';
 import { PageScrubber } from '../../../shared/script/PageScrubber';
@@ -24,7 +25,6 @@ import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
 import { useHasSidePane } from '../hooks/useHasSidePane';
 import { CallingList } from './CallingList';
 import { CallingListPanel } from './CallingListPanel';
-import { CueTypeFilter } from './CueTypeFilter';
 
 interface CallingScriptProps {
   script: OpenScript;

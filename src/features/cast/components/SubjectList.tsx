@@ -7,7 +7,7 @@ import type { Subject } from '../../../domain/stage/stageData';
 import { getSubjectKind, searchSubjects, type SubjectKind } from '../../../domain/stage/subjects';
 import { AppText } from '../../../shared/components/AppText';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { TextField } from '../../../shared/components/TextField';
+import { SearchField } from '../../../shared/components/SearchField';
 import { KIND_ICONS } from '../../../shared/constants/subjectKinds';
 import { spacing } from '../../../shared/constants/theme';
 import type { CastData } from '../hooks/useCastData';
@@ -41,16 +41,11 @@ export function SubjectList({ cast, kind, onEdit }: SubjectListProps): ReactElem
   }
 
   const searchField = (
-    <TextField
+    <SearchField
       label={t('common.search')}
-      isLabelHidden
-      icon="search"
       placeholder={t('common.search')}
       value={query}
       onChangeText={setQuery}
-      autoCorrect={false}
-      clearButtonMode="while-editing"
-      returnKeyType="search"
       containerStyle={styles.search}
     />
   );

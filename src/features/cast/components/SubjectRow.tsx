@@ -6,7 +6,6 @@ import type { Production } from '../../../domain/entities';
 import { formatDimensions } from '../../../domain/stage/lengths';
 import { isPerformer, type Subject } from '../../../domain/stage/stageData';
 import { AppText } from '../../../shared/components/AppText';
-import { Avatar } from '../../../shared/components/Avatar';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Touchable } from '../../../shared/components/Touchable';
@@ -14,7 +13,7 @@ import { radii, spacing } from '../../../shared/constants/theme';
 import { TONES } from '../../../shared/constants/tones';
 import { useStoredFile } from '../../../shared/hooks/useStoredFile';
 import { describeImageStatus } from '../../../shared/images/imageStatus';
-import { SetItemThumbnail } from '../../../shared/stage/SetItemThumbnail';
+import { SubjectIcon } from '../../../shared/stage/SubjectIcon';
 
 const LEADING_SIZE = 38;
 
@@ -40,11 +39,7 @@ export function SubjectRow({ production, subject, chartCount, onEdit }: SubjectR
   return (
     <Card style={styles.card}>
       <Touchable onPress={onEdit ? () => onEdit(subject) : openTrack} style={styles.content}>
-        {isPerformer(subject) ? (
-          <Avatar label={subject.label} color={subject.color} size={LEADING_SIZE} />
-        ) : (
-          <SetItemThumbnail kind={subject.kind} uri={image.uri} size={LEADING_SIZE} />
-        )}
+        <SubjectIcon subject={subject} imageUri={image.uri} size={LEADING_SIZE} />
         <View style={styles.texts}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {subject.name}

@@ -14,7 +14,7 @@ import { ApplyOptions } from './ApplyOptions';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartSheets, type ChartSheet } from './ChartSheets';
 import { ChartStrip } from './ChartStrip';
-import { EditorHeader } from './EditorHeader';
+import { ChartEditorHeader } from './ChartEditorHeader';
 import { EditorLayout } from './EditorLayout';
 import { LinkRow } from './LinkRow';
 import { ModeBar, type EditorMode } from './ModeBar';
@@ -80,7 +80,7 @@ export function ChartEditorView({
     <>
       <EditorLayout
         header={
-          <EditorHeader
+          <ChartEditorHeader
             editor={editor}
             onOpenChart={onOpenChart}
             onOpenMenu={() => setSheet({ type: 'menu', chart })}

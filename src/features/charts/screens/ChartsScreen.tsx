@@ -15,6 +15,7 @@ import { useSetting } from '../../../shared/hooks/useSetting';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { ChartSearchField } from '../../../shared/stage/ChartSearchField';
 import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
+import { NoMatchingCharts } from '../../../shared/stage/NoMatchingCharts';
 import { useNumberedCharts } from '../../../shared/stage/stageQueries';
 import { ChartGrid } from '../components/ChartGrid';
 import { ChartSheets, type ChartSheet } from '../components/ChartSheets';
@@ -55,11 +56,7 @@ export function ChartsScreen({ route, navigation }: ScreenProps<'Charts'>): Reac
       <>
         <ChartSearchField value={searchText} onChangeText={setSearchText} />
         {matches.length === 0 ? (
-          <EmptyState
-            icon="search"
-            title={t('charts.search.noMatchTitle')}
-            message={t('charts.search.noMatchMessage')}
-          />
+          <NoMatchingCharts />
         ) : (
           <MeasuredArea>
             {({ width }) => (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Member } from '../../../api/types';
 import { Badge } from '../../../shared/components/Badge';
 import { ListRow } from '../../../shared/components/ListRow';
-import { UserAvatar } from '../../../shared/components/UserAvatar';
+import { InitialsAvatar } from '../../../shared/components/InitialsAvatar';
 import { useUser } from '../../../shared/hooks/useSession';
 
 export function MemberRow({ member, onPress }: { member: Member; onPress?: () => void }): ReactElement {
@@ -15,7 +15,7 @@ export function MemberRow({ member, onPress }: { member: Member; onPress?: () =>
     return <ListRow icon="mail" tone="neutral" title={email} trailing={badge} onPress={onPress} />;
   return (
     <ListRow
-      leading={<UserAvatar name={displayName} />}
+      leading={<InitialsAvatar name={displayName} />}
       title={isCurrentUser ? t('collaborators.you', { name: displayName }) : displayName}
       subtitle={email}
       trailing={badge}

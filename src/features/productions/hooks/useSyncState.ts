@@ -1,4 +1,4 @@
-import { useSessionState } from '../../../shared/hooks/useSession';
+import { useSessionSelector } from '../../../shared/hooks/useSession';
 import { useSyncStatus, useSyncSummary } from '../../../shared/hooks/useSyncStatus';
 import type { SyncState } from '../describeSyncState';
 
@@ -7,6 +7,6 @@ export function useSyncState(productionId: string): SyncState | undefined {
   const isOnline = useSyncStatus((status) => status.isOnline);
   const failure = useSyncStatus((status) => status.failure);
   const firstPullProgress = useSyncStatus((status) => status.firstPullProgress[productionId] ?? 0);
-  const isAuthenticationExpired = useSessionState((state) => state.isAuthenticationExpired);
+  const isAuthenticationExpired = useSessionSelector((state) => state.isAuthenticationExpired);
   return summary && { ...summary, isOnline, failure, firstPullProgress, isAuthenticationExpired };
 }

@@ -7,8 +7,8 @@ import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
+import { SubjectIcon } from '../../../shared/stage/SubjectIcon';
 import { AppearanceBar } from './AppearanceBar';
-import { SubjectIcon } from './SubjectIcon';
 
 const SET_ITEM_COLORS = { scenery: colors.accent, prop: colors.warning };
 

@@ -12,12 +12,12 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { spacing } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
+import { SubjectIcon } from '../../../shared/stage/SubjectIcon';
 import { useTrackSteps } from '../hooks/useTrackQueries';
 import { buildTrackSections, type TrackRow } from '../trackSections';
 import { describeTotals } from '../trackText';
 import { IdleGroupRow } from './IdleGroupRow';
 import { StepRow } from './StepRow';
-import { SubjectIcon } from './SubjectIcon';
 import { TrackExportSheet } from './TrackExportSheet';
 
 interface TrackViewProps {

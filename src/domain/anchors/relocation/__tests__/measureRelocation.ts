@@ -1,10 +1,11 @@
+import type { SeededRandom } from '../../../../../dev/testing/SeededRandom';
 import { groupBy } from '../../../collections';
 import type { AnchorPosition } from '../../../entities';
 import type { AnchorLocation } from '../../anchorLocations';
 import { selectWords } from '../../wordSelection';
 import { relocateAnchors } from '../relocateAnchors';
 import { chooseSourceLocations } from '../sourceLocations';
-import type { PlayWord, Random, Speech, TypesetPlay } from './seededPlay';
+import type { PlayWord, Speech, TypesetPlay } from './seededPlay';
 
 export interface Draft extends TypesetPlay {
   play: Speech[];
@@ -18,7 +19,7 @@ export interface RelocationResult {
 }
 
 /** One to five words of a speech, so that a short line is as likely as a long speech. */
-export function pickAnchorWords(random: Random, play: Speech[], anchorCount: number): PlayWord[][] {
+export function pickAnchorWords(random: SeededRandom, play: Speech[], anchorCount: number): PlayWord[][] {
   return Array.from({ length: anchorCount }, () => {
     const { words } = random.pickItem(play);
     const start = random.getInteger(0, words.length - 1);

@@ -1,3 +1,4 @@
+import type { SeededRandom } from '../../../../../dev/testing/SeededRandom';
 import type { PageWord } from '../../../pdfPages';
 
 /** A word keeps its object identity from draft to draft, which is the known answer. */
@@ -44,43 +45,24 @@ const SYLLABLES = [
 ];
 const VOCABULARY_SIZE = 4000;
 
-/** A linear congruential generator. */
-export class Random {
-  constructor(private state: number) {}
-
-  getFraction(): number {
-    this.state = (Math.imul(this.state, 1_664_525) + 1_013_904_223) >>> 0;
-    return this.state / 2 ** 32;
-  }
-
-  /** Both bounds are inclusive. */
-  getInteger(minimum: number, maximum: number): number {
-    return minimum + Math.floor(this.getFraction() * (maximum - minimum + 1));
-  }
-
-  pickItem<Item>(items: readonly Item[]): Item {
-    return items[this.getInteger(0, items.length - 1)]!;
-  }
-}
-
 export function createSpeech(speaker: string, text: string): Speech {
   return { speaker: { text: speaker }, words: text.split(/\s+/).map((word) => ({ text: word })) };
 }
 
 /** Word frequencies follow Zipf's law, as in English. */
-function generateWord(random: Random): string {
+function generateWord(random: SeededRandom): string {
   const rank = Math.floor(VOCABULARY_SIZE ** random.getFraction());
   const digits = [...rank.toString(SYLLABLES.length)];
   return digits.map((digit) => SYLLABLES[parseInt(digit, SYLLABLES.length)]).join('');
 }
 
-function generateSentence(random: Random): string {
+function generateSentence(random: SeededRandom): string {
   const opening = random.getFraction() < 0.25 ? [random.pickItem(STOCK_OPENINGS)] : [];
   const words = Array.from({ length: random.getInteger(2, 14) }, () => generateWord(random));
   return `${[...opening, ...words].join(' ')}.`;
 }
 
-export function generateSpeech(random: Random): Speech {
+export function generateSpeech(random: SeededRandom): Speech {
   const isShort = random.getFraction() < 0.3;
   const sentences = Array.from({ length: random.getInteger(1, 4) }, () => generateSentence(random));
   return createSpeech(
@@ -90,14 +72,14 @@ export function generateSpeech(random: Random): Speech {
 }
 
 /** One refrain recurs through the whole play. */
-export function generatePlay(random: Random, speechCount: number): Speech[] {
+export function generatePlay(random: SeededRandom, speechCount: number): Speech[] {
   const refrain = Array.from({ length: 6 }, () => generateSentence(random)).join(' ');
   return Array.from({ length: speechCount }, (_value, index) =>
     index % 200 === 100 ? createSpeech('CHORUS', refrain) : generateSpeech(random),
   );
 }
 
-function rewordSpeech(random: Random, { speaker, words }: Speech, newWords: PlayWord[]): Speech {
+function rewordSpeech(random: SeededRandom, { speaker, words }: Speech, newWords: PlayWord[]): Speech {
   const start = random.getInteger(0, words.length - 1);
   const removedWords = words.slice(start, start + random.getInteger(1, 6));
   const isNewText = ({ text }: PlayWord): boolean =>
@@ -112,7 +94,7 @@ function rewordSpeech(random: Random, { speaker, words }: Speech, newWords: Play
 }
 
 /** Cuts, rewords and adds speeches, inserts three runs of new pages, cuts one scene and moves another. */
-export function revisePlay(random: Random, play: Speech[], createNewSpeech: () => Speech): Speech[] {
+export function revisePlay(random: SeededRandom, play: Speech[], createNewSpeech: () => Speech): Speech[] {
   const revised = play.flatMap((speech) => {
     const fraction = random.getFraction();
     if (fraction < 0.03) return [];

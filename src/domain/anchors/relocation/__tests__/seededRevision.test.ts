@@ -1,5 +1,6 @@
+import { SeededRandom } from '../../../../../dev/testing/SeededRandom';
 import { measureRelocation, pickAnchorWords, type RelocationResult } from './measureRelocation';
-import { generatePlay, generateSpeech, Random, revisePlay, typesetPlay, type Layout } from './seededPlay';
+import { generatePlay, generateSpeech, revisePlay, typesetPlay, type Layout } from './seededPlay';
 
 const SPEECH_COUNT = 2000;
 const ANCHOR_COUNT = 1000;
@@ -13,7 +14,7 @@ describe.each([1, 2, 3])('a 200-page play revised and reflowed twice with seed %
   let results: RelocationResult[];
 
   beforeAll(async () => {
-    const random = new Random(seed);
+    const random = new SeededRandom(seed);
     const first = generatePlay(random, SPEECH_COUNT);
     const second = revisePlay(random, first, () => generateSpeech(random));
     const third = revisePlay(random, second, () => generateSpeech(random));

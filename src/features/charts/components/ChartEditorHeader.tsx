@@ -9,17 +9,17 @@ import { getChartTitle } from '../../../shared/stage/stageText';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useChartUndo } from '../hooks/useChartUndo';
 
-interface EditorHeaderProps {
+interface ChartEditorHeaderProps {
   editor: ChartEditor;
   onOpenChart: (chartId: string) => void;
   onOpenMenu: () => void;
 }
 
-export function EditorHeader({
+export function ChartEditorHeader({
   editor: { data, canEdit },
   onOpenChart,
   onOpenMenu,
-}: EditorHeaderProps): ReactElement {
+}: ChartEditorHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { productionId, chartWindow, links } = data;
   const { chart, chartCount } = chartWindow;

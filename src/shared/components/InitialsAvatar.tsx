@@ -3,7 +3,7 @@ import { colors } from '../constants/theme';
 import { Avatar } from './Avatar';
 
 /** The initials of the first two words of `name`. */
-export function UserAvatar({ name, size }: { name: string; size?: number }): ReactElement {
+export function InitialsAvatar({ name, size }: { name: string; size?: number }): ReactElement {
   const initials = name
     .trim()
     .split(/\s+/)
