@@ -6,3 +6,18 @@ export function countCodePoints(text: string): number {
 export function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : Array.from(text).slice(0, maxLength).join('');
 }
+
+/** Cuts an edit to `maxLength` code points by shortening what it inserted, so that the text after the caret stays. */
+export function truncateInsertion(previousText: string, nextText: string, maxLength: number): string {
+  if (nextText.length <= maxLength) return nextText;
+  const previous = Array.from(previousText);
+  const next = Array.from(nextText);
+  if (next.length <= maxLength) return nextText;
+  const prefixLength = next.findIndex((character, index) => character !== previous[index]);
+  const maxSuffixLength = prefixLength === -1 ? 0 : Math.min(previous.length - prefixLength, maxLength);
+  let suffixLength = 0;
+  while (suffixLength < maxSuffixLength && previous.at(-1 - suffixLength) === next.at(-1 - suffixLength)) {
+    suffixLength++;
+  }
+  return [...next.slice(0, maxLength - suffixLength), ...next.slice(next.length - suffixLength)].join('');
+}

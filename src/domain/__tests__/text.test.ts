@@ -1,4 +1,4 @@
-import { countCodePoints, truncateText } from '../text';
+import { countCodePoints, truncateInsertion, truncateText } from '../text';
 
 test('counts a surrogate pair as one code point', () => {
   expect(countCodePoints('a🎭')).toBe(2);
@@ -6,4 +6,12 @@ test('counts a surrogate pair as one code point', () => {
 
 test('truncates between code points', () => {
   expect(truncateText('a🎭🎭', 2)).toBe('a🎭');
+});
+
+test('an insertion that exceeds the limit keeps the text after it', () => {
+  expect(truncateInsertion('(X)', '(X slowly)', 7)).toBe('(X slo)');
+});
+
+test('an insertion at the end is cut at the limit', () => {
+  expect(truncateInsertion('X DS', 'X DS slowly', 8)).toBe('X DS slo');
 });

@@ -7,7 +7,7 @@ import {
   type TextInputProps,
   type ViewStyle,
 } from 'react-native';
-import { countCodePoints, truncateText } from '../../domain/text';
+import { countCodePoints, truncateInsertion } from '../../domain/text';
 import { colors, MAX_FONT_SCALE, fonts, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -69,7 +69,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           value={value}
-          onChangeText={(text) => onChangeText(truncateText(text, maxCodePoints ?? Infinity))}
+          onChangeText={(text) => onChangeText(truncateInsertion(value, text, maxCodePoints ?? Infinity))}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -11,7 +11,7 @@ import {
   type Timeline,
 } from '../../../domain/counts/timeline';
 import { TEXT_LIMITS } from '../../../domain/limits';
-import { truncateText } from '../../../domain/text';
+import { truncateInsertion } from '../../../domain/text';
 import { FieldLineReader } from './FieldLineReader';
 import type { ScoreWriter } from './ScoreWriter';
 import {
@@ -156,8 +156,7 @@ export class ScoreEditor {
 
   /** `storedText` is the saved text of the selected move, or empty. A line break moves on to the next count. */
   changeText(fieldText: string, storedText: string): void {
-    const previousText = this.state.getState().draftText ?? this.getInitialText(storedText);
-    const lines = this.lineReader.readLines(fieldText, previousText);
+    const lines = this.lineReader.readLines(fieldText, this.getCurrentText(storedText));
     for (const [index, line] of lines.entries()) {
       this.setDraft(line, storedText);
       if (index < lines.length - 1 && !this.selectAdjacentCount('next', 'replace')) {
@@ -233,8 +232,12 @@ export class ScoreEditor {
     return this.state.getState().mode === 'edit' ? storedText : '';
   }
 
+  private getCurrentText(storedText: string): string {
+    return this.state.getState().draftText ?? this.getInitialText(storedText);
+  }
+
   private setDraft(line: string, storedText: string): void {
-    const text = truncateText(line, TEXT_LIMITS.scoreCell.text);
+    const text = truncateInsertion(this.getCurrentText(storedText), line, TEXT_LIMITS.scoreCell.text);
     this.state.setState({ draftText: text === this.getInitialText(storedText) ? null : text });
   }
 
