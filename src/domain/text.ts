@@ -21,3 +21,18 @@ export function truncateInsertion(previousText: string, nextText: string, maxLen
   }
   return [...next.slice(0, maxLength - suffixLength), ...next.slice(next.length - suffixLength)].join('');
 }
+
+/** Folds case, accents and curly quotes, which a phone's keyboard types and imported text may lack. */
+export function foldText(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .toLowerCase();
+}
+
+export function splitSearchWords(searchText: string): string[] {
+  return foldText(searchText).split(/\s+/).filter(Boolean);
+}

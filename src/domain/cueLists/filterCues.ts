@@ -1,6 +1,7 @@
 import type { ScriptCue } from '../cues/callingOrder';
 import { findCuesByNumber } from '../cues/cueSearch';
 import type { CueType } from '../entities';
+import { foldText, splitSearchWords } from '../text';
 import { isPageOnly } from './pendingPlacement';
 
 export interface CueFilter {
@@ -15,14 +16,14 @@ export const EMPTY_CUE_FILTER: CueFilter = { searchText: '', types: [], isUnplac
 
 /** Keeps the cues that `searchText` names by number, or whose texts contain each of its words. */
 function searchCues(cues: ScriptCue[], searchText: string): ScriptCue[] {
-  const words = searchText.toLowerCase().split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(searchText);
   if (words.length === 0) return cues;
   const namedCues = new Set(findCuesByNumber(cues, searchText));
   return cues.filter((cue) => {
-    const text = `${cue.text} ${cue.standbyText} ${cue.location?.quoteText ?? ''}`.toLowerCase();
+    const text = foldText(`${cue.text} ${cue.standbyText} ${cue.location?.quoteText ?? ''}`);
     return (
       namedCues.has(cue) ||
-      cue.number.toLowerCase().startsWith(words.join(' ')) ||
+      foldText(cue.number).startsWith(words.join(' ')) ||
       words.every((word) => text.includes(word))
     );
   });

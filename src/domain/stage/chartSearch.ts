@@ -1,13 +1,14 @@
 import type { Chart } from '../entities';
+import { foldText, splitSearchWords } from '../text';
 
 /** `number` is the chart's 1-based index in the production. */
 export type NumberedChart = Chart & { number: number };
 
 /** Keeps the charts whose number equals, or whose title or scene contains, every word of `searchText`. */
 export function searchCharts(charts: readonly NumberedChart[], searchText: string): NumberedChart[] {
-  const words = searchText.toLowerCase().split(/\s+/).filter(Boolean);
+  const words = splitSearchWords(searchText);
   return charts.filter((chart) => {
-    const text = `${chart.title} ${chart.sceneTitle}`.toLowerCase();
+    const text = foldText(`${chart.title} ${chart.sceneTitle}`);
     return words.every((word) => word === String(chart.number) || text.includes(word));
   });
 }

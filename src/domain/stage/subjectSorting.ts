@@ -1,14 +1,11 @@
 import type { Performer, SetItem } from '../entities';
+import { foldText } from '../text';
 
 const PADDED_DIGIT_COUNT = 12;
 
 /** Lower case, without accents, and with numbers zero-padded so that "D2" precedes "D10". */
 function getSortKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
+  return foldText(text).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
 }
 
 /** Returns a sorted copy. Keys are computed once because `Intl.Collator` on Hermes makes a native call per comparison. */

@@ -1,4 +1,5 @@
 import type { SetItem } from '../entities';
+import { foldText } from '../text';
 import { isPerformer, type Subject } from './stageData';
 
 export type SubjectKind = 'performer' | SetItem['kind'];
@@ -9,9 +10,9 @@ export function getSubjectKind(subject: Subject): SubjectKind {
 
 /** Keeps the subjects whose name or label contains `searchText`. */
 export function searchSubjects(subjects: readonly Subject[], searchText: string): Subject[] {
-  const query = searchText.trim().toLowerCase();
+  const query = foldText(searchText.trim());
   return subjects.filter((subject) => {
     const text = isPerformer(subject) ? `${subject.name} ${subject.label}` : subject.name;
-    return text.toLowerCase().includes(query);
+    return foldText(text).includes(query);
   });
 }

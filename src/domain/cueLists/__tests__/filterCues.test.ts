@@ -38,3 +38,11 @@ test('counts page-only and orphaned cues as not placed', () => {
 test('queues page-only cues before unplaced ones, and no orphans', () => {
   expect(listPendingPlacements(CUES).map((cue) => cue.number)).toEqual(['LQ 6', 'LQ 8']);
 });
+
+test.each([
+  ['without its accent', 'renee'],
+  ['with a curly apostrophe', 'Renée’s'],
+])('finds a word typed %s', (_, searchText) => {
+  const cues = [buildPlacedCue('LQ 1', 1, 0.1, { text: "Renée's special" })];
+  expect(filterCues(cues, { ...EMPTY_CUE_FILTER, searchText })).toEqual(cues);
+});
