@@ -27,7 +27,7 @@ export interface SessionEnvironment {
   getDeviceTime(): number;
 }
 
-/** Each server and user has its own database and files, so a queue is only ever sent with its owner's token. */
+/** Each server and user has its own database and files, so no user can push another's pending changes. */
 function getAccountKey({ serverUrl }: ServerOptions, userId: string): string {
   return v5(`${serverUrl}/users/${userId}`, v5.URL);
 }

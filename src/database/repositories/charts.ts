@@ -42,7 +42,7 @@ async function buildInsertChanges(
   ];
 }
 
-/** The new chart has the scene and the placements of the chart before it, and no strokes. Returns its id. */
+/** Copies the previous chart's scene and placements, but not its strokes. Returns the new id. */
 export async function insertChart(
   store: LocalStore,
   productionId: string,
