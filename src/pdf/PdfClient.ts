@@ -23,6 +23,7 @@ export class PdfClient {
   private readonly listeners = new Set<() => void>();
   private connection: HostConnection | null = null;
   private connectionCount = 0;
+  private isEnabled = true;
 
   constructor(private readonly fileStorage: FileStorageAdapter) {}
 
@@ -34,12 +35,19 @@ export class PdfClient {
     return () => this.listeners.delete(listener);
   };
 
+  /** Disable the client when nothing can mount a WebView: its requests then abort instead of waiting for one. */
+  setIsEnabled(isEnabled: boolean): void {
+    this.isEnabled = isEnabled;
+    if (!isEnabled) this.connection?.onTerminate();
+  }
+
   /** Sends a request at once, with no queue, cache or retry. Starts a WebView if none is running. */
   call<Method extends keyof PdfMethods>(
     method: Method,
     params: PdfMethods[Method]['params'],
     options: CallOptions = {},
   ): Promise<PdfMethods[Method]['result']> {
+    if (!this.isEnabled) return Promise.reject(createAbortError());
     return (this.connection ?? this.connect()).call(method, params, options);
   }
 

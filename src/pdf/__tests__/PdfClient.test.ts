@@ -91,3 +91,8 @@ test('deleteCache removes the rendered pages', async () => {
   await client.deleteCache(PATH);
   expect(await fileStorage.getSize(image.path)).toBeNull();
 });
+
+test('aborts a running request when the client is disabled', async () => {
+  const client = createClient(() => client.setIsEnabled(false));
+  await expect(client.inspect(PATH)).rejects.toMatchObject({ code: 'aborted' });
+});

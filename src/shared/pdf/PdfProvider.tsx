@@ -9,7 +9,10 @@ export function PdfProvider({ children }: { children: ReactNode }): ReactNode {
   const [client] = useState(() => new PdfClient(fileStorage));
   const connection = useSyncExternalStore(client.subscribeToConnection, client.getConnection);
 
-  useEffect(() => () => client.getConnection()?.onTerminate(), [client]);
+  useEffect(() => {
+    client.setIsEnabled(true);
+    return () => client.setIsEnabled(false);
+  }, [client]);
 
   return (
     <PdfClientContext value={client}>
