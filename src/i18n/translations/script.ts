@@ -67,7 +67,7 @@ export const script = {
     duplicate: 'Another cue has this number. Renumber one of them.',
   },
   selection: {
-    hint: 'Tap or drag across words to add a cue or note',
+    hint: 'Tap or drag across words to add a cue or note. Double-tap to enlarge the text.',
     extendStart: 'Extend selection back',
     extendEnd: 'Extend selection forward',
     clear: 'Clear selection',
