@@ -6,8 +6,8 @@ import {
   tapPhrase,
   waitUntilSheetCloses,
 } from '../script/scriptFixtures';
-import { Finger } from '../support/Finger';
 import { expect, test } from '../support/fixtures';
+import { dragFinger } from '../support/stageInput';
 
 test('a light cue on a line of page 3 gets a flag, and a second LQ 5 is refused', async ({ production }) => {
   const script = await typesetDemoScript();
@@ -20,8 +20,8 @@ test('a light cue on a line of page 3 gets a flag, and a second LQ 5 is refused'
   });
   await goToPage(device, 3);
 
-  const finger = await Finger.attach(page);
-  await finger.drag(
+  await dragFinger(
+    page,
     await findPhrasePoint(page, script, 3, 'I hear'),
     await findPhrasePoint(page, script, 3, 'clean.'),
   );
