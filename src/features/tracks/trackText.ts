@@ -49,7 +49,7 @@ function describeAngle(t: TFunction, { action, placement }: TrackStep): string |
 export function describeStepPosition(t: TFunction, step: TrackStep, plan: StagePlan): string {
   const placement = step.placement ?? undefined;
   if (!isOnstage(placement)) return '';
-  const position = describePosition(clampToStage(placement, plan), plan.groundPlan.numberLine, plan.unit);
+  const position = describePosition(clampToStage(placement, plan), plan.groundPlan.numberLine, plan.unit, t);
   return joinParts([position, describeAngle(t, step)]);
 }
 

@@ -82,6 +82,7 @@ export const tracks = {
     openTrack: 'Export this track',
     title: 'Export',
     contents: 'Contents',
+    layoutProgress: 'Laying out the sheets',
     trackSheets: 'Track sheets',
     trackSheetsHint_zero: 'No performer is on stage in any chart yet.',
     trackSheetsHint_one: 'A sheet for {{count}} performer, for understudies and swings.',

@@ -50,6 +50,12 @@ export interface PrintDocument {
   drawSheets: (startIndex: number, endIndex: number, checkpoint: Checkpoint) => Promise<Sheet[]>;
 }
 
+export interface LayoutOptions {
+  signal?: AbortSignal;
+  /** `fraction` is from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
 /** A portrait sheet has a margin for punched holes unless `punchSide` is null. */
 export function getSheetGeometry(
   paperSize: PaperSize,

@@ -12,7 +12,7 @@ import {
 } from './blocks';
 import { drawPath, getLinePath, getRectanglePath, type Mark } from './marks';
 import { printColors, printTextStyles, STRONG_RULE, THIN_RULE } from './printTheme';
-import type { PrintDocument, Sheet, SheetGeometry } from './sheets';
+import type { LayoutOptions, PrintDocument, Sheet, SheetGeometry } from './sheets';
 import { layOutRow, type RowCell } from './tableRows';
 
 const CELL_PADDING = 4;
@@ -31,6 +31,14 @@ export interface PrintTable {
   /** The columns share the sheet's width in proportion to `weight`. */
   columns: { title: string; weight: number }[];
   rows: TableRow[];
+}
+
+/** Defers building a table until its turn, so that a long document is built in steps. */
+export type TableBuilder = () => PrintTable;
+
+/** A sheet whose blocks are not drawn yet. */
+interface TableSheet extends Omit<Sheet, 'marks'> {
+  blocks: Block[];
 }
 
 function layOutCells({ columns }: PrintTable, cells: TableCell[], tableWidth: number): RowCell[] {
@@ -71,15 +79,11 @@ function layOutColumnTitles(table: PrintTable, { body }: SheetGeometry): Block[]
   ]);
 }
 
-/**
- * Starts a new sheet with the table's title and a bookmark, and repeats the column titles on each further
- * sheet. Every second sheet has `alternateGeometry`, whose body must be of the same size.
- */
-export function layOutTable(
+function paginateTable(
   table: PrintTable,
   geometry: SheetGeometry,
   alternateGeometry = geometry,
-): Sheet[] {
+): TableSheet[] {
   const { body } = geometry;
   const columnTitles = layOutColumnTitles(table, geometry);
   const titleBlocks = [
@@ -89,38 +93,62 @@ export function layOutTable(
     createSpacer(TITLE_GAP),
   ];
   const queue = table.rows.flatMap((row) => layOutTableRow(table, row, geometry));
-  const sheets: Sheet[] = [];
+  const sheets: TableSheet[] = [];
   do {
     const isFirst = sheets.length === 0;
     const head = isFirst ? [...titleBlocks, ...columnTitles] : columnTitles;
     const rows = takeColumn(queue, body.height - getTotalHeight(head));
-    const sheetGeometry = sheets.length % 2 === 0 ? geometry : alternateGeometry;
     sheets.push({
-      geometry: sheetGeometry,
+      geometry: sheets.length % 2 === 0 ? geometry : alternateGeometry,
       label: isFirst ? table.title : i18n.t('pdfExport.print.continued', { label: table.title }),
       bookmarks: isFirst ? [{ title: table.title }] : [],
-      marks: drawBlocks([...head, ...rows], sheetGeometry.body.x, body.y),
+      blocks: [...head, ...rows],
     });
   } while (queue.length > 0);
   return sheets;
 }
 
+function drawTableSheet({ blocks, ...sheet }: TableSheet): Sheet {
+  const { x, y } = sheet.geometry.body;
+  return { ...sheet, marks: drawBlocks(blocks, x, y) };
+}
+
+/**
+ * Starts a new sheet with the table's title and a bookmark, and repeats the column titles on each further
+ * sheet. Every second sheet has `alternateGeometry`, whose body must be of the same size.
+ */
+export function layOutTable(
+  table: PrintTable,
+  geometry: SheetGeometry,
+  alternateGeometry = geometry,
+): Sheet[] {
+  return paginateTable(table, geometry, alternateGeometry).map(drawTableSheet);
+}
+
 /** A document of one or more tables, each starting a new sheet. */
 export async function buildTableDocument(
   titles: Pick<PrintDocument, 'productionTitle' | 'title'>,
-  tables: Iterable<PrintTable>,
+  tableBuilders: readonly TableBuilder[],
   geometry: SheetGeometry,
-  signal?: AbortSignal,
+  { signal, onProgress }: LayoutOptions = {},
 ): Promise<PrintDocument> {
-  const sheets: Sheet[] = [];
-  const checkpoint = createCheckpoint(signal);
-  for (const table of tables) {
-    sheets.push(...layOutTable(table, geometry));
-    await checkpoint();
+  const sheets: TableSheet[] = [];
+  const layoutCheckpoint = createCheckpoint(signal);
+  for (const [index, buildTable] of tableBuilders.entries()) {
+    sheets.push(...paginateTable(buildTable(), geometry));
+    onProgress?.((index + 1) / tableBuilders.length);
+    await layoutCheckpoint();
   }
   return {
     ...titles,
     sheetCount: sheets.length,
-    drawSheets: async (startIndex, endIndex) => sheets.slice(startIndex, endIndex),
+    async drawSheets(startIndex, endIndex, checkpoint) {
+      const drawnSheets: Sheet[] = [];
+      for (const sheet of sheets.slice(startIndex, endIndex)) {
+        drawnSheets.push(drawTableSheet(sheet));
+        await checkpoint();
+      }
+      return drawnSheets;
+    },
   };
 }

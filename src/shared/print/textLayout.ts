@@ -47,6 +47,8 @@ function getFittingPrefix(text: string, style: TextStyle, maxWidth: number): str
 function wrapParagraph(paragraph: string, style: TextStyle, maxWidth: number): string[] {
   const lines: string[] = [];
   let remainder = paragraph.trimEnd();
+  // Most texts are one line, and one measurement is quicker than one for each character.
+  if (measureText(remainder, style) <= maxWidth) return [remainder];
   do {
     const prefix = getFittingPrefix(remainder, style, maxWidth);
     const spaceIndex = prefix === remainder ? -1 : remainder.lastIndexOf(' ', prefix.length);

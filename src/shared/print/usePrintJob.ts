@@ -7,14 +7,14 @@ import { useSession } from '../hooks/useSession';
 import { showToast } from '../utils/toasts';
 import { getExportFileName } from './fileNames';
 import { printDocument } from './printDocument';
-import type { PrintDocument } from './sheets';
+import type { LayoutOptions, PrintDocument } from './sheets';
 import { usePrintServices } from './usePrintServices';
 
 const LONG_EXPORT_SHEET_COUNT = 200;
 
 export type PrintJobState =
   /** The document is being built, or its warnings confirmed. No sheet shows yet. */
-  | { status: 'preparing' }
+  | { status: 'preparing'; fraction?: number }
   | { status: 'printing'; fraction: number }
   | { status: 'finished'; fileName: string; sheetCount: number; share: () => Promise<void> }
   | { status: 'failed'; retry: () => Promise<void> };
@@ -23,7 +23,7 @@ export interface PrintJob {
   /** Null until a job starts, and after it is closed. */
   state: PrintJobState | null;
   /** Builds the document, prints it and opens the share sheet. A null document closes the job. Never rejects. */
-  start: (buildDocument: (signal: AbortSignal) => Promise<PrintDocument | null>) => Promise<void>;
+  start: (buildDocument: (options: LayoutOptions) => Promise<PrintDocument | null>) => Promise<void>;
   /** Cancels the job if it is still printing. */
   close: () => void;
 }
@@ -74,7 +74,10 @@ export function usePrintJob(productionId: string): PrintJob {
       // The last export stays until now, because an Android app may read it after the share sheet closes.
       const exportsDirectory = `${files.getCacheDirectory(productionId)}/exports`;
       await fileStorage.deleteDirectory(exportsDirectory);
-      const document = await buildDocument(signal);
+      const document = await buildDocument({
+        signal,
+        onProgress: (fraction) => updateState({ status: 'preparing', fraction }),
+      });
       if (!document || !(await confirmWarnings(document))) return close();
       updateState({ status: 'printing', fraction: 0 });
       const fileName = getExportFileName(document, 'pdf', new Date());

@@ -1,13 +1,13 @@
 import { getRow } from '../../database/visibleRows';
 import { useStore } from '../hooks/useSession';
 import { getSheetGeometry, type PaperSize } from './sheets';
-import { buildTableDocument, type PrintTable } from './tables';
+import { buildTableDocument, type TableBuilder } from './tables';
 import type { PrintJob } from './usePrintJob';
 
 interface TableRequest {
   title: string;
   paperSize: PaperSize;
-  buildTables: () => Promise<Iterable<PrintTable>>;
+  readTables: () => Promise<TableBuilder[]>;
 }
 
 /** Returns a function that prints tables in portrait through `job`. */
@@ -17,11 +17,11 @@ export function useTablePrinter(
 ): (request: TableRequest) => Promise<void> {
   const store = useStore();
 
-  return ({ title, paperSize, buildTables }) =>
-    job.start(async (signal) => {
+  return ({ title, paperSize, readTables }) =>
+    job.start(async (options) => {
       const production = await getRow(store, 'production', productionId, productionId);
       if (!production) return null;
       const titles = { productionTitle: production.title, title };
-      return buildTableDocument(titles, await buildTables(), getSheetGeometry(paperSize, 'portrait'), signal);
+      return buildTableDocument(titles, await readTables(), getSheetGeometry(paperSize, 'portrait'), options);
     });
 }

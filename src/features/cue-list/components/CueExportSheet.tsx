@@ -48,7 +48,7 @@ export function CueExportSheet({
     return printTables({
       title: t('cueList.title'),
       paperSize,
-      buildTables: async () => [buildCueListTable(t, cues, scriptFile, summary)],
+      readTables: async () => [() => buildCueListTable(t, cues, scriptFile, summary)],
     });
   }
 

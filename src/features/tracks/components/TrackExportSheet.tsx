@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
+import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Sheet } from '../../../shared/components/Sheet';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
 import { useStore } from '../../../shared/hooks/useSession';
@@ -37,12 +38,13 @@ export function TrackExportSheet({
   const printTables = useTablePrinter(productionId, job);
   const [paperSize, setPaperSize] = usePaperSize(productionId);
   const [hasThumbnails, setHasThumbnails] = useState(true);
+  const layoutFraction = job.state?.status === 'preparing' ? job.state.fraction : undefined;
 
   function exportPdf(): Promise<void> {
     return printTables({
       title: request.title,
       paperSize,
-      buildTables: () => readTrackTables(store, productionId, { ...request, scriptFile, hasThumbnails }),
+      readTables: () => readTrackTables(store, productionId, { ...request, scriptFile, hasThumbnails }),
     });
   }
 
@@ -51,13 +53,18 @@ export function TrackExportSheet({
       title={t('tracks.export.title')}
       onClose={onClose}
       footer={
-        <Button
-          icon="share-outline"
-          label={t('tracks.export.action')}
-          isBusy={job.state?.status === 'preparing'}
-          isDisabled={script === undefined || request.subjects.length === 0}
-          onPress={exportPdf}
-        />
+        <>
+          {layoutFraction !== undefined && (
+            <ProgressBar label={t('tracks.export.layoutProgress')} fraction={layoutFraction} />
+          )}
+          <Button
+            icon="share-outline"
+            label={t('tracks.export.action')}
+            isBusy={job.state?.status === 'preparing'}
+            isDisabled={script === undefined || request.subjects.length === 0}
+            onPress={exportPdf}
+          />
+        </>
       }
     >
       {children}

@@ -42,7 +42,14 @@ export class TrackThumbnails {
     this.planStamp = createPlanStamp(scene, BOX, new Map());
   }
 
-  createContent(subject: Subject, { chart, placement }: TrackStep): Content {
+  /** The thumbnail is built when its sheet is printed, because layout needs only its height. */
+  createContent(subject: Subject, step: TrackStep): Content {
+    return () => [
+      { height: BOX.height, draw: (x, y) => [drawStamp(this.createRowStamp(subject, step), { x, y })] },
+    ];
+  }
+
+  private createRowStamp(subject: Subject, { chart, placement }: TrackStep): Stamp {
     const chartStamp = getOrCreate(this.chartStamps, chart.id, () => this.createChartStamp(chart.id));
     const subjectStage = { ...this.stage, performers: isPerformer(subject) ? [subject] : [], setItems: [] };
     const highlight = buildThumbnailPrimitives(
@@ -51,8 +58,7 @@ export class TrackThumbnails {
       this.style,
       subject.id,
     );
-    const stamp = { box: BOX, marks: [drawStamp(chartStamp, { x: 0, y: 0 }), ...highlight.map(convertPath)] };
-    return () => [{ height: BOX.height, draw: (x, y) => [drawStamp(stamp, { x, y })] }];
+    return { box: BOX, marks: [drawStamp(chartStamp, { x: 0, y: 0 }), ...highlight.map(convertPath)] };
   }
 
   private createChartStamp(chartId: string): Stamp {

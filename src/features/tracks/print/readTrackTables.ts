@@ -6,9 +6,10 @@ import { groupBy } from '../../../domain/collections';
 import type { ScriptFile } from '../../../domain/entities';
 import type { StageData, Subject } from '../../../domain/stage/stageData';
 import { buildRunSheet } from '../../../domain/tracks/runSheet';
-import { buildSubjectTrack, type TrackSource } from '../../../domain/tracks/subjectTrack';
-import type { PrintTable } from '../../../shared/print/tables';
-import { buildRunSheetTable, buildTrackTable, type TableContext } from './trackTables';
+import { buildSubjectTrack } from '../../../domain/tracks/subjectTrack';
+import type { TableBuilder } from '../../../shared/print/tables';
+import { createCachedTranslator } from './createCachedTranslator';
+import { buildRunSheetTable, buildTrackTable } from './trackTables';
 import { TrackThumbnails } from './TrackThumbnails';
 
 /** A table for each subject, or one table of them all in chart order. */
@@ -33,27 +34,20 @@ async function readThumbnails(
   );
 }
 
-/** Lazy, so that a large cast is built one performer at a time. */
-function* generateTrackTables(
-  subjects: Subject[],
-  source: TrackSource,
-  context: TableContext,
-): Iterable<PrintTable> {
-  for (const subject of subjects) yield buildTrackTable(buildSubjectTrack(subject, source), context);
-}
-
 export async function readTrackTables(
   reader: SqlReader,
   productionId: string,
   { layout, subjects, scriptFile, hasThumbnails }: TrackTableRequest,
-): Promise<Iterable<PrintTable>> {
+): Promise<TableBuilder[]> {
   const stage = await readStageData(reader, productionId);
   if (!stage) throw new Error(`production ${productionId} is not on this device`);
   const subjectIds = subjects.map(({ id }) => id);
   const source = await readTrackSource(reader, productionId, scriptFile, subjectIds);
   const thumbnails = hasThumbnails ? await readThumbnails(reader, productionId, stage) : null;
-  const context = { plan: stage.plan, thumbnails };
-  if (layout === 'trackSheets') return generateTrackTables(subjects, source, context);
+  const context = { t: createCachedTranslator(), plan: stage.plan, thumbnails };
+  if (layout === 'trackSheets') {
+    return subjects.map((subject) => () => buildTrackTable(buildSubjectTrack(subject, source), context));
+  }
   const tracks = subjects.map((subject) => buildSubjectTrack(subject, source));
-  return [buildRunSheetTable(buildRunSheet(source.charts, tracks), context)];
+  return [() => buildRunSheetTable(buildRunSheet(source.charts, tracks), context)];
 }

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { isPerformer, type StagePlan, type Subject } from '../../../domain/stage/stageData';
 import type { RunSheetScene } from '../../../domain/tracks/runSheet';
 import {
@@ -6,7 +7,6 @@ import {
   type TrackChart,
   type TrackStep,
 } from '../../../domain/tracks/subjectTrack';
-import { i18n } from '../../../i18n';
 import { createParagraph } from '../../../shared/print/blocks';
 import { printTextStyles } from '../../../shared/print/printTheme';
 import type { PrintTable, TableCell, TableRow } from '../../../shared/print/tables';
@@ -22,10 +22,10 @@ import {
 } from '../trackText';
 import type { TrackThumbnails } from './TrackThumbnails';
 
-const { t } = i18n;
 const { body, bodyStrong, secondary } = printTextStyles;
 
 export interface TableContext {
+  t: TFunction;
   plan: StagePlan;
   /** Null leaves the column out. */
   thumbnails: TrackThumbnails | null;
@@ -36,7 +36,7 @@ type ColumnWeights = Partial<Record<'chart' | 'script' | 'item' | 'action' | 'sc
 const THUMBNAIL_COLUMN_WEIGHT = 17;
 
 /** The weights of the other columns add up to 83, which leaves the thumbnail its width on A4. */
-function buildColumns(weights: ColumnWeights, { thumbnails }: TableContext): PrintTable['columns'] {
+function buildColumns(weights: ColumnWeights, { t, thumbnails }: TableContext): PrintTable['columns'] {
   const entries = Object.entries(weights) as [keyof ColumnWeights, number][];
   const columns = entries.map(([name, weight]) => ({ title: t(`tracks.print.${name}`), weight }));
   return thumbnails
@@ -48,21 +48,21 @@ function buildChartCell({ number, title }: TrackChart): TableCell {
   return [createParagraph(String(number), bodyStrong), createParagraph(title, secondary)];
 }
 
-function buildScriptCell(chart: TrackChart): TableCell {
+function buildScriptCell(chart: TrackChart, { t }: TableContext): TableCell {
   return [
     createParagraph(describePage(t, chart), body),
     createParagraph(describeCueLine(t, chart), secondary),
   ];
 }
 
-function buildActionCell(subject: Subject, step: TrackStep, { plan }: TableContext): TableCell {
+function buildActionCell(subject: Subject, step: TrackStep, { t, plan }: TableContext): TableCell {
   return [
     createParagraph(describeAction(t, subject, step), bodyStrong),
     createParagraph(describeStepPosition(t, step, plan), body),
   ];
 }
 
-function buildScoreCell({ chart, scoreSpans }: TrackStep): TableCell {
+function buildScoreCell({ chart, scoreSpans }: TrackStep, { t }: TableContext): TableCell {
   return [
     createParagraph(describeChartCounts(t, chart), secondary),
     ...scoreSpans.map((span) => createParagraph(`${formatSpanCounts(span)}  ${span.text}`, body)),
@@ -74,13 +74,14 @@ function buildThumbnailCell(subject: Subject, step: TrackStep, { thumbnails }: T
 }
 
 export function buildTrackTable({ subject, steps }: SubjectTrack, context: TableContext): PrintTable {
+  const { t } = context;
   const rows = steps.filter(isActiveStep).flatMap((step, index, activeSteps): TableRow[] => {
     const { chart } = step;
     const cells = [
       buildChartCell(chart),
-      buildScriptCell(chart),
+      buildScriptCell(chart, context),
       buildActionCell(subject, step, context),
-      buildScoreCell(step),
+      buildScoreCell(step, context),
       buildThumbnailCell(subject, step, context),
     ];
     const isNewScene = chart.sceneTitle !== (activeSteps[index - 1]?.chart.sceneTitle ?? '');
@@ -95,16 +96,17 @@ export function buildTrackTable({ subject, steps }: SubjectTrack, context: Table
 }
 
 export function buildRunSheetTable(scenes: readonly RunSheetScene[], context: TableContext): PrintTable {
+  const { t } = context;
   const hasScenes = scenes.some(({ sceneTitle }) => sceneTitle !== '');
   const rows = scenes.flatMap(({ sceneTitle, entries }): TableRow[] => [
     ...(hasScenes ? [{ heading: sceneTitle || t('charts.noScene') }] : []),
     ...entries.map(({ subject, step }) => ({
       cells: [
         buildChartCell(step.chart),
-        buildScriptCell(step.chart),
+        buildScriptCell(step.chart, context),
         [createParagraph(subject.name, bodyStrong)],
         buildActionCell(subject, step, context),
-        buildScoreCell(step),
+        buildScoreCell(step, context),
         buildThumbnailCell(subject, step, context),
       ],
     })),

@@ -1,3 +1,4 @@
+import { createCheckpoint } from '../../../domain/timeSlices';
 import { getSheetGeometry, type Sheet } from '../sheets';
 import { buildTableDocument, layOutTable, type PrintTable, type TableRow } from '../tables';
 
@@ -51,10 +52,15 @@ test('never ends a sheet with a heading', () => {
 });
 
 test('starts each table on a sheet of its own', async () => {
-  const tables = [createTable(createRows(1), 'Odile'), createTable(createRows(1), 'Ferris')];
+  const tables = ['Odile', 'Ferris'].map((title) => () => createTable(createRows(1), title));
   const document = await buildTableDocument({ productionTitle: 'Show', title: 'Tracks' }, tables, GEOMETRY);
-  expect((await document.drawSheets(0, document.sheetCount)).map((sheet) => sheet.label)).toEqual([
-    'Odile',
-    'Ferris',
-  ]);
+  const sheets = await document.drawSheets(0, document.sheetCount, createCheckpoint());
+  expect(sheets.map((sheet) => sheet.label)).toEqual(['Odile', 'Ferris']);
+});
+
+test('reports progress after each table', async () => {
+  const tables = ['Odile', 'Ferris'].map((title) => () => createTable(createRows(1), title));
+  const onProgress = jest.fn();
+  await buildTableDocument({ productionTitle: 'Show', title: 'Tracks' }, tables, GEOMETRY, { onProgress });
+  expect(onProgress.mock.calls).toEqual([[0.5], [1]]);
 });
