@@ -31,10 +31,32 @@ export async function readFile(path: string, signal?: AbortSignal): Promise<Uint
   return readRange(path, 0, await getFileSize(path), signal);
 }
 
-export async function writeFile(path: string, bytes: Uint8Array, signal?: AbortSignal): Promise<void> {
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+/** Joins and splits `parts` into chunks. Each chunk is valid only until the next is requested. */
+function* generateChunks(parts: Iterable<Uint8Array>): Iterable<Uint8Array> {
+  const chunk = new Uint8Array(CHUNK_BYTES);
+  let chunkLength = 0;
+  for (const part of parts) {
+    for (let offset = 0; offset < part.length;) {
+      const bytes = part.subarray(offset, offset + CHUNK_BYTES - chunkLength);
+      chunk.set(bytes, chunkLength);
+      offset += bytes.length;
+      chunkLength = (chunkLength + bytes.length) % CHUNK_BYTES;
+      if (chunkLength === 0) yield chunk;
+    }
+  }
+  if (chunkLength > 0) yield chunk.subarray(0, chunkLength);
+}
+
+/** Writes the concatenation of `parts`. */
+export async function writeFile(
+  path: string,
+  parts: Iterable<Uint8Array>,
+  signal?: AbortSignal,
+): Promise<void> {
+  let isAppend = false;
+  for (const chunk of generateChunks(parts)) {
     signal?.throwIfAborted();
-    const base64 = encodeBase64(bytes.subarray(offset, offset + CHUNK_BYTES));
-    await callApp('write', { path, base64, isAppend: offset > 0 });
+    await callApp('write', { path, base64: encodeBase64(chunk), isAppend });
+    isAppend = true;
   }
 }

@@ -34,6 +34,6 @@ export async function renderPage({
   outputPath,
   ...request
 }: PdfMethods['renderPage']['params']): Promise<null> {
-  await writeFile(outputPath, await renderPageToJpeg(request));
+  await writeFile(outputPath, [await renderPageToJpeg(request)]);
   return null;
 }

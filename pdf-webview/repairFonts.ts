@@ -9,6 +9,6 @@ const MAX_FILE_BYTES = 2 * BYTES_PER_MEGABYTE;
 export async function repairFonts({ path }: { path: string }): Promise<null> {
   if ((await getFileSize(path)) > MAX_FILE_BYTES) return null;
   const repairedBytes = await addMissingFontDescriptors(await readFile(path));
-  if (repairedBytes) await writeFile(path, repairedBytes);
+  if (repairedBytes) await writeFile(path, [repairedBytes]);
   return null;
 }

@@ -7,12 +7,13 @@ import type {
   ImageMark,
   SourcePageMark,
 } from '../../src/pdf/compositionTypes';
-import { readFile } from '../files';
+import { readFile, writeFile } from '../files';
 import { addBookmarks, type PageBookmark } from './bookmarks';
 import { getPlacementMatrix, type Matrix } from './contentOperators';
 import { ContentStream } from './ContentStream';
 import { embedImage, IMAGE_MATRIX } from './images';
 import { copyPrintedPages, type PrintedForm } from './printedPages';
+import { serializePdf } from './serializePdf';
 import { SOURCE_FORM_SIDE, SourcePages } from './SourcePages';
 
 const CREATOR = 'Spikebook';
@@ -29,7 +30,7 @@ export class Composition {
 
   private constructor(
     private readonly output: PDFDocument,
-    private sourcePages: SourcePages | null,
+    private readonly sourcePages: SourcePages | null,
   ) {}
 
   static async create(
@@ -69,12 +70,10 @@ export class Composition {
     }
   }
 
-  save(): Promise<Uint8Array> {
-    // Frees the source before the output doubles in memory.
-    this.sourcePages = null;
+  async save(outputPath: string, signal: AbortSignal): Promise<void> {
     addBookmarks(this.output, this.bookmarks);
-    // A hidden WebView throttles the timers with which pdf-lib would yield.
-    return this.output.save({ objectsPerTick: Infinity, updateFieldAppearances: false });
+    await this.output.flush();
+    await writeFile(outputPath, serializePdf(this.output.context), signal);
   }
 
   private addPage({ width, height }: Box, content: ContentStream): PDFRef {

@@ -8,6 +8,9 @@ const COORDINATE_PRECISION = 100;
 const COLOR_PRECISION = 1000;
 const MATRIX_PRECISION = 1_000_000;
 
+/** Absolute lines with one point each, as `buildPolylinePath` and `buildPolygonPath` write them. */
+const POLYLINE_PATTERN = /^M-?[\d.]+ -?[\d.]+(?:L-?[\d.]+ -?[\d.]+)+Z?$/;
+
 function roundTo(value: number, precision: number): number {
   return Math.round(value * precision) / precision;
 }
@@ -27,8 +30,16 @@ export function getPlacementMatrix({ x, y, scale = 1, rotation = 0 }: StampPlace
   return [cosine, sine, -sine, cosine, roundTo(x, COORDINATE_PRECISION), roundTo(y, COORDINATE_PRECISION)];
 }
 
+/** The outline of a freehand stroke has thousands of points, which need no parsing or rounding. */
+function getPolylineOperators(pathData: string): string {
+  const isClosed = pathData.endsWith('Z');
+  const [start, ...points] = pathData.slice(1, isClosed ? -1 : undefined).split('L');
+  return `${start} m ${points.join(' l ')} l${isClosed ? ' h' : ''}`;
+}
+
 /** pdf-lib's own conversion distorts quadratic curves, and cannot make a clipping path. */
 export function getPathOperators(pathData: string): string {
+  if (POLYLINE_PATTERN.test(pathData)) return getPolylineOperators(pathData);
   const operators: string[] = [];
   parsePath(pathData)
     .abs()

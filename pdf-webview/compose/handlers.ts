@@ -1,7 +1,6 @@
 import type { CompositionMethods } from '../../src/pdf/compositionTypes';
 import { PdfError } from '../../src/pdf/PdfError';
 import type { Handlers } from '../../src/pdf/RpcChannel';
-import { writeFile } from '../files';
 import { Composition } from './Composition';
 
 const compositions = new Map<string, Composition>();
@@ -24,9 +23,8 @@ export const compositionHandlers: Handlers<CompositionMethods> = {
     return null;
   },
   async saveComposition({ compositionId, outputPath }, { signal }) {
-    const bytes = await getComposition(compositionId).save();
+    await getComposition(compositionId).save(outputPath, signal);
     compositions.delete(compositionId);
-    await writeFile(outputPath, bytes, signal);
     return null;
   },
   async discardComposition({ compositionId }) {
