@@ -25,7 +25,7 @@ export function createBrowserAdapters({ printServiceUrl }: { printServiceUrl: st
     imageProcessor: browserImageProcessor,
     network: expoNetwork,
     pdfHost: IframePdfHost,
-    printer: createBrowserPrinter(printServiceUrl),
+    printer: createBrowserPrinter(printServiceUrl, browserFileStorage),
     secureStorage: browserSecureStorage,
     shareSheet: browserShareSheet,
     viewCapture: browserViewCapture,

@@ -53,7 +53,7 @@ export async function openPdf(path: string): Promise<PDFDocumentProxy> {
   }).promise;
 }
 
-async function readSheet(page: PDFPageProxy): Promise<PrintedSheet> {
+export async function readSheet(page: PDFPageProxy): Promise<PrintedSheet> {
   const { width, height } = page.getViewport({ scale: 1 });
   const { items } = await page.getTextContent({ disableNormalization: true });
   const texts = items.flatMap((item) => {
@@ -76,12 +76,11 @@ async function readSheet(page: PDFPageProxy): Promise<PrintedSheet> {
   return { width, height, texts, text: text.replace(/\s+/g, ' ') };
 }
 
-/** Reads the text and bookmarks of an exported PDF with pdf.js. A longer file yields `maxSheetCount` evenly spaced sheets. */
-export async function readPdf(path: string, maxSheetCount = Infinity): Promise<PrintedPdf> {
+/** Reads the text and bookmarks of an exported PDF with pdf.js. */
+export async function readPdf(path: string): Promise<PrintedPdf> {
   const document = await openPdf(path);
   const sheets: PrintedSheet[] = [];
-  const pageStep = Math.max(1, Math.ceil(document.numPages / maxSheetCount));
-  for (let page = 1; page <= document.numPages; page += pageStep)
+  for (let page = 1; page <= document.numPages; page++)
     sheets.push(await readSheet(await document.getPage(page)));
   const bookmarks: PrintedPdf['bookmarks'] = [];
   for (const { title, dest } of ((await document.getOutline()) ?? []).flatMap((item) => [
