@@ -1,6 +1,6 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated from 'react-native-reanimated';
+import Animated, { useDerivedValue } from 'react-native-reanimated';
 import type { ChartTool, GestureContext } from '../../../domain/stage/chartGesture';
 import { buildPreviousOutlines, createSceneStyle } from '../../../domain/stage/chartScene';
 import type { Size } from '../../../domain/stage/geometry';
@@ -44,6 +44,11 @@ export function ChartCanvas({
     () => buildHitTargets([...stage.setItems, ...stage.performers], placements, sceneStyle),
     [stage, placements, sceneStyle],
   );
+  const positionsBySubjectId = useMemo(
+    () => Object.fromEntries(targets.map(({ subjectId, x, y }) => [subjectId, { x, y }])),
+    [targets],
+  );
+  const storedPositions = useDerivedValue(() => positionsBySubjectId);
   const outlines = useMemo(
     () =>
       buildPreviousOutlines(stage.performers, placements, hasOutlines ? previousPlacements : [], sceneStyle),
@@ -74,10 +79,10 @@ export function ChartCanvas({
   const { tool: stageTool, gesture } = useChartTool(context, dragState, handlers);
 
   function renderMarkers(subjects: Subject[]): ReactElement[] {
-    return listOnstage(subjects, placements).map(({ subject, placement: { x, y, rotation, facing } }) => (
+    return listOnstage(subjects, placements).map(({ subject, placement: { rotation, facing } }) => (
       <ChartMarker
         key={subject.id}
-        {...{ productionId, subject, x, y, rotation, facing, sceneStyle, fittedProjection }}
+        {...{ productionId, subject, rotation, facing, sceneStyle, fittedProjection, storedPositions }}
         isSelected={selectedIds.includes(subject.id)}
         zoomScale={settledZoom.scale}
         dragPositions={positions}

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, type DerivedValue } from 'react-native-reanimated';
 import { buildMarkerParts, getMarkerPoint, type SceneStyle } from '../../../domain/stage/chartScene';
+import type { Point } from '../../../domain/stage/geometry';
 import { getSetItemSize } from '../../../domain/stage/markerShapes';
 import type { Projection } from '../../../domain/stage/projection';
 import { isPerformer, type Subject } from '../../../domain/stage/stageData';
@@ -25,9 +26,9 @@ interface MarkerBodyProps {
 }
 
 interface ChartMarkerProps extends MarkerBodyProps {
-  x: number;
-  y: number;
   fittedProjection: Projection;
+  /** In metres, by subject id. */
+  storedPositions: DerivedValue<Record<string, Point>>;
   dragPositions: DragState['positions'];
 }
 
@@ -67,20 +68,23 @@ const MarkerBody = memo(function MarkerBody({
   );
 });
 
-/** A drag moves the marker on the UI thread, without a render. */
+/** A drag, an edit and a change of chart all move the marker on the UI thread, without a render. */
 export const ChartMarker = memo(function ChartMarker({
-  x,
-  y,
   fittedProjection,
+  storedPositions,
   dragPositions,
   ...bodyProps
 }: ChartMarkerProps): ReactElement {
   const subjectId = bodyProps.subject.id;
-  // It stays null while other markers are dragged, so this marker's style is not recomputed.
-  const dragPosition = useDerivedValue(() => dragPositions.get()?.[subjectId] ?? null);
+  // It keeps its identity while other markers are dragged, so this marker's style is not recomputed.
+  const position = useDerivedValue(
+    () => dragPositions.get()?.[subjectId] ?? storedPositions.get()[subjectId] ?? null,
+  );
   const positionStyle = useAnimatedStyle(() => {
-    const point = getMarkerPoint(dragPosition.get() ?? { x, y }, fittedProjection);
-    return { transform: [{ translateX: point.x }, { translateY: point.y }] };
+    // A marker that enters is mounted just before its position reaches the UI thread.
+    const stagePoint = position.get();
+    const point = getMarkerPoint(stagePoint ?? { x: 0, y: 0 }, fittedProjection);
+    return { opacity: stagePoint ? 1 : 0, transform: [{ translateX: point.x }, { translateY: point.y }] };
   });
   return (
     <Animated.View style={[markerStyles.origin, positionStyle]}>
