@@ -4,6 +4,12 @@ import { getVisibleText } from '../script/scriptFixtures';
 import { expect, test } from '../support/fixtures';
 import { seedIssues } from './seedIssues';
 
+test('leads to the script while there is nothing to check', async ({ production }) => {
+  const device = await production.open('Pre-show check');
+  await device.tapButton('Open the script');
+  await expect(device.page.getByText('No script yet')).toBeVisible();
+});
+
 test('leads from the prop that changes sides to the chart where it does', async ({ demo }) => {
   const device = await demo.open('Pre-show check');
   await device.tapButton(/Thermos changes sides/);

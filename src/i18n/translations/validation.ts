@@ -3,6 +3,7 @@ export const validation = {
   empty: {
     title: 'Nothing to check yet',
     message: 'Once the book has cues or charts, this page lists whatever could go wrong in the show.',
+    action: 'Open the script',
   },
   summary: {
     readyTitle: 'Ready for the show',

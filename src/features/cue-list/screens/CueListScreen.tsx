@@ -35,6 +35,10 @@ export function CueListScreen({ route }: ScreenProps<'CueList'>): ReactElement {
   const [sheet, setSheet] = useState<'import' | 'export' | null>(null);
   const allCues = useMemo(() => (annotations ? listAllCues(annotations) : []), [annotations]);
   const cues = useMemo(() => filterCues(allCues, filter), [allCues, filter]);
+  const subtitleParts = [
+    allCues.length > 0 && describeCueCount(t, cues.length, allCues.length),
+    !canEdit && t('common.viewOnly'),
+  ];
   const hasBar = canEdit && allCues.length > 0 && !isKeyboardVisible;
 
   function undoImport(): void {
@@ -71,7 +75,7 @@ export function CueListScreen({ route }: ScreenProps<'CueList'>): ReactElement {
     <Screen>
       <ScreenHeader
         title={t('cueList.title')}
-        subtitle={allCues.length > 0 ? describeCueCount(t, cues.length, allCues.length) : undefined}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
         right={
           <>
             {canEdit && history.canUndo && (

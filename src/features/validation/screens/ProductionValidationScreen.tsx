@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { groupBy } from '../../../domain/collections';
+import { Button } from '../../../shared/components/Button';
 import { CardList } from '../../../shared/components/CardList';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -21,7 +22,10 @@ import { useOpenIssue } from '../hooks/useOpenIssue';
 import { useValidationIssues } from '../hooks/useValidationIssues';
 import { validationStyles as styles } from '../styles/validationStyles';
 
-export function ProductionValidationScreen({ route }: ScreenProps<'ProductionValidation'>): ReactElement {
+export function ProductionValidationScreen({
+  route,
+  navigation,
+}: ScreenProps<'ProductionValidation'>): ReactElement {
   const { t } = useTranslation();
   const { productionId } = route.params;
   const canEdit = useCanEdit(productionId);
@@ -41,7 +45,14 @@ export function ProductionValidationScreen({ route }: ScreenProps<'ProductionVal
           icon="shield-checkmark"
           title={t('validation.empty.title')}
           message={t('validation.empty.message')}
-        />
+        >
+          {canEdit && (
+            <Button
+              label={t('validation.empty.action')}
+              onPress={() => navigation.navigate('Script', { productionId })}
+            />
+          )}
+        </EmptyState>
       );
     }
     const issuesByKind = groupBy(issues, ({ kind }) => kind);
