@@ -16,7 +16,7 @@ export interface FileStorageAdapter {
   /** A string is written as UTF-8. */
   write(path: string, content: Uint8Array | string): Promise<void>;
   append(path: string, content: Uint8Array): Promise<void>;
-  /** Copies a file from outside the storage, such as a picked document. */
+  /** Copies a file from outside the storage, such as a picked document. Call it once for a `sourceUri`. */
   copyFromUri(sourceUri: string, path: string): Promise<void>;
   /** Replaces any file at `destinationPath`. */
   move(sourcePath: string, destinationPath: string): Promise<void>;
@@ -72,8 +72,15 @@ export const nativeFileStorage: FileStorageAdapter = {
     if (!file.exists) file.create();
     file.write(content, { append: true });
   },
-  copyFromUri: async (sourceUri, path) =>
-    new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
+  async copyFromUri(sourceUri, path) {
+    const source = new File(sourceUri);
+    try {
+      await source.copy(prepareDestination(path), { overwrite: true });
+    } finally {
+      // Pickers and the printer hand over a temporary copy, which would otherwise outlive a sign-out.
+      if (source.uri.startsWith(Paths.cache.uri) && source.exists) source.delete();
+    }
+  },
   move: async (sourcePath, destinationPath) =>
     getNativeFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true }),
   async listDirectory(path) {

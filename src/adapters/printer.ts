@@ -1,4 +1,3 @@
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { nativeFileStorage } from './fileStorage';
 
@@ -25,10 +24,6 @@ export const nativePrinter: PrinterAdapter = {
       // Android otherwise applies the system's text size.
       textZoom: 100,
     });
-    try {
-      await nativeFileStorage.copyFromUri(uri, outputPath);
-    } finally {
-      new File(uri).delete();
-    }
+    await nativeFileStorage.copyFromUri(uri, outputPath);
   },
 };
