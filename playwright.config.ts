@@ -9,7 +9,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: Number(process.env.E2E_WORKER_COUNT ?? 1),
+  workers: process.env.E2E_WORKER_COUNT ? Number(process.env.E2E_WORKER_COUNT) : '75%',
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 20_000 },
