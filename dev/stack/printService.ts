@@ -32,6 +32,8 @@ export async function startPrintService(port = 0): Promise<Service> {
       const page =
         idlePages.pop() ??
         (await (await browserPromise).newPage({ javaScriptEnabled: false, offline: true }));
+      // A busy client could otherwise reuse a connection that has just timed out.
+      response.set('Connection', 'close');
       response.type('pdf').send(await printHtml(page, request.body, Number(width), Number(height)));
       idlePages.push(page);
     });

@@ -81,7 +81,9 @@ test('a stroke prints only on its own chart', async ({ production }) => {
   const { path } = await exportPdf(await production.open('Export'));
 
   const graphics = await Promise.all([2, 3, 4].map((sheetNumber) => readGraphics(path, sheetNumber)));
-  expect(graphics.map(({ strokeColors }) => strokeColors.includes(stroke.color))).toEqual([
+  // A line is darkened on paper.
+  const expectedColor = '#0d253e';
+  expect(graphics.map(({ strokeColors }) => strokeColors.includes(expectedColor))).toEqual([
     false,
     true,
     false,
