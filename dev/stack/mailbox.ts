@@ -57,6 +57,12 @@ export async function startMailbox(
   };
 }
 
+/** The mail to `email`, newest first. */
+export async function listMail(mailboxUrl: string, email: string): Promise<Mail[]> {
+  const messages = (await (await fetch(`${mailboxUrl}/messages`)).json()) as Mail[];
+  return messages.filter(({ to }) => to === email);
+}
+
 /** Waits for a mail to `email` whose subject matches, and returns the six-digit code of the newest one. */
 export function waitForMailedCode(
   mailboxUrl: string,
@@ -64,8 +70,7 @@ export function waitForMailedCode(
   subjectPattern: RegExp,
 ): Promise<string> {
   return waitUntil(`a code is mailed to ${email}`, async () => {
-    const messages = (await (await fetch(`${mailboxUrl}/messages`)).json()) as Mail[];
-    const mail = messages.find(({ to, subject }) => to === email && subjectPattern.test(subject));
+    const mail = (await listMail(mailboxUrl, email)).find(({ subject }) => subjectPattern.test(subject));
     return mail?.text.match(/\b\d{6}\b/)?.[0];
   });
 }

@@ -1,3 +1,4 @@
+import { listMail } from '../../dev/stack/mailbox';
 import { expect, test } from '../support/fixtures';
 
 test('inviting a member again shows an error beside the address', async ({ production }) => {
@@ -20,9 +21,7 @@ test('resending an invitation mails it again', async ({ production, urls }) => {
   await device.tapButton(/^invitee/);
   await device.tapButton('Resend invitation');
 
-  const countMail = async () =>
-    (await (await fetch(`${urls.mailboxUrl}/messages`)).json()).filter(({ to }) => to === email).length;
-  await expect.poll(countMail).toBe(2);
+  await expect.poll(() => listMail(urls.mailboxUrl, email)).toHaveLength(2);
 });
 
 test('a revoked invitation leaves the list of the invitee', async ({

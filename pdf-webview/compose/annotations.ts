@@ -13,7 +13,7 @@ import { readNumbers, readRectangle, type PdfRectangle } from './pageForms';
 /** Their content is not drawn on the page. */
 const INTERACTIVE_SUBTYPES = ['/Link', '/Popup'];
 
-export interface Appearance {
+interface Appearance {
   stream: PDFStream;
   /** Maps the appearance onto its annotation's rectangle. */
   matrix: Matrix;
