@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { seedScript } from '../script/scriptFixtures';
-import { chooseOptions, receivePdf } from '../support/exportPdf';
+import { chooseOptions } from '../support/chooseOptions';
+import { receivePdf } from '../support/exportPdf';
 import { expect, test } from '../support/fixtures';
 import { getCueRow, pickCueList } from './cueListPage';
 

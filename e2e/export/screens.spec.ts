@@ -1,7 +1,7 @@
 import { BookSeeder } from '../../dev/testing/BookSeeder';
 import { createId } from '../../src/domain/ids';
 import { checkScreen } from '../support/checkScreen';
-import { chooseOptions } from '../support/exportPdf';
+import { chooseOptions } from '../support/chooseOptions';
 import { expect, test } from '../support/fixtures';
 import { addEmptyCharts, addMissingBackdrop, holdPrintJob, waitForPreview } from './exportFixtures';
 

@@ -1,18 +1,10 @@
 import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
+import { chooseOptions } from './chooseOptions';
 import { readPdf, type PrintedPdf } from './readPdf';
 
 export interface SharedPdf extends PrintedPdf {
   fileName: string;
   path: string;
-}
-
-/** Taps the radio buttons with these labels, in order. */
-export async function chooseOptions({ page }: PreviewDevice, ...labels: string[]): Promise<void> {
-  for (const name of labels) {
-    const radio = page.getByRole('radio', { name, exact: true });
-    await radio.tap();
-    await radio.and(page.locator('[aria-checked=true]')).waitFor();
-  }
 }
 
 /** Reads the PDF that `startJob` sends to the share sheet, and closes the job's sheet. */

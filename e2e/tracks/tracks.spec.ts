@@ -2,7 +2,8 @@ import type { Locator, Page } from '@playwright/test';
 import { commitAction } from '../../src/database/commitAction';
 import { listRows } from '../../src/database/visibleRows';
 import { getVisibleText } from '../script/scriptFixtures';
-import { chooseOptions, receivePdf } from '../support/exportPdf';
+import { chooseOptions } from '../support/chooseOptions';
+import { receivePdf } from '../support/exportPdf';
 import { expect, test } from '../support/fixtures';
 import { findSheetNumbers } from '../support/readPdf';
 
