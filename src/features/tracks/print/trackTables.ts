@@ -24,7 +24,7 @@ import type { TrackThumbnails } from './TrackThumbnails';
 
 const { body, bodyStrong, secondary } = printTextStyles;
 
-export interface TableContext {
+interface TableContext {
   t: TFunction;
   plan: StagePlan;
   /** Null leaves the column out. */
