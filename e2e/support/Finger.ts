@@ -1,7 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
 import type { CDPSession, Page } from '@playwright/test';
 import { interpolatePoint, type Point } from '../../src/domain/stage/geometry';
 
 const MOVE_STEP_COUNT = 8;
+/** A finger that is still for this long ends with no velocity. Chromium drops the first tap after a fling. */
+const DWELL_DURATION_MS = 120;
 
 /** Real touch events, which scroll the page as a finger does. */
 export class Finger {
@@ -16,6 +19,7 @@ export class Finger {
   /** Two points make a pinch. */
   async press(...points: Point[]): Promise<void> {
     this.points = points;
+    this.hasMoved = false;
     await this.dispatch('touchStart', points);
   }
 
@@ -27,9 +31,11 @@ export class Finger {
       );
     }
     this.points = targets;
+    this.hasMoved = true;
   }
 
   async lift(): Promise<void> {
+    if (this.hasMoved) await setTimeout(DWELL_DURATION_MS);
     await this.dispatch('touchEnd', []);
   }
 
