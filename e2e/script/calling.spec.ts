@@ -1,3 +1,4 @@
+import { waitForMailedCode } from '../../dev/stack/mailbox';
 import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
 import { updateCue } from '../../src/database/repositories/cues';
 import { expect, test, type TestProduction } from '../support/fixtures';
@@ -100,4 +101,21 @@ test('synced cues and a new draft do not move the page', async ({ production }) 
   await expect(device.page.getByTestId('next-call')).toContainText('Synced last');
   await expect(getVisibleText(device.page, 'Cue 2 of 2')).toBeVisible();
   expect((await highlight.boundingBox())!.y).toBeCloseTo(y, -0.5);
+});
+
+test('an expired sign-in leaves show mode on its cue', async ({ demo, urls }) => {
+  const { login, sessionManager } = demo.owner;
+  const device = await openShowMode(demo);
+  await jumpToCue(device, 'LQ 9');
+  await expect(getPageImage(device.page, 7)).toBeInViewport();
+  await device.setAirplaneMode(true);
+  await sessionManager.requestPasswordReset(login.email);
+  const code = await waitForMailedCode(urls.mailboxUrl, login.email, /^Reset/);
+  await sessionManager.confirmPasswordReset({ email: login.email, code, password: 'another-password' });
+
+  await device.setAirplaneMode(false);
+  await device.page.getByText('Sign in to sync').first().waitFor({ state: 'attached' });
+
+  await expect(device.page.getByTestId('next-call')).toContainText('LQ 9');
+  await expect(getPageImage(device.page, 7)).toBeInViewport();
 });

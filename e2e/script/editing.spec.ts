@@ -131,3 +131,15 @@ test('a chart is unlinked from the menu', async ({ production }) => {
   await expect(device.page.getByText('Chart unlinked')).toBeVisible();
   await expect(device.page.getByRole('button', { name: 'Open chart 1' })).toHaveCount(0);
 });
+
+test('Link to script links the chart to the tapped words and returns to it', async ({ production }) => {
+  const script = await seedScript(production);
+  await insertChart(production.store, production.id, 'end');
+  const device = await production.open('Continue');
+  await device.tapButton('Link to script');
+  await goToPage(device, 3);
+
+  await tapPhrase(device.page, script, 3, 'parking');
+
+  await expect(device.page.getByRole('button', { name: 'Page 3' })).toBeVisible();
+});
