@@ -9,6 +9,7 @@ const DWELL_DURATION_MS = 120;
 /** Real touch events, which scroll the page as a finger does. */
 export class Finger {
   private points: Point[] = [];
+  private hasMoved = false;
 
   private constructor(private readonly session: CDPSession) {}
 
