@@ -12,6 +12,8 @@ export interface LocalQuery<Data> {
   read: (store: LocalStore) => Promise<Data>;
   /** Returns the previous key's data while the new key's data loads. */
   keepsPreviousData?: boolean;
+  /** Discards the result when no screen uses it, so that the next use waits for any queued write. */
+  isUncached?: boolean;
 }
 
 /** The react-query options of `query`, which also serve to prefetch it. */
@@ -31,6 +33,7 @@ export function useLocalQuery<Data>(query: LocalQuery<Data>): Data | undefined {
   const options = getLocalQueryOptions(useStore(), query);
   return useQuery({
     ...options,
+    ...(query.isUncached && { gcTime: 0 }),
     throwOnError: true,
     placeholderData: query.keepsPreviousData ? (previousData) => previousData : undefined,
   }).data;

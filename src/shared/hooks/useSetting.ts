@@ -21,6 +21,8 @@ export function useSetting<Value>(productionId: string, key: string): Value | nu
     key: ['setting', key],
     productionId,
     topics: [getSettingTopic(key)],
+    // A screen writes its position as it closes, and can reopen before that write commits.
+    isUncached: true,
     read: (store) => readSetting<Value>(store, productionId, key),
   });
 }
