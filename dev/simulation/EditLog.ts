@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { isDeepStrictEqual } from 'node:util';
 import type { ApiSchemas, ChangeCode } from '../../src/api/types';
 import { readPushBatch, type PendingChange } from '../../src/database/pendingChanges';
+import { listRemovalNotices, type RemovalNotice } from '../../src/database/removalNotices';
 import { listRejectedActions } from '../../src/database/rejectedChanges';
 import type { FieldValues } from '../../src/database/rowCodec';
 import type { ServerRow } from '../../src/database/serverRows';
@@ -40,6 +41,7 @@ export class EditLog {
   private readonly edits = new Map<string, Edit>();
   /** Each state of a row that a push returned, because a later edit can hide a loss from the final state. */
   private readonly rowSnapshots: { productionId: string; rowKey: string; row: ServerRow }[] = [];
+  private readonly removalNoticeIds = new Set<string>();
   private outcomeCount = 0;
 
   /** Call it after each edit, before the device's next request. */
@@ -66,8 +68,16 @@ export class EditLog {
     }
   }
 
+  /** Call it after each sync, and after a restart. */
+  async recordWipes(device: TestDevice): Promise<void> {
+    for (const notice of await listRemovalNotices(device.store)) {
+      if (!this.removalNoticeIds.has(notice.id)) this.recordWipe(device, notice);
+      this.removalNoticeIds.add(notice.id);
+    }
+  }
+
   /** Checks that the notice of a wipe counts every action that the server never answered. */
-  recordWipe(device: TestDevice, productionId: string, unsavedActionCount: number): void {
+  private recordWipe(device: TestDevice, { productionId, unsavedActionCount }: RemovalNotice): void {
     const edits = this.listEdits(productionId).filter((edit) => edit.device === device && !edit.isWiped);
     const unansweredEdits = edits.filter((edit) => !edit.outcome && !edit.wasRefusedByRole);
     const actionCount = new Set(unansweredEdits.map((edit) => edit.change.actionId)).size;

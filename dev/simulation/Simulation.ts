@@ -25,7 +25,6 @@ interface Participant {
   proxy: FaultProxy;
   account: TestAccount;
   isOffline: boolean;
-  handledNoticeCount: number;
 }
 
 /** One random history of 3 to 5 devices. The first device, and the fourth, are the owner's. */
@@ -72,7 +71,7 @@ export class Simulation {
         this.participants[index - ACCOUNT_COUNT]?.account ??
         (await signUpTestAccount(device.manager, this.backend.mailboxUrl));
       if (index >= ACCOUNT_COUNT) await device.manager.signIn(account);
-      this.participants.push({ device, proxy, account, isOffline: false, handledNoticeCount: 0 });
+      this.participants.push({ device, proxy, account, isOffline: false });
       this.changeClock(device);
     }
     const [owner, ...others] = this.participants as [Participant, ...Participant[]];
@@ -179,12 +178,8 @@ export class Simulation {
       // A failed transfer leaves the opposite one running.
       await device.session.syncEngine.stop();
       proxy.setInterceptor(null);
-      for (const notice of device.notices.slice(participant.handledNoticeCount)) {
-        if (notice.type === 'productionWiped')
-          this.log.recordWipe(device, notice.productionId, notice.unsavedActionCount);
-      }
-      participant.handledNoticeCount = device.notices.length;
     }
+    await this.log.recordWipes(device);
   }
 
   /** Holds back the first response while the user edits, or while another device edits and syncs. */
@@ -223,6 +218,7 @@ export class Simulation {
       if (!(error instanceof CrashError)) throw error;
     });
     await device.restartApp();
+    await this.log.recordWipes(device);
     await this.log.recordQueue(device);
   }
 

@@ -1,5 +1,6 @@
 import { listMail } from '../../dev/stack/mailbox';
 import { expect, test } from '../support/fixtures';
+import { openRemovedDevice } from './removal';
 
 test('inviting a member again shows an error beside the address', async ({ production }) => {
   const editor = await production.addMember('editor');
@@ -79,6 +80,17 @@ test('transferring ownership makes the owner an editor', async ({ production }) 
   await device.answerDialog('Transfer ownership');
 
   await expect(device.page.getByRole('button', { name: 'Leave production' })).toBeVisible();
+});
+
+test('the notice of a removal stays across a restart until it is dismissed', async ({ production }) => {
+  const device = await openRemovedDevice(production);
+  const notice = device.page.getByText('1 change of yours was not saved');
+
+  await device.restart();
+  await expect(notice).toBeVisible();
+  await device.tapButton('Dismiss');
+
+  await expect(notice).toBeHidden();
 });
 
 test('leaving removes the production from the device', async ({ production }) => {

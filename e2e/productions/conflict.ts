@@ -2,11 +2,13 @@ import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
 import { updateProduction } from '../../src/database/repositories/productions';
 import type { TestProduction } from '../support/fixtures';
 
-async function editVenueNote(device: PreviewDevice, venueNote: string): Promise<void> {
+/** On Production home, while `device` is offline with nothing pending. */
+export async function editVenueNote(device: PreviewDevice, venueNote: string): Promise<void> {
   await device.tapButton('More');
   await device.tapButton('Edit details');
   await device.fillField('Venue note', venueNote);
   await device.tapButton('Save');
+  await device.page.getByTestId('sync-banner').getByText('Pending 1 change').waitFor();
 }
 
 /** Edits the venue note offline on `device`, then on another device, and reconnects. */
@@ -17,7 +19,6 @@ export async function createConflict(
 ): Promise<void> {
   await device.setAirplaneMode(true);
   await editVenueNote(device, supersededText);
-  await device.page.getByTestId('sync-banner').getByText('Pending 1 change').waitFor();
   await updateProduction(production.store, production.id, { venueNote: 'Town hall' });
   await production.owner.sync();
   await device.setAirplaneMode(false);

@@ -62,7 +62,13 @@ export class SyncEngine {
 
   constructor(private readonly options: SyncEngineOptions) {
     const { store, api, fileApi, files, authenticator, server, deviceId } = options;
-    this.context = { store, api, files, emitNotice: (notice) => this.emitNotice(notice) };
+    this.context = {
+      store,
+      api,
+      files,
+      leftProductionIds: this.leftProductionIds,
+      emitNotice: (notice) => this.emitNotice(notice),
+    };
     this.cycle = new SyncCycle(this.context, deviceId, (outcome) => this.handlePulledPage(outcome));
     this.realtime = new RealtimeConnection(server, {
       getAccessToken: () => authenticator.getCredentials().accessToken,
@@ -160,7 +166,6 @@ export class SyncEngine {
   }
 
   private emitNotice(notice: SyncNotice): void {
-    if (notice.type === 'productionWiped' && this.leftProductionIds.has(notice.productionId)) return;
     for (const listener of this.noticeListeners) listener(notice);
   }
 

@@ -1,6 +1,6 @@
 import type { Adapters } from '../adapters/types';
 import type { Api } from '../api/Api';
-import type { RemovalCode, Role } from '../api/types';
+import type { Role } from '../api/types';
 import type { LocalStore } from '../database/LocalStore';
 import type { RejectionCode } from '../database/rejectedChanges';
 import type { EntityName } from '../domain/entities';
@@ -27,13 +27,6 @@ export interface SyncStatus {
 /** An event to tell the user about, or to refresh server state for. */
 export type SyncNotice =
   | { type: 'actionRejected'; productionId: string; code: RejectionCode; entity: EntityName }
-  | {
-      type: 'productionWiped';
-      productionId: string;
-      code: RemovalCode;
-      title: string;
-      unsavedActionCount: number;
-    }
   | { type: 'roleChanged'; productionId: string; title: string; role: Role }
   | { type: 'invitationsChanged' };
 
@@ -42,5 +35,7 @@ export interface SyncContext {
   store: LocalStore;
   api: Api;
   files: FileStore;
+  /** The productions that the user is leaving, whose removal a sync may report first. */
+  leftProductionIds: ReadonlySet<string>;
   emitNotice(notice: SyncNotice): void;
 }

@@ -7,7 +7,7 @@ export const productions = {
   newProduction: 'New production',
   editDetails: 'Edit details',
   titleLabel: 'Title',
-  titlePlaceholder: 'The name of the show',
+  titlePlaceholder: 'Name of the show',
   titleMissing: 'Enter a title.',
   venueLabel: 'Venue note',
   venuePlaceholder: 'Optional',
@@ -57,6 +57,13 @@ export const productions = {
     castCount: '{{count}} cast',
     objectCount_one: '{{count}} object',
     objectCount_other: '{{count}} objects',
+  },
+  removal: {
+    membership_removed: 'Your access to “{{title}}” ended',
+    production_deleted: '“{{title}}” was deleted by its owner',
+    removed: 'It was removed from this device.',
+    unsaved_one: 'It was removed from this device. {{count}} change of yours was not saved.',
+    unsaved_other: 'It was removed from this device. {{count}} changes of yours were not saved.',
   },
   rejected: {
     title: 'Not saved',

@@ -23,10 +23,6 @@ export const syncStatus = {
     superseded: 'A collaborator changed that after you, so their version stands.',
     entity_deleted: 'A collaborator deleted that, so your change was not saved.',
     reverted: 'One of your changes was not saved.',
-    membership_removed: 'You no longer have access to “{{title}}”.',
-    production_deleted: '“{{title}}” was deleted by its owner.',
-    unsaved_one: '{{count}} change of yours was not saved.',
-    unsaved_other: '{{count}} changes of yours were not saved.',
     role: {
       owner: 'You now own “{{title}}”.',
       editor: 'You are now an editor of “{{title}}”.',

@@ -10,14 +10,6 @@ function showSyncNotice(notice: SyncNotice): void {
     const reason =
       notice.code === 'superseded' || notice.code === 'entity_deleted' ? notice.code : 'reverted';
     showToast({ message: i18n.t(`syncStatus.notices.${reason}`), tone: 'warning' });
-  } else if (notice.type === 'productionWiped') {
-    const { code, title, unsavedActionCount: count } = notice;
-    const unsavedMessage = count > 0 ? ` ${i18n.t('syncStatus.notices.unsaved', { count })}` : '';
-    showToast({
-      message: i18n.t(`syncStatus.notices.${code}`, { title }) + unsavedMessage,
-      tone: 'warning',
-      isPersistent: count > 0,
-    });
   } else if (notice.type === 'roleChanged') {
     showToast({
       message: i18n.t(`syncStatus.notices.role.${notice.role}`, { title: notice.title }),

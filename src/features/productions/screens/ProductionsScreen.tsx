@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { REMOVAL_NOTICES_KEY, type RemovalNotice } from '../../../database/removalNotices';
 import { listProductions } from '../../../database/repositories/productions';
+import { ACCOUNT_SCOPE } from '../../../database/settings';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -12,10 +14,12 @@ import { Screen } from '../../../shared/components/Screen';
 import { TabHeader } from '../../../shared/components/TabHeader';
 import { AccountNotices } from '../../../shared/credentials/AccountNotices';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
+import { useSetting } from '../../../shared/hooks/useSetting';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
 import { InvitationCard } from '../components/InvitationCard';
 import { ProductionCard } from '../components/ProductionCard';
 import { ProductionFormSheet } from '../components/ProductionFormSheet';
+import { RemovalNoticeCard } from '../components/RemovalNoticeCard';
 import { useInvitations } from '../hooks/useInvitations';
 import { productionsScreenStyles as styles } from '../styles/productionsScreenStyles';
 
@@ -28,6 +32,7 @@ export function ProductionsScreen(): ReactElement {
     topics: ['production'],
     read: listProductions,
   });
+  const removalNotices = useSetting<RemovalNotice[]>(ACCOUNT_SCOPE, REMOVAL_NOTICES_KEY);
   const invitations = useInvitations();
   const isAwaitingFirstPull = useSyncStatus(
     (status) => !status.hasPulled && status.isOnline && !status.failure,
@@ -35,13 +40,31 @@ export function ProductionsScreen(): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
   const items = [...invitations, ...(productions ?? [])];
 
+  const removalCards = (
+    <>
+      {removalNotices?.map((notice) => (
+        <View key={notice.id} style={styles.item}>
+          <RemovalNoticeCard notice={notice} />
+        </View>
+      ))}
+    </>
+  );
+
   function renderContent(): ReactElement {
-    if (!productions || (items.length === 0 && isAwaitingFirstPull)) return <LoadingState />;
+    const isLoading = !productions || removalNotices === undefined;
+    if (isLoading || (items.length === 0 && isAwaitingFirstPull)) return <LoadingState />;
     if (items.length === 0) {
       return (
-        <EmptyState icon="albums" title={t('productions.emptyTitle')} message={t('productions.emptyMessage')}>
-          <Button icon="add" label={t('productions.create')} onPress={() => setIsCreating(true)} />
-        </EmptyState>
+        <ScrollView contentContainerStyle={styles.emptyList}>
+          <View style={styles.notices}>{removalCards}</View>
+          <EmptyState
+            icon="albums"
+            title={t('productions.emptyTitle')}
+            message={t('productions.emptyMessage')}
+          >
+            <Button icon="add" label={t('productions.create')} onPress={() => setIsCreating(true)} />
+          </EmptyState>
+        </ScrollView>
       );
     }
     return (
@@ -51,6 +74,7 @@ export function ProductionsScreen(): ReactElement {
         getItemType={(item) => ('productionTitle' in item ? 'invitation' : 'production')}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
+        ListHeaderComponent={removalCards}
         renderItem={({ item }) => (
           <View style={styles.item}>
             {'productionTitle' in item ? (

@@ -22,6 +22,5 @@ export const cardStyles = StyleSheet.create({
   },
   invitationRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   invitationButton: { flex: 1, minHeight: 44 },
-  rejection: { gap: spacing.sm, padding: spacing.md },
   rejectedText: { padding: spacing.md, backgroundColor: colors.background, borderRadius: spacing.sm },
 });
