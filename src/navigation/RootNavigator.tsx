@@ -1,13 +1,13 @@
 import { DarkTheme, NavigationContainer, type InitialState, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ResetPasswordScreen } from '../features/auth/screens/ResetPasswordScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { SignUpScreen } from '../features/auth/screens/SignUpScreen';
 import { colors, fonts } from '../shared/constants/theme';
 import { useSessionSelector } from '../shared/hooks/useSession';
 import type { RootStackParams } from '../shared/navigation/routes';
-import { PRODUCTION_SCREENS } from './productionScreens';
+import { PRODUCTION_SCREEN_LOADERS } from './productionScreens';
 import { ProductionGuard } from './ProductionGuard';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { Tabs } from './Tabs';
@@ -69,11 +69,11 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
         {isSignedIn && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            {Object.entries(PRODUCTION_SCREENS).map(([name, component]) => (
+            {Object.entries(PRODUCTION_SCREEN_LOADERS).map(([name, loadScreen]) => (
               <Stack.Screen
                 key={name}
                 name={name as keyof RootStackParams}
-                component={component as ComponentType}
+                getComponent={loadScreen}
                 layout={renderProductionLayout}
                 options={{ gestureEnabled: !DRAG_SCREENS.has(name) }}
               />

@@ -1,44 +1,28 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- `getComponent` takes a synchronous require */
 import type { ComponentType } from 'react';
-import { CallingScriptScreen } from '../features/calling-script/screens/CallingScriptScreen';
-import { ShowModeScreen } from '../features/calling-script/screens/ShowModeScreen';
-import { CastScreen } from '../features/cast/screens/CastScreen';
-import { ChartEditorScreen } from '../features/charts/screens/ChartEditorScreen';
-import { ChartsScreen } from '../features/charts/screens/ChartsScreen';
-import { CollaboratorsScreen } from '../features/collaborators/screens/CollaboratorsScreen';
-import { CueListScreen } from '../features/cue-list/screens/CueListScreen';
-import { GroundPlanScreen } from '../features/ground-plan/screens/GroundPlanScreen';
-import { ExportScreen } from '../features/export/screens/ExportScreen';
-import { ProductionHomeScreen } from '../features/productions/screens/ProductionHomeScreen';
-import { RejectedChangesScreen } from '../features/productions/screens/RejectedChangesScreen';
-import { ScoreScreen } from '../features/score/screens/ScoreScreen';
-import { ScoreSectionsScreen } from '../features/score/screens/ScoreSectionsScreen';
-import { ScriptScreen } from '../features/script/screens/ScriptScreen';
-import { AnchorReviewScreen } from '../features/script-drafts/screens/AnchorReviewScreen';
-import { ScriptDraftsScreen } from '../features/script-drafts/screens/ScriptDraftsScreen';
-import { SubjectTrackScreen } from '../features/tracks/screens/SubjectTrackScreen';
-import { TracksScreen } from '../features/tracks/screens/TracksScreen';
-import { ProductionValidationScreen } from '../features/validation/screens/ProductionValidationScreen';
-import type { RootStackParams, ScreenProps } from '../shared/navigation/routes';
+import type { RootStackParams } from '../shared/navigation/routes';
 
-/** The screens that show one production, by route name. */
-export const PRODUCTION_SCREENS: { [Name in keyof RootStackParams]?: ComponentType<ScreenProps<Name>> } = {
-  CallingScript: CallingScriptScreen,
-  Cast: CastScreen,
-  ChartEditor: ChartEditorScreen,
-  Charts: ChartsScreen,
-  AnchorReview: AnchorReviewScreen,
-  Collaborators: CollaboratorsScreen,
-  CueList: CueListScreen,
-  GroundPlan: GroundPlanScreen,
-  Export: ExportScreen,
-  ProductionHome: ProductionHomeScreen,
-  ProductionValidation: ProductionValidationScreen,
-  RejectedChanges: RejectedChangesScreen,
-  Score: ScoreScreen,
-  ScoreSections: ScoreSectionsScreen,
-  Script: ScriptScreen,
-  ShowMode: ShowModeScreen,
-  ScriptDrafts: ScriptDraftsScreen,
-  SubjectTrack: SubjectTrackScreen,
-  Tracks: TracksScreen,
+/** The screens that show one production, by route name. Each is evaluated when it first opens, not at launch. */
+export const PRODUCTION_SCREEN_LOADERS: { [Name in keyof RootStackParams]?: () => ComponentType } = {
+  AnchorReview: () => require('../features/script-drafts/screens/AnchorReviewScreen').AnchorReviewScreen,
+  CallingScript: () => require('../features/calling-script/screens/CallingScriptScreen').CallingScriptScreen,
+  Cast: () => require('../features/cast/screens/CastScreen').CastScreen,
+  ChartEditor: () => require('../features/charts/screens/ChartEditorScreen').ChartEditorScreen,
+  Charts: () => require('../features/charts/screens/ChartsScreen').ChartsScreen,
+  Collaborators: () => require('../features/collaborators/screens/CollaboratorsScreen').CollaboratorsScreen,
+  CueList: () => require('../features/cue-list/screens/CueListScreen').CueListScreen,
+  Export: () => require('../features/export/screens/ExportScreen').ExportScreen,
+  GroundPlan: () => require('../features/ground-plan/screens/GroundPlanScreen').GroundPlanScreen,
+  ProductionHome: () => require('../features/productions/screens/ProductionHomeScreen').ProductionHomeScreen,
+  ProductionValidation: () =>
+    require('../features/validation/screens/ProductionValidationScreen').ProductionValidationScreen,
+  RejectedChanges: () =>
+    require('../features/productions/screens/RejectedChangesScreen').RejectedChangesScreen,
+  Score: () => require('../features/score/screens/ScoreScreen').ScoreScreen,
+  ScoreSections: () => require('../features/score/screens/ScoreSectionsScreen').ScoreSectionsScreen,
+  Script: () => require('../features/script/screens/ScriptScreen').ScriptScreen,
+  ScriptDrafts: () => require('../features/script-drafts/screens/ScriptDraftsScreen').ScriptDraftsScreen,
+  ShowMode: () => require('../features/calling-script/screens/ShowModeScreen').ShowModeScreen,
+  SubjectTrack: () => require('../features/tracks/screens/SubjectTrackScreen').SubjectTrackScreen,
+  Tracks: () => require('../features/tracks/screens/TracksScreen').TracksScreen,
 };
