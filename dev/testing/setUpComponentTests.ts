@@ -1,9 +1,17 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native/pure';
+import { ScrollView } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+
+// The library's own hook yields to the event loop before it unmounts, which lets a component's timer fire outside
+// `act`. The `pure` entry does not register that hook, so this one runs first.
+afterEach(cleanup);
+
+// Reanimated subscribes to scroll events by native tag, and the preset's ScrollView has none.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 // Query results arrive outside any test step, and React requires every update to be inside `act`.
 notifyManager.setNotifyFunction((notify) => void act(notify));
