@@ -6,7 +6,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Adapters } from './adapters/types';
 import { i18n } from './i18n';
-import { ToastHost } from './shared/components/ToastHost';
 import { colors } from './shared/constants/theme';
 import { AdaptersContext } from './shared/hooks/useAdapters';
 import { SessionManagerContext } from './shared/hooks/useSession';
@@ -31,7 +30,6 @@ export function AppProviders({ adapters, sessionManager, children }: AppProvider
               <SessionScope key={session?.userId} session={session}>
                 <PdfProvider>{children}</PdfProvider>
               </SessionScope>
-              <ToastHost />
             </SessionManagerContext>
           </AdaptersContext>
         </I18nextProvider>

@@ -71,4 +71,6 @@ test('a viewer of 60 performers', async ({ production }) => {
   await expect(page.getByText('60 performers · View only')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Add performer' })).toBeHidden();
   await checkScreen(page, 'cast-read-only');
+  await page.getByRole('textbox', { name: 'Search' }).fill('Hamlet');
+  await checkScreen(page, 'cast-no-matches');
 });

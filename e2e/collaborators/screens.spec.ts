@@ -1,5 +1,6 @@
 import { checkScreen } from '../support/checkScreen';
-import { test } from '../support/fixtures';
+import { createLogin, test } from '../support/fixtures';
+import { openRemovedDevice } from './removal';
 
 test('collaborators screens', async ({ production }) => {
   await production.addMember('editor');
@@ -17,6 +18,22 @@ test('collaborators screens', async ({ production }) => {
   await device.tapButton('Cancel');
   await device.setAirplaneMode(true);
   await checkScreen(page, 'collaborators-offline');
+});
+
+test('screens of a first invitation', async ({ production }) => {
+  const device = await production.open('Collaborators');
+  const { page } = device;
+  await checkScreen(page, 'collaborators-empty');
+  await device.tapButton('Invite someone');
+  await device.fillField('E-mail', createLogin().email);
+  await device.tapButton('Send invitation');
+  await page.getByRole('status').waitFor();
+  await checkScreen(page, 'collaborators-invited');
+});
+
+test('screen of a removed editor', async ({ production }) => {
+  const { page } = await openRemovedDevice(production);
+  await checkScreen(page, 'productions-removed');
 });
 
 test('screens of a viewer', async ({ production }) => {

@@ -2,7 +2,7 @@ import type { Route } from '@playwright/test';
 import { createProduction } from '../../src/database/repositories/productions';
 import { checkScreen } from '../support/checkScreen';
 import { test } from '../support/fixtures';
-import { createConflict } from './conflict';
+import { createConflict, editVenueNote } from './conflict';
 
 const MIN_PULL_PAGE_BYTES = 16_384;
 const LONG_TITLE =
@@ -28,6 +28,10 @@ test('productions screens', async ({ demo, production }) => {
   await checkScreen(page, 'productions-offline');
   await device.openProduction(LONG_TITLE);
   await checkScreen(page, 'home-empty-offline');
+  await editVenueNote(device, 'Courtyard');
+  await checkScreen(page, 'home-pending');
+  await device.tapButton('More');
+  await checkScreen(page, 'home-menu');
 });
 
 test('conflict screens', async ({ production }) => {

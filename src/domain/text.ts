@@ -33,6 +33,11 @@ export function foldText(text: string): string {
     .toLowerCase();
 }
 
+/** For display only: zero-width spaces let `email` wrap before its dots and its at sign, instead of inside a word. */
+export function addEmailBreakPoints(email: string): string {
+  return email.replace(/[.@]/g, '\u200b$&');
+}
+
 export function splitSearchWords(searchText: string): string[] {
   return foldText(searchText).split(/\s+/).filter(Boolean);
 }

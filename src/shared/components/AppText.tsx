@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { colors, MAX_FONT_SCALE, textStyles } from '../constants/theme';
+import { colors, MAX_FONT_SCALE, textStyles, TITLE_MAX_FONT_SCALE } from '../constants/theme';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -19,9 +19,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const isMuted = variant === 'secondary' || variant === 'overline' || variant === 'caption';
+  const isTitle = variant === 'largeTitle' || variant === 'title' || variant === 'header';
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={isTitle ? TITLE_MAX_FONT_SCALE : MAX_FONT_SCALE}
       {...textProps}
       style={[
         textStyles[variant],

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, CONTENT_MAX_WIDTH, spacing } from '../constants/theme';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import { useToastClearance } from '../hooks/useToastClearance';
 
 /** Pins the main action or the tools above the home bar, or above the keyboard while it is open. */
 export function BottomBar({
@@ -14,8 +15,9 @@ export function BottomBar({
 }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const reportHeight = useToastClearance();
   return (
-    <View style={[styles.bar, { paddingBottom: isKeyboardVisible ? 0 : bottom }]}>
+    <View onLayout={reportHeight} style={[styles.bar, { paddingBottom: isKeyboardVisible ? 0 : bottom }]}>
       <View style={[styles.content, style]}>{children}</View>
     </View>
   );

@@ -59,7 +59,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
       getItemType={(row) => (row.type === 'item' && getItemType ? getItemType(row.item) : row.type)}
       renderItem={({ item: row }) =>
         row.type === 'heading' ? (
-          <AppText role="heading" variant="overline" numberOfLines={2} style={styles.heading}>
+          <AppText role="heading" variant="overline" style={styles.heading}>
             {row.title}
           </AppText>
         ) : (

@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, spacing } from '../constants/theme';
 import type { Tone } from '../constants/tones';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+
+/** In a lower window, as on a phone in landscape, the icon would push the next step out of view. */
+const MIN_HEIGHT_FOR_ICON = 500;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -17,10 +20,11 @@ interface EmptyStateProps {
 
 /** Fills the space of content that is missing, and says what to do about it. */
 export function EmptyState({ icon, title, message, tone, children }: EmptyStateProps): ReactElement {
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <IconTile icon={icon} tone={tone} size={68} />
-      <AppText role="heading" variant="title" isCentered style={styles.title}>
+      {hasIcon && <IconTile icon={icon} tone={tone} size={68} />}
+      <AppText role="heading" variant="title" isCentered style={hasIcon && styles.title}>
         {title}
       </AppText>
       <AppText color={colors.textSecondary} isCentered>
@@ -40,7 +44,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.lg,
   },
   title: { marginTop: spacing.md },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.lg },

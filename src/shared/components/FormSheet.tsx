@@ -9,8 +9,11 @@ interface FormSheetProps {
   /** Resolves to whether the form was valid and saved. The sheet stays open if not. */
   onSave: () => Promise<boolean>;
   onClose: () => void;
+  /** Defaults to "Save". */
+  saveLabel?: string;
   isSaveDisabled?: boolean;
-  children: ReactNode;
+  /** A function receives the Save button's action, for a field's return key. */
+  children: ReactNode | ((submit: () => void) => ReactNode);
 }
 
 /** A sheet with a Save button. */
@@ -19,6 +22,7 @@ export function FormSheet({
   hasChanges,
   onSave,
   onClose,
+  saveLabel,
   isSaveDisabled,
   children,
 }: FormSheetProps): ReactElement {
@@ -26,6 +30,7 @@ export function FormSheet({
   const [isSaving, setIsSaving] = useState(false);
 
   async function saveAndClose(): Promise<void> {
+    if (isSaving) return;
     setIsSaving(true);
     const isSaved = await onSave();
     setIsSaving(false);
@@ -39,14 +44,14 @@ export function FormSheet({
       onClose={onClose}
       footer={
         <Button
-          label={t('common.save')}
+          label={saveLabel ?? t('common.save')}
           isBusy={isSaving}
           isDisabled={isSaveDisabled}
           onPress={saveAndClose}
         />
       }
     >
-      {children}
+      {typeof children === 'function' ? children(saveAndClose) : children}
     </Sheet>
   );
 }

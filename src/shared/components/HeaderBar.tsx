@@ -24,7 +24,7 @@ export function HeaderBar({ title, subtitle, left, right }: HeaderBarProps): Rea
         <AppText
           role="heading"
           variant="header"
-          numberOfLines={1}
+          numberOfLines={subtitle ? 1 : 2}
           isCentered
           maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         >

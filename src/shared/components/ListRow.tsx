@@ -12,6 +12,8 @@ interface ListRowProps {
   subtitle?: string;
   /** Secondary text at the trailing edge, or under the title if both do not fit on one line. */
   value?: string;
+  /** Placed like `value`. */
+  badge?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   leading?: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  badge,
   icon,
   tone,
   leading,
@@ -41,18 +44,15 @@ export function ListRow({
       {icon ? <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} /> : leading}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <AppText
-            color={isDestructive ? colors.dangerText : colors.text}
-            numberOfLines={2}
-            style={styles.title}
-          >
+          <AppText color={isDestructive ? colors.dangerText : colors.text} style={styles.title}>
             {title}
           </AppText>
           {value ? (
-            <AppText variant="secondary" numberOfLines={2} style={styles.value}>
+            <AppText variant="secondary" style={styles.value}>
               {value}
             </AppText>
           ) : null}
+          {badge}
         </View>
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       </View>

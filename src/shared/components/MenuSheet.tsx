@@ -47,7 +47,7 @@ export function MenuSheet({ title, items, onClose }: MenuSheetProps): ReactEleme
       onDismiss={() => runItem(chosenItem)}
     >
       <ScrollContent contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="secondary" numberOfLines={2} isCentered style={styles.title}>
+        <AppText role="heading" variant="secondary" isCentered style={styles.title}>
           {title}
         </AppText>
         {items.map((item) => (

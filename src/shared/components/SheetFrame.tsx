@@ -11,7 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../constants/theme';
 import { useCanPresentModal } from '../hooks/useCanPresentModal';
 import { useIsTablet } from '../hooks/useIsTablet';
-import { ToastHost } from './ToastHost';
+import { ToastClearanceContext } from '../hooks/useToastClearance';
+import { SheetToastHost } from './ToastHosts';
 
 const FADE_DURATION_MS = 180;
 
@@ -81,13 +82,13 @@ export function SheetFrame({
               { paddingTop: insets.top + spacing.md, paddingLeft: insets.left, paddingRight: insets.right },
             ]}
           >
+            <SheetToastHost />
             <View
               style={[styles.panel, isFullHeight && styles.fullHeightPanel, isTablet && styles.tabletPanel]}
             >
-              {children}
+              <ToastClearanceContext value={null}>{children}</ToastClearanceContext>
             </View>
           </KeyboardAvoidingView>
-          <ToastHost />
         </FadingScrim>
       </GestureHandlerRootView>
     </Modal>

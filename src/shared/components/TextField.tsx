@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { countCodePoints, truncateInsertion } from '../../domain/text';
 import { colors, MAX_FONT_SCALE, fonts, radii, spacing } from '../constants/theme';
+import { FocusedFieldContext } from '../hooks/useFocusedFieldScroll';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
@@ -49,10 +50,16 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const setFocusedField = useContext(FocusedFieldContext);
   const length = countCodePoints(value);
   const hasCounter = maxCodePoints !== undefined && length >= maxCodePoints * COUNTER_THRESHOLD;
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View
+      ref={fieldRef}
+      onLayout={() => isFocused && setFocusedField?.(fieldRef.current)}
+      style={[styles.field, containerStyle]}
+    >
       {!isLabelHidden && (
         <AppText variant="overline" aria-hidden>
           {label}
@@ -72,10 +79,12 @@ export function TextField({
           onChangeText={(text) => onChangeText(truncateInsertion(value, text, maxCodePoints ?? Infinity))}
           onFocus={(event) => {
             setIsFocused(true);
+            setFocusedField?.(fieldRef.current);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            setFocusedField?.(null);
             onBlur?.(event);
           }}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
@@ -117,6 +126,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multilineInput: { minHeight: 104, paddingTop: spacing.md, textAlignVertical: 'top' },
+  // The limit keeps the caret of a long text above the keyboard.
+  multilineInput: { minHeight: 104, maxHeight: 180, paddingTop: spacing.md, textAlignVertical: 'top' },
   counter: { marginRight: spacing.md },
 });

@@ -68,5 +68,8 @@ export const CONTENT_MAX_WIDTH = 680;
 /** The largest system text scale. */
 export const MAX_FONT_SCALE = 2;
 
+/** The largest system text scale of a title, which both systems also enlarge less than body text. */
+export const TITLE_MAX_FONT_SCALE = 1.6;
+
 /** The largest system text scale in bars, whose height must leave room for the content. */
 export const BAR_MAX_FONT_SCALE = 1.3;

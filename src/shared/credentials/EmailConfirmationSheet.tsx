@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseMailedCode } from '../../domain/credentials';
+import { addEmailBreakPoints } from '../../domain/text';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import { FormError } from '../components/FormError';
-import { Sheet } from '../components/Sheet';
+import { RequestFormSheet } from '../components/RequestFormSheet';
 import { useRequest } from '../hooks/useRequest';
 import { useRequestForm } from '../hooks/useRequestForm';
 import { useSessionManager, useUser } from '../hooks/useSession';
@@ -34,20 +34,20 @@ export function EmailConfirmationSheet({ onClose }: { onClose: () => void }): Re
   }
 
   return (
-    <Sheet
+    <RequestFormSheet
       title={t('auth.confirmTitle')}
       onClose={onClose}
-      footer={<Button label={t('auth.confirm')} isBusy={form.isSubmitting} onPress={form.submit} />}
+      form={form}
+      submitButton={{ label: t('auth.confirm') }}
     >
-      <AppText>{t('auth.confirmIntro', { email })}</AppText>
+      <AppText>{t('auth.confirmIntro', { email: addEmailBreakPoints(email) })}</AppText>
       <MailedCodeField autoFocus {...form.getFieldProps('code')} onSubmitEditing={form.submit} />
-      <FormError message={form.formError} />
       <Button
         variant="plain"
         label={t('auth.sendNewCode')}
         isBusy={isRunning}
         onPress={() => runRequest(sendNewCode)}
       />
-    </Sheet>
+    </RequestFormSheet>
   );
 }

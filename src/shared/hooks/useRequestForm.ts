@@ -11,12 +11,15 @@ interface RequestFormOptions<Name extends string> {
   request: (values: Record<Name, string>) => Promise<unknown>;
 }
 
-interface RequestForm<Name extends string> {
-  values: Record<Name, string>;
-  getFieldProps(name: Name): { value: string; error: string | null; onChangeText(text: string): void };
+export interface RequestFormStatus {
   formError: string | null;
   isSubmitting: boolean;
   submit(): void;
+}
+
+interface RequestForm<Name extends string> extends RequestFormStatus {
+  values: Record<Name, string>;
+  getFieldProps(name: Name): { value: string; error: string | null; onChangeText(text: string): void };
 }
 
 /** The state of a form that is sent to the server. Errors show from the first submission on. */

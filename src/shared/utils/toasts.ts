@@ -5,22 +5,25 @@ import type { UndoHistory } from '../../database/UndoHistory';
 const SUCCESS_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
-interface Toast {
+export interface Toast {
   message: string;
   /** Defaults to `success`. */
   tone?: 'success' | 'warning' | 'danger' | 'neutral';
   action?: { label: string; onPress: () => void };
-  /** Stays until the user closes it or another toast replaces it. */
-  isPersistent?: boolean;
 }
 
 interface ToastState {
   toast: Toast | null;
-  hostIds: string[];
+  /** Oldest first. */
+  sheetHostIds: string[];
   isSuspended: boolean;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null, hostIds: [], isSuspended: false }));
+export const useToastStore = create<ToastState>(() => ({
+  toast: null,
+  sheetHostIds: [],
+  isSuspended: false,
+}));
 
 let dismissTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -35,7 +38,6 @@ function startDismissTimer(): void {
   if (!toast || isSuspended) return;
   // iOS has no live regions.
   if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
-  if (toast.isPersistent) return;
   const isBrief = (toast.tone ?? 'success') === 'success' && !toast.action;
   dismissTimer = setTimeout(dismissToast, isBrief ? SUCCESS_DURATION_MS : LONG_DURATION_MS);
 }
@@ -61,7 +63,17 @@ export function setToastsSuspended(isSuspended: boolean): void {
 }
 
 /** Returns a function that unregisters the host. */
-export function registerToastHost(hostId: string): () => void {
-  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-  return () => useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+export function registerSheetHost(hostId: string): () => void {
+  useToastStore.setState(({ sheetHostIds }) => ({ sheetHostIds: [...sheetHostIds, hostId] }));
+  return () =>
+    useToastStore.setState(({ sheetHostIds }) => ({
+      sheetHostIds: sheetHostIds.filter((id) => id !== hostId),
+    }));
+}
+
+/** Returns the toast if the given host is the one to show it. `sheetHostId` is null for a screen's host. */
+export function useHostedToast(sheetHostId: string | null): Toast | null {
+  return useToastStore(({ toast, sheetHostIds, isSuspended }) =>
+    (sheetHostIds.at(-1) ?? null) === sheetHostId && !isSuspended ? toast : null,
+  );
 }

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../shared/components/AppText';
-import { Button } from '../../../shared/components/Button';
 import { RowGroup } from '../../../shared/components/Card';
-import { FormError } from '../../../shared/components/FormError';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
+import { RequestFormSheet } from '../../../shared/components/RequestFormSheet';
 import { Sheet } from '../../../shared/components/Sheet';
 import { PasswordField } from '../../../shared/credentials/CredentialFields';
 import { validateCurrentPassword } from '../../../shared/credentials/validators';
@@ -55,21 +54,14 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
     );
   }
   return (
-    <Sheet
+    <RequestFormSheet
       title={t('account.deleteAccount')}
       onClose={onClose}
-      footer={
-        <Button
-          variant="danger"
-          label={t('account.deleteMyAccount')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      form={form}
+      submitButton={{ variant: 'danger', label: t('account.deleteMyAccount') }}
     >
       <AppText>{t('account.deleteMessage')}</AppText>
       <PasswordField {...form.getFieldProps('password')} onSubmitEditing={form.submit} />
-      <FormError message={form.formError} />
-    </Sheet>
+    </RequestFormSheet>
   );
 }

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../shared/components/Button';
-import { FormError } from '../../../shared/components/FormError';
-import { Sheet } from '../../../shared/components/Sheet';
+import { RequestFormSheet } from '../../../shared/components/RequestFormSheet';
 import { DisplayNameField } from '../../../shared/credentials/CredentialFields';
 import { validateDisplayName } from '../../../shared/credentials/validators';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
@@ -18,14 +16,14 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
     request: (values) => sessionManager.updateDisplayName(values.displayName.trim()).then(onClose),
   });
   return (
-    <Sheet
+    <RequestFormSheet
       title={t('account.name')}
       hasUnsavedChanges={form.values.displayName !== displayName}
       onClose={onClose}
-      footer={<Button label={t('common.save')} isBusy={form.isSubmitting} onPress={form.submit} />}
+      form={form}
+      submitButton={{ label: t('common.save') }}
     >
       <DisplayNameField autoFocus {...form.getFieldProps('displayName')} onSubmitEditing={form.submit} />
-      <FormError message={form.formError} />
-    </Sheet>
+    </RequestFormSheet>
   );
 }

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BYTES_PER_MEGABYTE } from '../../../domain/limits';
+import { addEmailBreakPoints } from '../../../domain/text';
 import { AppText } from '../../../shared/components/AppText';
 import { Card, RowGroup } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
@@ -39,8 +40,8 @@ export function AccountScreen(): ReactElement {
           <AppText variant="title" isCentered style={styles.name}>
             {displayName}
           </AppText>
-          <AppText selectable color={colors.textSecondary} isCentered style={styles.email}>
-            {email}
+          <AppText color={colors.textSecondary} isCentered style={styles.email}>
+            {addEmailBreakPoints(email)}
           </AppText>
         </Card>
         <RowGroup title={t('account.profile')}>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { parseMailedCode } from '../../../domain/credentials';
+import { addEmailBreakPoints } from '../../../domain/text';
 import { Button } from '../../../shared/components/Button';
 import { FormError } from '../../../shared/components/FormError';
 import { Notice } from '../../../shared/components/Notice';
@@ -37,7 +38,11 @@ export function NewPasswordForm({
 
   return (
     <>
-      <Notice icon="mail" tone="accent" message={t('auth.resetCodeSent', { email })} />
+      <Notice
+        icon="mail"
+        tone="accent"
+        message={t('auth.resetCodeSent', { email: addEmailBreakPoints(email) })}
+      />
       <MailedCodeField autoFocus {...form.getFieldProps('code')} />
       <PasswordField
         isNew

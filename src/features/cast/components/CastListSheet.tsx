@@ -6,9 +6,8 @@ import { buildNewPerformers, MAX_CAST_LIST_LENGTH, parseCastList } from '../../.
 import type { Performer } from '../../../domain/entities';
 import { AppText } from '../../../shared/components/AppText';
 import { Avatar } from '../../../shared/components/Avatar';
-import { Button } from '../../../shared/components/Button';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { Notice } from '../../../shared/components/Notice';
-import { Sheet } from '../../../shared/components/Sheet';
 import { TextField } from '../../../shared/components/TextField';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { useSave } from '../../../shared/hooks/useSave';
@@ -25,7 +24,6 @@ export function CastListSheet({ productionId, cast, onClose }: CastListSheetProp
   const { t } = useTranslation();
   const save = useSave();
   const [text, setText] = useState('');
-  const [isSaving, setIsSaving] = useState(false);
   const names = useMemo(() => parseCastList(text), [text]);
   const isTooLong = names.length > MAX_CAST_LIST_LENGTH;
   const performers = useMemo(
@@ -34,28 +32,20 @@ export function CastListSheet({ productionId, cast, onClose }: CastListSheetProp
   );
   const skippedCount = isTooLong ? 0 : names.length - performers.length;
 
-  async function addPerformers(): Promise<void> {
-    setIsSaving(true);
+  async function addPerformers(): Promise<boolean> {
     const isSaved = await save((store) => createPerformers(store, productionId, performers));
-    setIsSaving(false);
-    if (!isSaved) return;
-    onClose();
-    showToast({ message: t('cast.paste.added', { count: performers.length }) });
+    if (isSaved) showToast({ message: t('cast.paste.added', { count: performers.length }) });
+    return isSaved;
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('cast.paste.title')}
-      hasUnsavedChanges={text.trim() !== ''}
+      saveLabel={t('cast.paste.add', { count: performers.length })}
+      isSaveDisabled={performers.length === 0}
+      hasChanges={text.trim() !== ''}
+      onSave={addPerformers}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('cast.paste.add', { count: performers.length })}
-          isDisabled={performers.length === 0}
-          isBusy={isSaving}
-          onPress={addPerformers}
-        />
-      }
     >
       <TextField
         label={t('cast.paste.names')}
@@ -88,7 +78,7 @@ export function CastListSheet({ productionId, cast, onClose }: CastListSheetProp
           ))}
         </View>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

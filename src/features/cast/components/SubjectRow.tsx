@@ -41,9 +41,7 @@ export function SubjectRow({ production, subject, chartCount, onEdit }: SubjectR
       <Touchable onPress={onEdit ? () => onEdit(subject) : openTrack} style={styles.content}>
         <SubjectIcon subject={subject} imageUri={image.uri} size={LEADING_SIZE} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {subject.name}
-          </AppText>
+          <AppText variant="bodyStrong">{subject.name}</AppText>
           <AppText variant="secondary">
             {isPerformer(subject)
               ? usage

@@ -2,10 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CollaboratorRole } from '../../../api/types';
 import { AppText } from '../../../shared/components/AppText';
-import { Button } from '../../../shared/components/Button';
-import { FormError } from '../../../shared/components/FormError';
 import { SegmentedControl } from '../../../shared/components/SegmentedControl';
-import { Sheet } from '../../../shared/components/Sheet';
+import { RequestFormSheet } from '../../../shared/components/RequestFormSheet';
 import { EmailField } from '../../../shared/credentials/CredentialFields';
 import { validateEmail } from '../../../shared/credentials/validators';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
@@ -40,18 +38,12 @@ export function InviteSheet({
   });
 
   return (
-    <Sheet
+    <RequestFormSheet
       title={t('collaborators.invite')}
       hasUnsavedChanges={form.values.email !== ''}
       onClose={onClose}
-      footer={
-        <Button
-          icon="paper-plane"
-          label={t('collaborators.sendInvitation')}
-          isBusy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      form={form}
+      submitButton={{ icon: 'paper-plane', label: t('collaborators.sendInvitation') }}
     >
       <EmailField
         autoFocus
@@ -67,7 +59,6 @@ export function InviteSheet({
         onChange={setRole}
       />
       <AppText variant="secondary">{t(`collaborators.roleDescriptions.${role}`)}</AppText>
-      <FormError message={form.formError} />
-    </Sheet>
+    </RequestFormSheet>
   );
 }

@@ -55,7 +55,7 @@ export function ContinueCard({
         />
         <View style={styles.texts}>
           <AppText variant="overline">{content.heading}</AppText>
-          <AppText variant="header" numberOfLines={2}>
+          <AppText variant="header" numberOfLines={4}>
             {content.title}
           </AppText>
           <AppText variant="secondary">{content.message}</AppText>

@@ -50,11 +50,11 @@ export function ProductionCard({
       <Card style={styles.card}>
         <ChartThumbnail productionId={production.id} chartId={chart?.id ?? null} width={96} />
         <View style={styles.texts}>
-          <AppText variant="header" numberOfLines={2}>
+          <AppText variant="header" numberOfLines={4}>
             {production.title}
           </AppText>
           {production.venueNote ? (
-            <AppText variant="secondary" numberOfLines={1}>
+            <AppText variant="secondary" numberOfLines={2}>
               {production.venueNote}
             </AppText>
           ) : null}

@@ -32,12 +32,16 @@ export function SyncBanner({ productionId }: { productionId: string }): ReactEle
       style={[styles.banner, { backgroundColor: TONES[tone].tintColor }]}
     >
       <Icon name={icon} size={18} color={TONES[tone].iconColor} />
-      <AppText variant="secondaryStrong" style={styles.label}>
-        {label}
-      </AppText>
-      <AppText variant="secondary" style={styles.detail}>
-        {detail}
-      </AppText>
+      <View style={styles.texts}>
+        <AppText variant="secondaryStrong" style={styles.label}>
+          {label}
+        </AppText>
+        {detail ? (
+          <AppText variant="secondary" style={styles.detail}>
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
       {(hasUnseenRejection || isAuthenticationExpired) && (
         <Icon name="chevron-forward" size={16} color={colors.textSecondary} />
       )}
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   label: { flexGrow: 1, flexShrink: 1 },
-  detail: { flexShrink: 1, textAlign: 'right' },
+  detail: { flexShrink: 1 },
 });

@@ -1,0 +1,46 @@
+import type { Locator } from '@playwright/test';
+import { createLogin, expect, test } from '../support/fixtures';
+
+/** About what a keyboard leaves of a small phone. */
+const VIEWPORT_ABOVE_KEYBOARD = { width: 360, height: 300 };
+
+async function expectAbove(upper: Locator, lower: Locator) {
+  const upperBox = (await upper.boundingBox())!;
+  const lowerBox = (await lower.boundingBox())!;
+  expect(upperBox.y + upperBox.height).toBeLessThanOrEqual(lowerBox.y);
+}
+
+test('a toast stands above the pinned button', async ({ production }) => {
+  const device = await production.open('Collaborators');
+  const { page } = device;
+
+  await device.tapButton('Invite someone');
+  await device.fillField('E-mail', createLogin().email);
+  await device.tapButton('Send invitation');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await expectAbove(page.getByRole('status'), page.getByRole('button', { name: 'Invite someone' }));
+});
+
+test('a toast stands above an open sheet', async ({ openDevice }) => {
+  const device = await openDevice();
+  const sheet = device.page.getByRole('dialog');
+  await device.signUp(createLogin());
+
+  await device.tapButton('Enter code');
+  await device.tapButton('Send a new code');
+
+  await expectAbove(sheet.getByRole('status'), sheet.getByRole('button', { name: 'Cancel' }));
+});
+
+test('the focused field stays in view when its sheet shrinks', async ({ production }) => {
+  const device = await production.open();
+  const field = device.page.getByRole('textbox', { name: 'Venue note' });
+  await device.tapButton('More');
+  await device.tapButton('Edit details');
+  await field.tap();
+
+  await device.page.setViewportSize(VIEWPORT_ABOVE_KEYBOARD);
+
+  await expect(field).toBeInViewport({ ratio: 1 });
+});
