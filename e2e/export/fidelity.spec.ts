@@ -1,4 +1,5 @@
-import { writeFile } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import { readFile, writeFile } from 'node:fs/promises';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
 import { BookSeeder } from '../../dev/testing/BookSeeder';
 import { importFileBytes } from '../../dev/testing/importFileBytes';
@@ -9,6 +10,7 @@ import { expectMarkerAt, getCenter, getMarker, toPagePoint } from '../charts/cha
 import { getMissingInkFraction, getScriptPageBox, readInk } from '../support/comparePages';
 import { exportPdf, receivePdf } from '../support/exportPdf';
 import { expect, test } from '../support/fixtures';
+import { listImageHashes } from '../support/listImageHashes';
 import { findSheetNumbers, findText, readGraphics, type PrintedSheet } from '../support/readPdf';
 import { dragFinger } from '../support/stageInput';
 import { createPlanPng } from '../support/testImages';
@@ -47,6 +49,23 @@ async function createIrregularScript(): Promise<Uint8Array> {
   document.addPage();
   document.encrypt({ ownerPassword: 'publisher', userPassword: '' });
   return document.save();
+}
+
+/** Two pages, each with an image large enough for the export to copy without reading it. */
+async function createScan(): Promise<PDFDocument> {
+  const document = await PDFDocument.create();
+  const { context } = document;
+  const dictionary = {
+    Subtype: 'Image',
+    Width: 400,
+    Height: 500,
+    ColorSpace: 'DeviceGray',
+    BitsPerComponent: 8,
+  };
+  for (const page of [document.addPage(), document.addPage()]) {
+    page.node.newXObject('Scan', context.register(context.stream(randomBytes(400 * 500), dictionary)));
+  }
+  return document;
 }
 
 test('a marker moved just before exporting prints in its new position', async ({ production }) => {
@@ -156,6 +175,20 @@ test('the backdrop prints under each chart', async ({ production, browser }) => 
 
   expect((await readGraphics(path, 2)).imageCount).toBe(2);
 });
+
+for (const isProtected of [false, true]) {
+  test(`${isProtected ? 'a protected' : 'a'} scan keeps its images byte for byte`, async ({ production }) => {
+    const scan = await createScan();
+    const expectedHashes = await listImageHashes(await scan.save());
+    if (isProtected) scan.encrypt({ ownerPassword: 'publisher', userPassword: '' });
+    const fileKey = await importFileBytes(production.owner.session, production.id, await scan.save());
+    await new BookSeeder(production.store, production.id).addScript(fileKey, 2);
+
+    const { path } = await exportPdf(await production.open('Export'));
+
+    expect(await listImageHashes(await readFile(path))).toEqual(expectedHashes);
+  });
+}
 
 test('a protected script prints with its rotation, crop and annotations, and stays searchable', async ({
   production,

@@ -7,13 +7,13 @@ import type {
   ImageMark,
   SourcePageMark,
 } from '../../src/pdf/compositionTypes';
-import { readFile, writeFile } from '../files';
+import { readFile } from '../files';
 import { addBookmarks, type PageBookmark } from './bookmarks';
 import { getPlacementMatrix, type Matrix } from './contentOperators';
 import { ContentStream } from './ContentStream';
 import { embedImage, IMAGE_MATRIX } from './images';
+import { PdfFileWriter } from './PdfFileWriter';
 import { copyPrintedPages, type PrintedForm } from './printedPages';
-import { serializePdf } from './serializePdf';
 import { SOURCE_FORM_SIDE, SourcePages } from './SourcePages';
 
 const CREATOR = 'Spikebook';
@@ -27,20 +27,31 @@ export class Composition {
   private readonly stampRefs: PDFRef[] = [];
   private readonly imageRefs = new Map<string, PDFRef>();
   private readonly bookmarks: PageBookmark[] = [];
+  private readonly writer: PdfFileWriter;
+  private readonly pageTreeRef: PDFRef;
 
   private constructor(
+    outputPath: string,
     private readonly output: PDFDocument,
     private readonly sourcePages: SourcePages | null,
-  ) {}
+  ) {
+    this.writer = new PdfFileWriter(
+      outputPath,
+      output.context,
+      (part) => sourcePages?.findFileRange(part) ?? null,
+    );
+    this.pageTreeRef = output.catalog.get(PDFName.of('Pages')) as PDFRef;
+  }
 
   static async create(
-    { title, source, isPreview }: CompositionOptions,
+    { title, outputPath, source, isPreview }: CompositionOptions,
     signal: AbortSignal,
   ): Promise<Composition> {
     const output = await PDFDocument.create();
     output.setTitle(title);
     output.setCreator(CREATOR);
-    return new Composition(output, source ? await SourcePages.open(source, output, isPreview, signal) : null);
+    const sourcePages = source ? await SourcePages.open(source, output, isPreview, signal) : null;
+    return new Composition(outputPath, output, sourcePages);
   }
 
   async addBatch(
@@ -68,19 +79,29 @@ export class Composition {
       const pageRef = this.addPage(sheet.box, content);
       this.bookmarks.push(...sheet.bookmarks.map((bookmark) => ({ ...bookmark, pageRef })));
     }
-  }
-
-  async save(outputPath: string, signal: AbortSignal): Promise<void> {
-    addBookmarks(this.output, this.bookmarks);
     await this.output.flush();
-    await writeFile(outputPath, serializePdf(this.output.context), signal);
+    await this.writer.writeObjects([context.trailerInfo.Root as PDFRef, this.pageTreeRef], signal);
   }
 
+  async save(signal: AbortSignal): Promise<void> {
+    addBookmarks(this.output, this.bookmarks);
+    await this.writer.finish(signal);
+  }
+
+  /** `PDFDocument.addPage` visits every earlier page, and those are no longer in memory. */
   private addPage({ width, height }: Box, content: ContentStream): PDFRef {
-    const page = this.output.addPage([width, height]);
-    page.node.set(PDFName.Contents, content.registerAsPageContent());
-    page.node.set(PDFName.Resources, content.getResources());
-    return page.ref;
+    const { context, catalog } = this.output;
+    const pageRef = context.register(
+      context.obj({
+        Type: 'Page',
+        Parent: this.pageTreeRef,
+        MediaBox: [0, 0, width, height],
+        Contents: content.registerAsPageContent(),
+        Resources: content.getResources(),
+      }),
+    );
+    catalog.Pages().pushLeafNode(pageRef);
+    return pageRef;
   }
 
   /** Takes the drawing's printed page from the start of `printedForms`. */
@@ -100,6 +121,7 @@ export class Composition {
       if (mark.kind === 'stamp')
         content.drawXObject(this.stampRefs[mark.stampIndex]!, [getPlacementMatrix(mark)]);
       else if (mark.kind === 'overlayPath') content.drawPath(mark.path, mark);
+      else if (mark.kind === 'taperedLine') content.drawTaperedLine(mark);
       else if (mark.kind === 'image') await this.drawImage(mark, content, signal);
       else await this.drawSourcePage(mark, content);
     }

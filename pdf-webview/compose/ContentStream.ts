@@ -1,9 +1,10 @@
 import { PDFName, type PDFContext, type PDFDict, type PDFRef } from '@cantoo/pdf-lib';
-import type { PathStyle } from '../../src/pdf/compositionTypes';
+import type { PathStyle, TaperedLineMark } from '../../src/pdf/compositionTypes';
 import {
   getPaint,
   getPaintOperators,
   getPathOperators,
+  getTaperedLineOperators,
   getTransformOperator,
   type Matrix,
 } from './contentOperators';
@@ -43,6 +44,10 @@ export class ContentStream {
     this.operators.push(
       `q ${this.getBlendOperator({ fillAlpha, strokeAlpha })}${getPaintOperators(pathData, style)} Q`,
     );
+  }
+
+  drawTaperedLine(line: TaperedLineMark): void {
+    this.operators.push(`q ${getTaperedLineOperators(line)} Q`);
   }
 
   /** Draws a form or an image. The last of `matrices` applies first. */

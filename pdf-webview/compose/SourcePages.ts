@@ -7,13 +7,15 @@ import {
   type PDFRef,
 } from '@cantoo/pdf-lib';
 import type { SourceFile } from '../../src/pdf/compositionTypes';
-import { readFile } from '../files';
+import type { FileRange } from '../../src/pdf/protocol';
+import { getFileSize, readRange } from '../files';
 import { renderPageToJpeg } from '../renderPage';
 import { listAppearances } from './annotations';
 import type { Matrix } from './contentOperators';
 import { ContentStream } from './ContentStream';
 import { IMAGE_MATRIX } from './images';
 import { copyPageAsForm, readRectangle, type PdfRectangle } from './pageForms';
+import { SourceBytes } from './SourceBytes';
 
 /** About 200 dpi on A4. */
 const RASTER_WIDTH_PIXELS = 1650;
@@ -22,14 +24,8 @@ const PREVIEW_WIDTH_PIXELS = 900;
 /** The side of the square onto which every page's form is drawn, from the top left with y pointing down. */
 export const SOURCE_FORM_SIDE = 1000;
 
-/** pdf-lib slices every stream when it parses it and again when it copies it. Views keep one copy of a 50 MB scan in memory, not three. */
-class SharedBytes extends Uint8Array<ArrayBuffer> {
-  override slice(start?: number, end?: number): Uint8Array<ArrayBuffer> {
-    return this.subarray(start, end);
-  }
-}
-
 interface ParsedSource {
+  sourceBytes: SourceBytes;
   pages: PDFPage[];
   copier: PDFObjectCopier;
 }
@@ -58,22 +54,29 @@ function getDisplayMatrix([left, bottom, right, top]: PdfRectangle, rotation: nu
   }
 }
 
+async function loadDocument(sourceBytes: SourceBytes): Promise<PDFDocument> {
+  const options = { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false };
+  const document = await PDFDocument.load(sourceBytes.bytes, { ...options, ignoreEncryption: true });
+  if (!document.isEncrypted) return document;
+  // Encrypted images cannot be copied as they are. The empty password opens a file that has only an owner password.
+  await sourceBytes.readAll();
+  return PDFDocument.load(sourceBytes.bytes, { ...options, password: '' });
+}
+
 /** Returns null if pdf-lib, which is stricter than the viewer, does not find the same pages. */
 async function parseSource(
-  bytes: Uint8Array,
+  sourceBytes: SourceBytes,
   pageCount: number,
   output: PDFDocument,
 ): Promise<ParsedSource | null> {
   try {
-    // The empty password opens a file that has only an owner password.
-    const options = { password: '', parseSpeed: ParseSpeeds.Fastest, updateMetadata: false };
-    const document = await PDFDocument.load(bytes, options);
+    const document = await loadDocument(sourceBytes);
     if (document.getPageCount() !== pageCount) return null;
     const copier = PDFObjectCopier.for(document.context, output.context);
     // Keeps hidden layers hidden.
     const layers = document.catalog.get(PDFName.of('OCProperties'));
     if (layers) output.catalog.set(PDFName.of('OCProperties'), copier.copy(layers));
-    return { pages: document.getPages(), copier };
+    return { sourceBytes, pages: document.getPages(), copier };
   } catch {
     return null;
   }
@@ -97,9 +100,17 @@ export class SourcePages {
     signal: AbortSignal,
   ): Promise<SourcePages> {
     if (isPreview) return new SourcePages(path, null, PREVIEW_WIDTH_PIXELS, output);
-    const { buffer } = await readFile(path, signal);
-    const parsedSource = await parseSource(new SharedBytes(buffer), pageCount, output);
+    const sourceBytes = new SourceBytes(path, await getFileSize(path), (start, end) =>
+      readRange(path, start, end, signal),
+    );
+    await sourceBytes.readExceptImages();
+    const parsedSource = await parseSource(sourceBytes, pageCount, output);
     return new SourcePages(path, parsedSource, RASTER_WIDTH_PIXELS, output);
+  }
+
+  /** Returns where a copied stream's contents lie in the source file, if the app must copy them from there. */
+  findFileRange(contents: Uint8Array): FileRange | null {
+    return this.parsedSource?.sourceBytes.findFileRange(contents) ?? null;
   }
 
   async getForm(page: number): Promise<PDFRef> {

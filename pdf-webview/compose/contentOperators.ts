@@ -1,6 +1,6 @@
 import { colorString, colorToComponents } from '@cantoo/pdf-lib';
 import parsePath from 'svgpath';
-import type { PathStyle, StampPlacement } from '../../src/pdf/compositionTypes';
+import type { PathStyle, StampPlacement, TaperedLineMark } from '../../src/pdf/compositionTypes';
 
 export type Matrix = [number, number, number, number, number, number];
 
@@ -30,7 +30,7 @@ export function getPlacementMatrix({ x, y, scale = 1, rotation = 0 }: StampPlace
   return [cosine, sine, -sine, cosine, roundTo(x, COORDINATE_PRECISION), roundTo(y, COORDINATE_PRECISION)];
 }
 
-/** The outline of a freehand stroke has thousands of points, which need no parsing or rounding. */
+/** A freehand stroke has hundreds of points, which need no parsing or rounding. */
 function getPolylineOperators(pathData: string): string {
   const isClosed = pathData.endsWith('Z');
   const [start, ...points] = pathData.slice(1, isClosed ? -1 : undefined).split('L');
@@ -87,4 +87,19 @@ export function getPaintOperators(
   if (!stroke) return `${fillState}${path} ${fill ? 'f' : 'n'}`;
   const strokeState = `${getPaint(stroke).channels} RG ${formatNumbers([strokeWidth])} w [${formatNumbers(dash)}] 0 d 1 J 1 j`;
   return `${fillState}${strokeState} ${path} ${fill ? 'B' : 'S'}`;
+}
+
+/** PDF has one width for each path, so a new path starts wherever the width changes. Round caps hide the joins. */
+export function getTaperedLineOperators({ points, color }: TaperedLineMark): string {
+  let operators = `${getPaint(color).channels} RG 1 J 1 j`;
+  let pathWidth: number | undefined;
+  for (let index = 3; index < points.length; index += 3) {
+    const width = points[index + 2];
+    if (width !== pathWidth) {
+      operators += `${pathWidth === undefined ? '' : ' S'} ${width} w ${points[index - 3]} ${points[index - 2]} m`;
+      pathWidth = width;
+    }
+    operators += ` ${points[index]} ${points[index + 1]} l`;
+  }
+  return `${operators} S`;
 }

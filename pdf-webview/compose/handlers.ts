@@ -3,32 +3,42 @@ import { PdfError } from '../../src/pdf/PdfError';
 import type { Handlers } from '../../src/pdf/RpcChannel';
 import { Composition } from './Composition';
 
-const compositions = new Map<string, Composition>();
+interface OpenComposition {
+  composition: Composition;
+  /** Settles once the latest step has stopped writing the file. */
+  lastStep?: Promise<void>;
+}
 
-function getComposition(compositionId: string): Composition {
-  const composition = compositions.get(compositionId);
-  if (!composition) throw new PdfError('terminated', `composition ${compositionId} was lost in a restart`);
-  return composition;
+const openCompositions = new Map<string, OpenComposition>();
+
+async function runStep(
+  compositionId: string,
+  step: (composition: Composition) => Promise<void>,
+): Promise<null> {
+  const entry = openCompositions.get(compositionId);
+  if (!entry) throw new PdfError('terminated', `composition ${compositionId} was lost in a restart`);
+  entry.lastStep = step(entry.composition);
+  await entry.lastStep;
+  return null;
 }
 
 export const compositionHandlers: Handlers<CompositionMethods> = {
   async beginComposition({ compositionId, ...options }, { signal }) {
     const composition = await Composition.create(options, signal);
     signal.throwIfAborted();
-    compositions.set(compositionId, composition);
+    openCompositions.set(compositionId, { composition });
     return null;
   },
-  async addCompositionBatch({ compositionId, ...batch }, { signal }) {
-    await getComposition(compositionId).addBatch(batch, signal);
-    return null;
-  },
-  async saveComposition({ compositionId, outputPath }, { signal }) {
-    await getComposition(compositionId).save(outputPath, signal);
-    compositions.delete(compositionId);
+  addCompositionBatch: ({ compositionId, ...batch }, { signal }) =>
+    runStep(compositionId, (composition) => composition.addBatch(batch, signal)),
+  async saveComposition({ compositionId }, { signal }) {
+    await runStep(compositionId, (composition) => composition.save(signal));
+    openCompositions.delete(compositionId);
     return null;
   },
   async discardComposition({ compositionId }) {
-    compositions.delete(compositionId);
+    await Promise.allSettled([openCompositions.get(compositionId)?.lastStep]);
+    openCompositions.delete(compositionId);
     return null;
   },
 };

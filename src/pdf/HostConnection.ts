@@ -4,18 +4,17 @@ import { createFileHandlers } from './fileHandlers';
 import { PdfError } from './PdfError';
 import type { FileMethods, PdfMethods } from './protocol';
 import { RpcChannel, type CallOptions } from './RpcChannel';
+import { startWatchdog } from './watchdog';
 
 /** A WebView that owes an answer and sends nothing for this long is treated as dead. */
 export const INACTIVITY_TIMEOUT_MS = 90_000;
-/** The timeout is counted in ticks, so that the time for which the app is suspended counts as one tick. */
-const INACTIVITY_TICK_COUNT = 9;
 
 /** The app's connection to one WebView process. Messages sent before its page loads are held until then. */
 export class HostConnection implements PdfHostListener {
   private readonly channel: RpcChannel<PdfMethods, FileMethods>;
   private heldMessages: string[] = [];
   private postToHost: ((message: string) => void) | null = null;
-  private inactivityTimer: ReturnType<typeof setInterval> | undefined;
+  private stopInactivityTimer: (() => void) | undefined;
   private isClosed = false;
 
   constructor(
@@ -65,11 +64,8 @@ export class HostConnection implements PdfHostListener {
   }
 
   private restartInactivityTimer(): void {
-    clearInterval(this.inactivityTimer);
+    this.stopInactivityTimer?.();
     if (!this.channel.hasPendingCalls) return;
-    let tickCount = 0;
-    this.inactivityTimer = setInterval(() => {
-      if (++tickCount === INACTIVITY_TICK_COUNT) this.onTerminate();
-    }, INACTIVITY_TIMEOUT_MS / INACTIVITY_TICK_COUNT);
+    this.stopInactivityTimer = startWatchdog(INACTIVITY_TIMEOUT_MS, () => this.onTerminate());
   }
 }

@@ -22,6 +22,13 @@ export interface OverlayPathMark extends PathStyle {
   path: string;
 }
 
+/** A line whose width varies. `points` holds x, y and width for each point. `color` has no alpha. */
+export interface TaperedLineMark {
+  kind: 'taperedLine';
+  points: number[];
+  color: string;
+}
+
 /** A stored PNG or JPEG, stretched to its size and centred on `x`, `y`. */
 export interface ImageMark extends Box {
   kind: 'image';
@@ -50,7 +57,11 @@ export interface StampPlacement {
 }
 
 export type OverlayMark =
-  OverlayPathMark | ImageMark | SourcePageMark | (StampPlacement & { kind: 'stamp'; stampIndex: number });
+  | OverlayPathMark
+  | TaperedLineMark
+  | ImageMark
+  | SourcePageMark
+  | (StampPlacement & { kind: 'stamp'; stampIndex: number });
 
 export interface DrawingShape {
   /** Nothing is drawn outside it. */
@@ -81,6 +92,8 @@ export interface SourceFile {
 
 export interface CompositionOptions {
   title: string;
+  /** Must not exist. It grows with each batch, and is a valid PDF once the composition is saved. */
+  outputPath: string;
   source?: SourceFile;
   /** Draws source pages as small images, which avoids reading the whole source file. */
   isPreview: boolean;
@@ -102,7 +115,7 @@ interface CompositionId {
 export type CompositionMethods = {
   beginComposition: { params: CompositionId & CompositionOptions; result: null };
   addCompositionBatch: { params: CompositionId & CompositionBatch; result: null };
-  saveComposition: { params: CompositionId & { outputPath: string }; result: null };
-  /** Frees the memory of a composition that will not be saved. */
+  saveComposition: { params: CompositionId; result: null };
+  /** Frees the memory of a composition that will not be saved. Nothing writes its file afterwards. */
   discardComposition: { params: CompositionId; result: null };
 };

@@ -24,9 +24,17 @@ export type PdfMethods = CompositionMethods & {
   closeDocument: { params: { path: string }; result: null };
 };
 
+export interface FileRange {
+  path: string;
+  offset: number;
+  length: number;
+}
+
 /** What the WebView asks of the app. Bytes travel as base64, because messages are strings. */
 export type FileMethods = {
   getSize: { params: { path: string }; result: number | null };
-  read: { params: { path: string; offset: number; length: number }; result: string };
+  read: { params: FileRange; result: string };
   write: { params: { path: string; base64: string; isAppend: boolean }; result: null };
+  /** Appends part of another file, whose bytes never enter the WebView. */
+  appendRange: { params: { path: string; range: FileRange }; result: null };
 };

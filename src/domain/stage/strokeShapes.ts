@@ -15,6 +15,22 @@ export const DEFAULT_PRESSURE = 0.5;
 /** A stroke's `width` is in points when the stage is drawn this wide, as on a phone. */
 const REFERENCE_STAGE_WIDTH = 340;
 
+/** How strongly pressure changes a stroke's width, from 0 to 1. */
+const THINNING = 0.7;
+
+/** Whether a stylus drew the stroke, so that its width varies. */
+export function hasPressure({ kind, points }: Pick<Stroke, 'kind' | 'points'>): boolean {
+  return (
+    kind === 'freehand' &&
+    points.some((value, index) => index % STROKE_STRIDE === 2 && value !== DEFAULT_PRESSURE)
+  );
+}
+
+/** The width of the outline that perfect-freehand draws at `pressure`. */
+export function getPressureWidth(strokeWidth: number, pressure: number): number {
+  return strokeWidth * (1 + 2 * THINNING * (pressure - DEFAULT_PRESSURE));
+}
+
 export function getStrokeWidth(width: number, { stageWidth, scale }: Projection): number {
   'worklet';
   return width * clamp((stageWidth * scale) / REFERENCE_STAGE_WIDTH, 0.6, 2);
@@ -48,10 +64,10 @@ export function buildStrokePrimitives(
   const color = getStrokeColor(stroke.color, palette);
   const strokeWidth = getStrokeWidth(stroke.width, projection);
 
-  if (stroke.kind === 'freehand' && pressures.some((pressure) => pressure !== DEFAULT_PRESSURE)) {
+  if (hasPressure(stroke)) {
     const outline = getStroke(
       points.map(({ x, y }, index) => [x, y, pressures[index]!]),
-      { size: strokeWidth, thinning: 0.7, streamline: 0.2, simulatePressure: false, last: true },
+      { size: strokeWidth, thinning: THINNING, streamline: 0.2, simulatePressure: false, last: true },
     );
     return [{ type: 'path', path: buildPolygonPath(outline.map(([x, y]) => ({ x, y }))), fill: color }];
   }

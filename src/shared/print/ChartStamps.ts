@@ -15,7 +15,8 @@ import { i18n } from '../../i18n';
 import type { Box } from '../../pdf/compositionTypes';
 import { getStageLabels } from '../stage/stageText';
 import { drawStamp, type Mark, type Stamp } from './marks';
-import { convertPath, createMarkerStamp, createPlanStamp, type ImagePaths } from './sceneStamps';
+import { createMarkerStamp, createPlanStamp, type ImagePaths } from './sceneStamps';
+import { drawStroke } from './strokeMarks';
 
 /** A smaller chart is built at this size and scaled down, so that its text keeps its proportions. */
 const MIN_CANVAS = { width: 320, height: 280 };
@@ -46,7 +47,7 @@ export class ChartStamps {
 
   drawChart(box: Box, content: ChartContent, previousPlacements: readonly Placement[] = []): Mark {
     const canvas = getOrCreate(this.canvases, `${box.width}x${box.height}`, () => this.createCanvas(box));
-    const scene = buildChartScene(this.stage, content, canvas.style);
+    const scene = buildChartScene(this.stage, { ...content, strokes: [] }, canvas.style);
     const outlines = buildPreviousMarkers(
       this.stage.performers,
       content.placements,
@@ -64,7 +65,7 @@ export class ChartStamps {
       drawStamp(canvas.planStamp, { x: 0, y: 0 }),
       ...scene.setItems.flatMap(drawMarker),
       ...outlines.flatMap(drawMarker),
-      ...scene.primitives.map(convertPath),
+      ...content.strokes.flatMap((stroke) => drawStroke(stroke, canvas.style)),
       ...scene.performers.flatMap(drawMarker),
     ];
     return drawStamp({ box: canvas.box, marks }, { x: box.x, y: box.y, scale: canvas.scale });

@@ -7,6 +7,7 @@ import type {
   PathStyle,
   SourcePageMark,
   StampPlacement,
+  TaperedLineMark,
 } from '../../pdf/compositionTypes';
 
 // A printed drawing is a list of marks, in points from the top left. Texts and paths go through the
@@ -47,7 +48,8 @@ interface StampMark extends StampPlacement {
   stamp: Stamp;
 }
 
-export type Mark = TextMark | PathMark | OverlayPathMark | ImageMark | SourcePageMark | StampMark;
+export type Mark =
+  TextMark | PathMark | OverlayPathMark | TaperedLineMark | ImageMark | SourcePageMark | StampMark;
 
 export function drawText(
   text: string,

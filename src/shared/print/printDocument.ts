@@ -5,16 +5,19 @@ import { createCheckpoint } from '../../domain/timeSlices';
 import type { CompositionBatch } from '../../pdf/compositionTypes';
 import type { PdfClient } from '../../pdf/PdfClient';
 import { createAbortError } from '../../pdf/PdfError';
+import { startWatchdog } from '../../pdf/watchdog';
 import { BatchEncoder } from './BatchEncoder';
 import { renderPrintHtml } from './printHtml';
-import { drawFooter, drawHeader, formatPrintDate, type PrintDocument } from './sheets';
+import { drawBody, drawFooter, drawHeader, formatPrintDate, type PrintDocument } from './sheets';
 
 /** Small enough to keep the app responsive, and large enough to outweigh starting the print engine. */
 const SHEETS_PER_BATCH = 50;
 /** One batch is composed while the next is printed and a third is drawn. */
 const MAX_BATCHES_IN_PROGRESS = 3;
 /** The share of the progress that saving the file takes. */
-const SAVE_PROGRESS_FRACTION = 0.1;
+const SAVE_PROGRESS_FRACTION = 0.02;
+/** A batch prints in a few seconds. */
+export const PRINT_TIMEOUT_MS = 90_000;
 
 export interface PrintServices {
   printer: PrinterAdapter;
@@ -51,7 +54,7 @@ function createBatchPreparer(
         ...sheet,
         marks: [
           ...drawHeader(document, sheet),
-          ...sheet.marks,
+          ...drawBody(sheet),
           ...drawFooter(sheet.geometry, printDate, startIndex + index + 1, document.sheetCount),
         ],
       }),
@@ -64,6 +67,16 @@ function createBatchPreparer(
     };
     return { job, batch: { ...drawings, printedPath: job.outputPath, printedWidth: job.widthPoints } };
   };
+}
+
+/** expo-print never settles if the system ends the WebView in which it prints. */
+function printWithTimeout(printer: PrinterAdapter, job: PrintJob): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const stopWatchdog = startWatchdog(PRINT_TIMEOUT_MS, () =>
+      reject(new Error(`printing ${job.outputPath} timed out after ${PRINT_TIMEOUT_MS} ms`)),
+    );
+    printer.printToFile(job).then(resolve, reject).finally(stopWatchdog);
+  });
 }
 
 /** Writes `document` as a PDF and returns its path. Rejects once `signal` aborts. */
@@ -87,7 +100,7 @@ export async function printDocument(
   }
 
   async function printBatch({ job, batch }: PreparedBatch, endIndex: number): Promise<void> {
-    const prerequisites = [steps.at(-1), printer.printToFile(job)];
+    const prerequisites = [steps.at(-1), printWithTimeout(printer, job)];
     await Promise.allSettled(prerequisites);
     await Promise.all(prerequisites);
     await pdf.call('addCompositionBatch', { compositionId, ...batch }, { signal });
@@ -99,16 +112,15 @@ export async function printDocument(
   try {
     const title = `${document.productionTitle} · ${document.title}`;
     const isPreview = previewSheetCount !== undefined;
-    addStep(
-      pdf.call('beginComposition', { compositionId, title, source: document.source, isPreview }, { signal }),
-    );
+    const composition = { compositionId, title, outputPath, source: document.source, isPreview };
+    addStep(pdf.call('beginComposition', composition, { signal }));
     for (let startIndex = 0; startIndex < sheetCount; startIndex += SHEETS_PER_BATCH) {
       await steps.at(-MAX_BATCHES_IN_PROGRESS);
       const endIndex = Math.min(startIndex + SHEETS_PER_BATCH, sheetCount);
       addStep(printBatch(await prepareBatch(startIndex, endIndex), endIndex));
     }
     await steps.at(-1);
-    await pdf.call('saveComposition', { compositionId, outputPath }, { signal });
+    await pdf.call('saveComposition', { compositionId }, { signal });
     isSaved = true;
     return outputPath;
   } finally {

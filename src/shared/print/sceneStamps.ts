@@ -55,12 +55,13 @@ export function createPlanStamp(
   { floor, backdrop, primitives }: PlanScene,
   box: Box,
   imagePaths: ImagePaths,
+  backdropStyle = BACKDROP_STYLE,
 ): Stamp {
   const { paths, texts } = splitPrimitives(primitives);
   const { x, y, width, height } = floor;
   const floorStamp = {
     box: { x, y, width, height },
-    marks: convertImage(backdrop, imagePaths, BACKDROP_STYLE),
+    marks: convertImage(backdrop, imagePaths, backdropStyle),
   };
   const textStamp = { box, isTransparent: true, marks: texts };
   const origin = { x: 0, y: 0 };

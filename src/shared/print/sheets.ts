@@ -1,7 +1,7 @@
 import type { Checkpoint } from '../../domain/timeSlices';
 import { i18n } from '../../i18n';
 import type { Bookmark, Box, SourceFile } from '../../pdf/compositionTypes';
-import { drawOverlayPath, drawText, getLinePath, type Mark } from './marks';
+import { drawOverlayPath, drawStamp, drawText, getLinePath, type Mark } from './marks';
 import { printTextStyles, STRONG_RULE } from './printTheme';
 import { measureText, truncateToWidth } from './textLayout';
 
@@ -36,6 +36,8 @@ export interface Sheet {
   label: string | null;
   bookmarks: Bookmark[];
   marks: Mark[];
+  /** `marks` lie in `getSidewaysBody`, and read upright once the sheet is turned clockwise. */
+  isSideways?: boolean;
 }
 
 export interface PrintDocument {
@@ -71,6 +73,17 @@ export function getSheetGeometry(
     height: height - BODY_TOP - BODY_BOTTOM_MARGIN,
   };
   return { width, height, body };
+}
+
+/** The body in the coordinates of the sheet once it is turned clockwise. */
+export function getSidewaysBody({ height, body }: SheetGeometry): Box {
+  return { x: height - body.y - body.height, y: body.x, width: body.height, height: body.width };
+}
+
+export function drawBody({ geometry: { width, height }, marks, isSideways }: Sheet): Mark[] {
+  if (!isSideways) return marks;
+  const stamp = { box: { x: 0, y: 0, width: height, height: width }, isTransparent: true, marks };
+  return [drawStamp(stamp, { x: 0, y: height, rotation: -90 })];
 }
 
 export function drawHeader(document: PrintDocument, { geometry: { body }, label }: Sheet): Mark[] {

@@ -3,16 +3,19 @@ import { BookSeeder, createNames } from '../../../../dev/testing/BookSeeder';
 import { openTestProduction } from '../../../../dev/testing/openTestProduction';
 import { createTemporaryDirectory } from '../../../../dev/testing/temporaryDirectories';
 import { createId } from '../../../domain/ids';
+import type { PageSize } from '../../../domain/pdfPages';
 import { createCheckpoint } from '../../../domain/timeSlices';
 import { CUE_TYPES } from '../../../shared/constants/cueTypes';
 import type { TextMark } from '../../../shared/print/marks';
-import type { Sheet } from '../../../shared/print/sheets';
+import { getSidewaysBody, type Sheet } from '../../../shared/print/sheets';
 import { measureText } from '../../../shared/print/textLayout';
 import { FileStore } from '../../../sync/files/FileStore';
 import { buildExportDocument } from '../document/buildExportDocument';
 import type { ExportOptions } from '../document/exportOptions';
 
 const PAGES = [1, 2, 3];
+const PORTRAIT_PAGE = { width: 612, height: 792 };
+const LANDSCAPE_PAGE = { width: 792, height: 612 };
 const DEFAULT_OPTIONS: ExportOptions = {
   content: 'script',
   paperSize: 'letter',
@@ -22,7 +25,7 @@ const DEFAULT_OPTIONS: ExportOptions = {
   includesNotes: true,
 };
 
-async function openBook() {
+async function openBook(pageSize = PORTRAIT_PAGE) {
   const { store, productionId } = await openTestProduction();
   const files = new FileStore(store, createNodeFileStorage(createTemporaryDirectory()), 'account');
   const book = new BookSeeder(store, productionId);
@@ -36,7 +39,7 @@ async function openBook() {
         productionId,
         options: { ...DEFAULT_OPTIONS, ...options },
         scriptFile,
-        script: { scriptFile, path: 'script.pdf', pageSizes: PAGES.map(() => ({ width: 612, height: 792 })) },
+        script: { scriptFile, path: 'script.pdf', pageSizes: PAGES.map(() => pageSize) },
         range: { text: '', numbers: PAGES },
       },
     );
@@ -45,8 +48,8 @@ async function openBook() {
   return { book, drawSheets };
 }
 
-async function openCrowdedBook() {
-  const { book, drawSheets } = await openBook();
+async function openCrowdedBook(pageSize?: PageSize) {
+  const { book, drawSheets } = await openBook(pageSize);
   await book.addPerformers(createNames('Ensemble member', 60));
   for (const [index, number] of createNames('LQ', 70).entries()) {
     await book.addCue(book.getLine(2, index / 80), { number, text: 'Slow fade to the garden state' });
@@ -71,7 +74,7 @@ function hasScriptPage({ marks }: Sheet): boolean {
 }
 
 function listTextsOutsideBody(sheet: Sheet): string[] {
-  const { body } = sheet.geometry;
+  const body = sheet.isSideways ? getSidewaysBody(sheet.geometry) : sheet.geometry.body;
   const isOutside = ({ text, x, y, style, align = 'start' }: TextMark): boolean => {
     const width = measureText(text, style);
     const left = x - width * { start: 0, middle: 0.5, end: 1 }[align];
@@ -84,10 +87,15 @@ function listTextsOutsideBody(sheet: Sheet): string[] {
     .map((mark) => mark.text);
 }
 
-describe.each(['landscape', 'facing'] as const)('a crowded page in the %s layout', (scriptLayout) => {
+describe.each([
+  ['portrait', 'landscape', PORTRAIT_PAGE],
+  ['portrait', 'facing', PORTRAIT_PAGE],
+  ['landscape', 'landscape', LANDSCAPE_PAGE],
+  ['landscape', 'facing', LANDSCAPE_PAGE],
+] as const)('a crowded %s page in the %s layout', (_orientation, scriptLayout, pageSize) => {
   let sheets: Sheet[];
   beforeAll(async () => {
-    sheets = await (await openCrowdedBook()).drawSheets({ scriptLayout });
+    sheets = await (await openCrowdedBook(pageSize)).drawSheets({ scriptLayout });
   });
 
   test('prints each cue as a standby, a go and an entry', () => {
@@ -116,6 +124,29 @@ describe.each(['landscape', 'facing'] as const)('a crowded page in the %s layout
   test('says on its first sheet that more follow', () => {
     expect(sheets.find((sheet) => sheet.label?.startsWith('Page 2'))?.label).toMatch(/^Page 2 \(1 of \d+\)$/);
   });
+});
+
+test.each(['landscape', 'facing'] as const)(
+  'prints a landscape page no smaller than a portrait one in the %s layout',
+  async (scriptLayout) => {
+    async function getScale(pageSize: PageSize): Promise<number> {
+      const [sheet] = await (await openBook(pageSize)).drawSheets({ scriptLayout });
+      return sheet!.marks.find((mark) => mark.kind === 'sourcePage')!.box.width / pageSize.width;
+    }
+    expect(await getScale(LANDSCAPE_PAGE)).toBeGreaterThanOrEqual(await getScale(PORTRAIT_PAGE));
+  },
+);
+
+test('fits seven cues, a note, a chart and a key of twenty on one sheet', async () => {
+  const { book, drawSheets } = await openBook();
+  await book.addPerformers(createNames('Ensemble', 20));
+  for (const [index, number] of createNames('LQ', 7).entries()) {
+    const line = { ...book.getLine(2, 0.2 + index / 10), quoteText: 'the lamp is lit' };
+    await book.addCue(line, { number, text: 'Slow fade to the garden state, follow Cecily' });
+  }
+  await book.addNote(book.getLine(2), 'Cecily crosses down left and sits');
+  await book.addChart({ title: 'The garden' }, book.getLine(2));
+  expect(await drawSheets({ paperSize: 'a4' })).toHaveLength(PAGES.length);
 });
 
 test('keeps the script on left-hand pages after a crowded page', async () => {

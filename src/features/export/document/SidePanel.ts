@@ -15,6 +15,12 @@ const CHART_GAP = 6;
 const CHART_WIDTH_FRACTION = 0.63;
 /** A chart shrinks to this height, but no further, so that more fit in a column. */
 const MIN_CHART_HEIGHT = 185;
+/** A narrower area has one column, with the text beneath the charts. */
+export const MIN_TWO_COLUMN_WIDTH = 310;
+/** The width of the text if there is one column. Three such columns fit beneath a script page. */
+const STACKED_DETAIL_WIDTH = 147;
+/** A lower area would divide most entries, so it stays empty. */
+const MIN_TEXT_HEIGHT = 80;
 
 interface SidePanelOptions {
   annotations: PageAnnotations;
@@ -35,10 +41,12 @@ export class SidePanel {
   constructor(private readonly options: SidePanelOptions) {
     const { annotations, width } = options;
     this.chartQueue = [...annotations.chartLinks];
+    const isStacked = width < MIN_TWO_COLUMN_WIDTH;
     const splitWidth = Math.floor(width * CHART_WIDTH_FRACTION);
-    this.detailWidth = this.chartQueue.length > 0 ? width - splitWidth - COLUMN_GAP : width;
+    const sharedWidth = this.chartQueue.length > 0 ? width - splitWidth - COLUMN_GAP : width;
+    this.detailWidth = isStacked ? STACKED_DETAIL_WIDTH : sharedWidth;
     this.detailQueue = layOutDetails(annotations, this.detailWidth);
-    this.chartWidth = this.detailQueue.length > 0 ? splitWidth : width;
+    this.chartWidth = this.detailQueue.length > 0 && !isStacked ? splitWidth : width;
   }
 
   get isEmpty(): boolean {
@@ -47,23 +55,48 @@ export class SidePanel {
 
   /** Takes as much as fits in `area`: columns of charts, then columns of text. */
   fill(area: Box): Pick<PlannedSheet, 'marks' | 'chartSlots' | 'keyBox'> {
-    const keyBox = this.chartQueue.length > 0 ? this.options.panels.castKey.getBox(area) : undefined;
-    const height = area.height - (keyBox?.height ?? 0);
+    if (this.chartQueue.length === 0) return { marks: this.fillWithText(area) };
+    const keyBox = this.options.panels.castKey.getBox(area);
+    const height = area.height - keyBox.height;
+    const right = area.x + area.width;
     const reservedWidth = this.detailQueue.length > 0 ? COLUMN_GAP + this.detailWidth : 0;
-    const chartSlots: ChartSlot[] = [];
-    const marks: Mark[] = [];
-    let offset = 0;
-    while (this.chartQueue.length > 0 && offset + this.chartWidth + reservedWidth <= area.width) {
-      chartSlots.push(
-        ...this.takeChartColumn({ x: area.x + offset, y: area.y, width: this.chartWidth, height }),
-      );
-      offset += this.chartWidth + COLUMN_GAP;
-    }
-    while (this.detailQueue.length > 0 && offset + this.detailWidth <= area.width) {
-      marks.push(...drawBlocks(takeColumn(this.detailQueue, height), area.x + offset, area.y));
-      offset += this.detailWidth + COLUMN_GAP;
-    }
-    return { marks, chartSlots, keyBox };
+    const chartColumns: ChartSlot[][] = [];
+    let { x } = area;
+    do {
+      chartColumns.push(this.takeChartColumn({ x, y: area.y, width: this.chartWidth, height }));
+      x += this.chartWidth + COLUMN_GAP;
+    } while (this.chartQueue.length > 0 && x + this.chartWidth + reservedWidth <= right);
+
+    const textArea = { x, y: area.y, width: right - x, height };
+    const marks = this.doesTextFit(textArea) ? [] : this.fillBeneathCharts(chartColumns.at(-1)!, textArea);
+    return { marks: [...marks, ...this.fillWithText(textArea)], chartSlots: chartColumns.flat(), keyBox };
+  }
+
+  /** Takes as many columns of text as fit in `area`. */
+  fillWithText(area: Box): Mark[] {
+    return this.takeTextColumns(this.detailQueue, area).flatMap((blocks, index) =>
+      drawBlocks(blocks, area.x + index * (this.detailWidth + COLUMN_GAP), area.y),
+    );
+  }
+
+  private takeTextColumns(queue: Block[], { width, height }: Box): Block[][] {
+    if (height < MIN_TEXT_HEIGHT) return [];
+    const columnCount = Math.floor((width + COLUMN_GAP) / (this.detailWidth + COLUMN_GAP));
+    return Array.from({ length: columnCount }, () => takeColumn(queue, height));
+  }
+
+  private doesTextFit(area: Box): boolean {
+    return this.takeTextColumns([...this.detailQueue], area).flat().length === this.detailQueue.length;
+  }
+
+  /** Moves a column's charts from beside their words to the top, and starts the text in the space that they leave. */
+  private fillBeneathCharts(slots: ChartSlot[], { y, height }: Box): Mark[] {
+    const { x, width, height: chartHeight } = slots[0]!.box;
+    const pitch = chartHeight + CHART_GAP;
+    const usedHeight = slots.length * pitch;
+    const marks = this.fillWithText({ x, y: y + usedHeight, width, height: height - usedHeight });
+    if (marks.length > 0) slots.forEach(({ box }, index) => (box.y = y + index * pitch));
+    return marks;
   }
 
   private takeChartColumn(column: Box): ChartSlot[] {

@@ -2,11 +2,12 @@ import { readSectionContent } from '../../../database/repositories/scoreContent'
 import { listRows } from '../../../database/visibleRows';
 import type { ScriptFile } from '../../../domain/entities';
 import { i18n } from '../../../i18n';
+import type { PrintSession } from '../../../shared/print/locateImages';
 import type { PrintDocument } from '../../../shared/print/sheets';
 import { ChartPanels, type PlannedSheet } from './ChartPanels';
 import { planChartSheets } from './chartSheets';
 import type { ExportOptions } from './exportOptions';
-import { readExportSource, type ExportSession, type ExportSource } from './exportSource';
+import { readExportSource, type ExportSource } from './exportSource';
 import { planSectionSheets } from './scoreSheets';
 import { planScriptSheets, type ExportScript } from './scriptSheets';
 import { planTitleSheet } from './titleSheet';
@@ -32,7 +33,7 @@ export interface ExportDocument extends PrintDocument {
 }
 
 async function planContentSheets(
-  { store }: ExportSession,
+  { store }: PrintSession,
   source: ExportSource,
   { productionId, options, script, range }: ExportRequest,
   panels: ChartPanels,
@@ -65,7 +66,7 @@ function countUnlinkedCharts({ charts }: ExportSource, { content }: ExportOption
 
 /** Lays out the book from the local database. Returns null if the production is not on this device. */
 export async function buildExportDocument(
-  session: ExportSession,
+  session: PrintSession,
   request: ExportRequest,
 ): Promise<ExportDocument | null> {
   const { productionId, options, scriptFile, script, range } = request;

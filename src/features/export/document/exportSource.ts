@@ -1,4 +1,3 @@
-import { getFileRecord } from '../../../database/fileRecords';
 import { getChartCounts, listScoreLinks, type ChartCounts } from '../../../database/repositories/scoreLinks';
 import { readScriptAnnotations } from '../../../database/repositories/scriptAnnotations';
 import { listNumberedCharts, readStageData } from '../../../database/repositories/stageData';
@@ -8,10 +7,7 @@ import type { ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
 import type { Production, ScriptFile } from '../../../domain/entities';
 import type { NumberedChart } from '../../../domain/stage/chartSearch';
 import type { StageData } from '../../../domain/stage/stageData';
-import { i18n } from '../../../i18n';
-import type { Session } from '../../../sync/Session';
-
-export type ExportSession = Pick<Session, 'store' | 'files'>;
+import { locateImages, type PrintSession, type StageImages } from '../../../shared/print/locateImages';
 
 export interface ExportChart extends NumberedChart, ChartCounts {
   /** The script pages that the chart is linked to, ascending. */
@@ -19,44 +15,18 @@ export interface ExportChart extends NumberedChart, ChartCounts {
 }
 
 /** The rows that every kind of export needs. Placements and strokes are read batch by batch. */
-export interface ExportSource {
+export interface ExportSource extends StageImages {
   production: Production;
   stage: StageData;
   /** All of the production's charts, in order. */
   charts: ExportChart[];
   scriptFile: ScriptFile | null;
   annotations: ScriptAnnotations;
-  imagePaths: Map<string, string>;
-  /** The images that are not on this device, as the user would name them. */
-  missingImageNames: string[];
-}
-
-async function locateImages(
-  { store, files }: ExportSession,
-  productionId: string,
-  { plan, setItems }: StageData,
-): Promise<Pick<ExportSource, 'imagePaths' | 'missingImageNames'>> {
-  const images = [
-    { fileKey: plan.groundPlan.backdropFileKey, name: i18n.t('pdfExport.missingImages.groundPlan') },
-    ...setItems.map(({ imageKey, name }) => ({
-      fileKey: imageKey,
-      name: i18n.t('pdfExport.missingImages.setItem', { name }),
-    })),
-  ];
-  const imagePaths = new Map<string, string>();
-  const missingImageNames: string[] = [];
-  for (const { fileKey, name } of images) {
-    if (fileKey === null) continue;
-    const { isLocal } = await getFileRecord(store, { productionId, fileKey });
-    if (isLocal) imagePaths.set(fileKey, files.getPath(productionId, fileKey));
-    else missingImageNames.push(name);
-  }
-  return { imagePaths, missingImageNames };
 }
 
 /** Returns null if the production is not on this device. */
 export async function readExportSource(
-  session: ExportSession,
+  session: PrintSession,
   productionId: string,
   scriptFile: ScriptFile | null,
 ): Promise<ExportSource | null> {

@@ -11,17 +11,22 @@ import { i18n } from '../../../i18n';
 import type { Bookmark, Box } from '../../../pdf/compositionTypes';
 import { drawOverlayPath, getLinePath, type Mark } from '../../../shared/print/marks';
 import { THIN_RULE } from '../../../shared/print/printTheme';
-import { getSheetGeometry, type PaperSize, type SheetGeometry } from '../../../shared/print/sheets';
+import {
+  getSheetGeometry,
+  getSidewaysBody,
+  type PaperSize,
+  type SheetGeometry,
+} from '../../../shared/print/sheets';
 import { getChartCaption } from '../../../shared/stage/stageText';
 import type { ChartPanels, PlannedSheet } from './ChartPanels';
 import type { ExportOptions } from './exportOptions';
 import type { ExportSource } from './exportSource';
 import { FLAG_COLUMN_WIDTH, getMarginMetrics, splitCrowdedPage } from './scriptMargins';
 import { BADGE_COLUMN_WIDTH, drawScriptPage, FLAG_GAP } from './scriptPage';
-import { SidePanel } from './SidePanel';
+import { MIN_TWO_COLUMN_WIDTH, SidePanel } from './SidePanel';
 
-/** On a landscape sheet, the least room for charts and texts beside the script. */
-const MIN_SIDE_WIDTH = 310;
+/** The room beside a landscape script page: one chart, so that the page prints as large as a portrait one. */
+const ONE_COLUMN_WIDTH = 180;
 const SIDE_GAP = 8;
 const WRITING_LINE_PITCH = 24;
 
@@ -72,39 +77,53 @@ function planLandscapeSheets(
 ): SheetContent[] {
   const geometry = getSheetGeometry(paperSize, 'landscape');
   const { body } = geometry;
-  const pageBox = getPageBox(size, body, SIDE_GAP + MIN_SIDE_WIDTH);
+  const minSideWidth = size.width > size.height ? ONE_COLUMN_WIDTH : MIN_TWO_COLUMN_WIDTH;
+  const pageBox = getPageBox(size, body, SIDE_GAP + minSideWidth);
   const metrics = getMarginMetrics(pageBox, body);
-  const sideWidth = Math.floor(
+  const sideWidth = Math.round(
     body.x + body.width - (pageBox.x + pageBox.width + BADGE_COLUMN_WIDTH + SIDE_GAP),
   );
   const sideArea = { ...body, x: body.x + body.width - sideWidth, width: sideWidth };
+  const lowerArea = {
+    x: pageBox.x,
+    y: pageBox.y + pageBox.height + SIDE_GAP,
+    width: pageBox.width,
+    height: body.height - pageBox.height - SIDE_GAP,
+  };
   const sidePanel = new SidePanel({ annotations, metrics, width: sideWidth, ...chartSource });
 
   const sheets = splitCrowdedPage(annotations, metrics).map((copy): SheetContent => {
     const side = sidePanel.fill(sideArea);
-    return { geometry, ...side, marks: [...drawScriptPage(page, copy, pageBox, metrics), ...side.marks] };
+    const marks = [
+      ...drawScriptPage(page, copy, pageBox, metrics),
+      ...side.marks,
+      ...sidePanel.fillWithText(lowerArea),
+    ];
+    return { geometry, ...side, marks };
   });
   while (!sidePanel.isEmpty) sheets.push({ geometry, ...sidePanel.fill(body) });
   return sheets;
 }
 
-/** Always returns pairs of sheets, so that every script page is a left-hand page. */
+/** Always returns pairs of sheets, so that every script page is a left-hand page. A landscape page turns its pair sideways. */
 function planFacingSheets(
   { page, size, annotations }: ScriptPage,
   paperSize: PaperSize,
   chartSource: ChartSource,
 ): SheetContent[] {
   const [left, right] = getFacingGeometries(paperSize);
-  const pageBox = getPageBox(size, left.body, 0);
-  const metrics = getMarginMetrics(pageBox, left.body);
+  const isSideways = size.width > size.height;
+  const getBody = (geometry: SheetGeometry): Box => (isSideways ? getSidewaysBody(geometry) : geometry.body);
+  const pageBox = getPageBox(size, getBody(left), 0);
+  const metrics = getMarginMetrics(pageBox, getBody(left));
   const sidePanel = new SidePanel({ annotations, metrics, width: right.body.width, ...chartSource });
   const fillSheet = (geometry: SheetGeometry): SheetContent =>
     sidePanel.isEmpty
-      ? { geometry, marks: [drawWritingLines(geometry.body)] }
-      : { geometry, ...sidePanel.fill(geometry.body) };
+      ? { geometry, isSideways, marks: [drawWritingLines(getBody(geometry))] }
+      : { geometry, isSideways, ...sidePanel.fill(getBody(geometry)) };
 
   const sheets = splitCrowdedPage(annotations, metrics).flatMap((copy) => [
-    { geometry: left, marks: drawScriptPage(page, copy, pageBox, metrics) },
+    { geometry: left, isSideways, marks: drawScriptPage(page, copy, pageBox, metrics) },
     fillSheet(right),
   ]);
   while (!sidePanel.isEmpty) sheets.push(fillSheet(left), fillSheet(right));

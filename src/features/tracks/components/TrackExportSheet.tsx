@@ -5,7 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Sheet } from '../../../shared/components/Sheet';
 import { SwitchRow } from '../../../shared/components/SwitchRow';
-import { useStore } from '../../../shared/hooks/useSession';
+import { useSession } from '../../../shared/hooks/useSession';
 import { useDisplayedScript } from '../../../shared/pdf/useDisplayedScript';
 import { PaperSizeField } from '../../../shared/print/PaperSizeField';
 import { PrintJobSheet } from '../../../shared/print/PrintJobSheet';
@@ -31,7 +31,7 @@ export function TrackExportSheet({
   children,
 }: TrackExportSheetProps): ReactElement {
   const { t } = useTranslation();
-  const store = useStore();
+  const session = useSession();
   const script = useDisplayedScript(productionId);
   const scriptFile = script?.scriptFile ?? null;
   const job = usePrintJob(productionId);
@@ -44,7 +44,7 @@ export function TrackExportSheet({
     return printTables({
       title: request.title,
       paperSize,
-      readTables: () => readTrackTables(store, productionId, { ...request, scriptFile, hasThumbnails }),
+      readTables: () => readTrackTables(session, productionId, { ...request, scriptFile, hasThumbnails }),
     });
   }
 

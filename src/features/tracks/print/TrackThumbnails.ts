@@ -12,11 +12,13 @@ import type { TrackStep } from '../../../domain/tracks/subjectTrack';
 import { i18n } from '../../../i18n';
 import type { Content } from '../../../shared/print/blocks';
 import { drawStamp, type Stamp } from '../../../shared/print/marks';
-import { convertPath, createPlanStamp } from '../../../shared/print/sceneStamps';
+import { convertPath, createPlanStamp, type ImagePaths } from '../../../shared/print/sceneStamps';
 import { getStageLabels } from '../../../shared/stage/stageText';
 
 /** In points. */
 const BOX = { x: 0, y: 0, width: 76, height: 56 };
+/** About 600 dpi. It is not faded as on a chart, because its lines are very thin at this size. */
+const BACKDROP_STYLE = { maxSidePixels: 640, isOpaque: true, opacity: 1 };
 
 /** Highlighting an id that no subject has dims every performer. */
 const UNUSED_SUBJECT_ID = 'none';
@@ -30,6 +32,7 @@ export class TrackThumbnails {
   constructor(
     private readonly stage: StageData,
     private readonly placementsByChartId: Map<string, Placement[]>,
+    imagePaths: ImagePaths,
   ) {
     this.style = createSceneStyle(stage, fitStage(stage.plan, BOX, { detail: 'thumbnail' }), 'paper');
     const scene = buildPlanScene(
@@ -38,8 +41,7 @@ export class TrackThumbnails {
       this.style.palette,
       getStageLabels(i18n.t),
     );
-    // A backdrop is illegible at this size.
-    this.planStamp = createPlanStamp(scene, BOX, new Map());
+    this.planStamp = createPlanStamp(scene, BOX, imagePaths, BACKDROP_STYLE);
   }
 
   /** The thumbnail is built when its sheet is printed, because layout needs only its height. */

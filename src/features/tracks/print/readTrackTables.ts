@@ -1,4 +1,3 @@
-import type { SqlReader } from '../../../database/LocalStore';
 import { readStageData } from '../../../database/repositories/stageData';
 import { readTrackSource } from '../../../database/repositories/tracks';
 import { listRows } from '../../../database/visibleRows';
@@ -7,6 +6,7 @@ import type { ScriptFile } from '../../../domain/entities';
 import type { StageData, Subject } from '../../../domain/stage/stageData';
 import { buildRunSheet } from '../../../domain/tracks/runSheet';
 import { buildSubjectTrack } from '../../../domain/tracks/subjectTrack';
+import { locateImages, type PrintSession } from '../../../shared/print/locateImages';
 import type { TableBuilder } from '../../../shared/print/tables';
 import { createCachedTranslator } from './createCachedTranslator';
 import { buildRunSheetTable, buildTrackTable } from './trackTables';
@@ -23,27 +23,29 @@ export interface TrackTableRequest {
 }
 
 async function readThumbnails(
-  reader: SqlReader,
+  session: PrintSession,
   productionId: string,
   stage: StageData,
 ): Promise<TrackThumbnails> {
-  const placements = await listRows(reader, 'placement', productionId, { stagePresence: 'onstage' });
+  const placements = await listRows(session.store, 'placement', productionId, { stagePresence: 'onstage' });
+  const { imagePaths } = await locateImages(session, productionId, stage);
   return new TrackThumbnails(
     stage,
     groupBy(placements, ({ chartId }) => chartId),
+    imagePaths,
   );
 }
 
 export async function readTrackTables(
-  reader: SqlReader,
+  session: PrintSession,
   productionId: string,
   { layout, subjects, scriptFile, hasThumbnails }: TrackTableRequest,
 ): Promise<TableBuilder[]> {
-  const stage = await readStageData(reader, productionId);
+  const stage = await readStageData(session.store, productionId);
   if (!stage) throw new Error(`production ${productionId} is not on this device`);
   const subjectIds = subjects.map(({ id }) => id);
-  const source = await readTrackSource(reader, productionId, scriptFile, subjectIds);
-  const thumbnails = hasThumbnails ? await readThumbnails(reader, productionId, stage) : null;
+  const source = await readTrackSource(session.store, productionId, scriptFile, subjectIds);
+  const thumbnails = hasThumbnails ? await readThumbnails(session, productionId, stage) : null;
   const context = { t: createCachedTranslator(), plan: stage.plan, thumbnails };
   if (layout === 'trackSheets') {
     return subjects.map((subject) => () => buildTrackTable(buildSubjectTrack(subject, source), context));

@@ -3,7 +3,7 @@ import { createTemporaryDirectory } from '../../../../dev/testing/temporaryDirec
 import type { PrintJob } from '../../../adapters/printer';
 import { createAbortError } from '../../../pdf/PdfError';
 import { drawStamp, drawText, type Mark } from '../marks';
-import { printDocument, type PrintServices } from '../printDocument';
+import { PRINT_TIMEOUT_MS, printDocument, type PrintServices } from '../printDocument';
 import { getSheetGeometry, type PrintDocument } from '../sheets';
 
 function createDocument(sheetCount: number, marks: Mark[] = []): PrintDocument {
@@ -17,21 +17,21 @@ function createDocument(sheetCount: number, marks: Mark[] = []): PrintDocument {
 }
 
 /** `onPrint` runs before the printer writes its file. */
-function setUp(onPrint: (jobCount: number) => void = () => {}) {
+function setUp(onPrint: (jobCount: number) => unknown = () => {}) {
   const fileStorage = createNodeFileStorage(createTemporaryDirectory());
   const controller = new AbortController();
   const jobs: PrintJob[] = [];
   const fractions: number[] = [];
   const call = async (method: string, params: { outputPath: string }, options?: { signal: AbortSignal }) => {
     if (options?.signal.aborted) throw createAbortError();
-    if (method === 'saveComposition') await fileStorage.write(params.outputPath, 'pdf');
+    if (method === 'beginComposition') await fileStorage.write(params.outputPath, 'pdf');
   };
   const services: PrintServices = {
     fileStorage,
     pdf: { call } as unknown as PrintServices['pdf'],
     printer: {
       async printToFile(job) {
-        onPrint(jobs.push(job));
+        await onPrint(jobs.push(job));
         await fileStorage.write(job.outputPath, 'batch');
       },
     },
@@ -78,6 +78,15 @@ test('leaves no files when the printer fails', async () => {
   });
   await expect(print(createDocument(300))).rejects.toThrow('disk full');
   expect(await listFiles()).toEqual([]);
+});
+
+test('fails if the printer never answers', async () => {
+  jest.useFakeTimers();
+  const { print } = setUp(() => new Promise(() => {}));
+  const failure = expect(print(createDocument(1))).rejects.toThrow('timed out');
+  await jest.advanceTimersByTimeAsync(PRINT_TIMEOUT_MS);
+  jest.useRealTimers();
+  await failure;
 });
 
 test('prints a stamp once however many batches place it', async () => {
