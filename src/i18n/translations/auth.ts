@@ -21,7 +21,7 @@ export const auth = {
   resetCodeSent: 'If {{email}} has an account, a code is on its way there.',
   useOtherEmail: 'Use another address',
   saveNewPassword: 'Save and sign in',
-  confirmTitle: 'Confirm your e-mail',
+  confirmTitle: 'Confirm e-mail',
   confirmIntro: 'Enter the code that we sent to {{email}}.',
   confirmPrompt: 'Confirm your e-mail to receive invitations.',
   enterCode: 'Enter code',

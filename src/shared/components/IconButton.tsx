@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii, TOUCH_TARGET } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -15,7 +15,7 @@ interface IconButtonProps {
   isActive?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -34,7 +34,7 @@ export function IconButton({
       <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {
