@@ -26,6 +26,14 @@ test('does not read the data of large images', async () => {
   expect((await readSource(SCAN)).readByteCount).toBeLessThan(SCAN.length / 100);
 });
 
+test('does not read the data of an image whose length is another object', async () => {
+  const image = `%PDF-1.7\n1 0 obj\n<</Subtype/Image/Length 7 0 R>>\nstream\n${DATA}\nendstream\nendobj\n`;
+  const body = `${image}7 0 obj\n${DATA_BYTES}\nendobj\n`;
+  const table = `xref\n0 2\n0000000000 65535 f \n0000000009 00000 n \n7 1\n${String(image.length).padStart(10, '0')} 00000 n \n`;
+  const file = Buffer.from(`${body}${table}trailer\n<<>>\nstartxref\n${body.length}\n%%EOF\n`);
+  expect((await readSource(file)).readByteCount).toBeLessThan(file.length / 50);
+});
+
 test('reads everything between images', async () => {
   const { bytes } = (await readSource(SCAN)).source;
   const removeData = (text: string): string => text.replace(/stream\nx[x\0]+/g, '');
@@ -34,7 +42,7 @@ test('reads everything between images', async () => {
 
 test.each([
   ['is not an image', `/Length ${DATA_BYTES}`],
-  ['has an indirect length', `/Subtype /Image /Length ${DATA_BYTES} 0 R`],
+  ['refers to a missing length', `/Subtype /Image /Length ${DATA_BYTES} 0 R`],
   ['states a wrong length', `/Subtype /Image /Length ${DATA_BYTES + 1000}`],
 ])('reads a stream that %s', async (_condition, dictionary) => {
   const file = createPdf(dictionary);

@@ -1,5 +1,6 @@
 import { decodeLatin1 } from '../../src/pdf/byteStrings';
 import type { FileRange } from '../../src/pdf/protocol';
+import { readObjectOffsets } from './crossReferences';
 
 /** Fewer bytes pass through the WebView, which is quicker than a request to skip or copy them. */
 const MIN_RANGE_BYTES = 32 * 1024;
@@ -8,8 +9,8 @@ const MIN_READ_BYTES = 4 * 1024;
 const MAX_READ_BYTES = 192 * 1024;
 /** A longer stream dictionary may be missed if two reads divide it. Its image is then read. */
 const MAX_DICTIONARY_BYTES = 1024;
-/** The `endstream` keyword and any white space before it. */
-const STREAM_END_BYTES = 16;
+/** Enough for the `endstream` keyword, or for an object that is one number. */
+const TOKEN_READ_BYTES = 48;
 
 /** `end` is exclusive. */
 type ReadRange = (start: number, end: number) => Promise<Uint8Array>;
@@ -21,14 +22,22 @@ class SharedBytes extends Uint8Array<ArrayBuffer> {
   }
 }
 
-/** Returns the index at which the last stream that starts in `text` ends, if it is an image with a direct length. */
-function findLastImageEnd(text: string): number | null {
+interface ImageHeader {
+  dataIndex: number;
+  /** The length in bytes, or the number of the object that holds it. */
+  lengthValue: number;
+  isLengthIndirect: boolean;
+}
+
+/** Returns null unless the last stream that starts in `text` is an image that does not end in it. */
+function findOpenImage(text: string): ImageHeader | null {
   const keyword = [...text.matchAll(/>>\s*stream\r?\n/g)].at(-1);
-  if (!keyword) return null;
-  const dataStart = keyword.index + keyword[0].length;
-  const dictionary = text.slice(Math.max(0, text.lastIndexOf('obj', keyword.index)), dataStart);
-  const length = /\/Length\s+(\d+)\s*[/>]/.exec(dictionary)?.[1];
-  return length && /\/Subtype\s*\/Image/.test(dictionary) ? dataStart + Number(length) : null;
+  if (!keyword || text.includes('endstream', keyword.index)) return null;
+  const dataIndex = keyword.index + keyword[0].length;
+  const dictionary = text.slice(Math.max(0, text.lastIndexOf('obj', keyword.index)), dataIndex);
+  const length = /\/Length\s+(\d+)(\s+\d+\s+R)?/.exec(dictionary);
+  if (!length || !/\/Subtype\s*\/Image/.test(dictionary)) return null;
+  return { dataIndex, lengthValue: Number(length[1]), isLengthIndirect: length[2] !== undefined };
 }
 
 /**
@@ -37,6 +46,7 @@ function findLastImageEnd(text: string): number | null {
  */
 export class SourceBytes {
   readonly bytes: Uint8Array;
+  private objectOffsets: Map<number, number> | undefined;
 
   constructor(
     private readonly path: string,
@@ -75,13 +85,29 @@ export class SourceBytes {
 
   /** Returns the end offset of an image that starts between `start` and `end` and continues far beyond. */
   private async findSkippableImageEnd(start: number, end: number): Promise<number | null> {
-    const index = findLastImageEnd(this.decode(start, end));
-    if (index === null) return null;
-    const imageEnd = start + index;
-    if (imageEnd < end + MIN_RANGE_BYTES || imageEnd >= this.bytes.length) return null;
+    const image = findOpenImage(this.decode(start, end));
+    if (!image) return null;
+    const length = image.isLengthIndirect
+      ? await this.readNumberObject(image.lengthValue)
+      : image.lengthValue;
+    const imageEnd = start + image.dataIndex + (length ?? 0);
+    if (imageEnd < end + MIN_RANGE_BYTES) return null;
     // A damaged file may state a wrong length.
-    const keyword = this.decode(imageEnd, await this.read(imageEnd, STREAM_END_BYTES));
-    return /^\s*endstream/.test(keyword) ? imageEnd : null;
+    return /^\s*endstream/.test(await this.readText(imageEnd, TOKEN_READ_BYTES)) ? imageEnd : null;
+  }
+
+  private async readNumberObject(objectNumber: number): Promise<number | null> {
+    this.objectOffsets ??= await readObjectOffsets(this.bytes.length, (offset, maxLength) =>
+      this.readText(offset, maxLength),
+    );
+    const offset = this.objectOffsets.get(objectNumber);
+    if (offset === undefined) return null;
+    const match = /^\s*(\d+)\s+\d+\s+obj\s*(\d+)/.exec(await this.readText(offset, TOKEN_READ_BYTES));
+    return match && Number(match[1]) === objectNumber ? Number(match[2]) : null;
+  }
+
+  private async readText(offset: number, maxLength: number): Promise<string> {
+    return offset < this.bytes.length ? this.decode(offset, await this.read(offset, maxLength)) : '';
   }
 
   private decode(start: number, end: number): string {

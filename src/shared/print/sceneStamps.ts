@@ -55,13 +55,13 @@ export function createPlanStamp(
   { floor, backdrop, primitives }: PlanScene,
   box: Box,
   imagePaths: ImagePaths,
-  backdropStyle = BACKDROP_STYLE,
+  backdropSidePixels = BACKDROP_STYLE.maxSidePixels,
 ): Stamp {
   const { paths, texts } = splitPrimitives(primitives);
   const { x, y, width, height } = floor;
   const floorStamp = {
     box: { x, y, width, height },
-    marks: convertImage(backdrop, imagePaths, backdropStyle),
+    marks: convertImage(backdrop, imagePaths, { ...BACKDROP_STYLE, maxSidePixels: backdropSidePixels }),
   };
   const textStamp = { box, isTransparent: true, marks: texts };
   const origin = { x: 0, y: 0 };

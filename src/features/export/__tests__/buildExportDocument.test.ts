@@ -137,17 +137,20 @@ test.each(['landscape', 'facing'] as const)(
   },
 );
 
-test('fits seven cues, a note, a chart and a key of twenty on one sheet', async () => {
-  const { book, drawSheets } = await openBook();
-  await book.addPerformers(createNames('Ensemble', 20));
-  for (const [index, number] of createNames('LQ', 7).entries()) {
-    const line = { ...book.getLine(2, 0.2 + index / 10), quoteText: 'the lamp is lit' };
-    await book.addCue(line, { number, text: 'Slow fade to the garden state, follow Cecily' });
-  }
-  await book.addNote(book.getLine(2), 'Cecily crosses down left and sits');
-  await book.addChart({ title: 'The garden' }, book.getLine(2));
-  expect(await drawSheets({ paperSize: 'a4' })).toHaveLength(PAGES.length);
-});
+test.each([PORTRAIT_PAGE, LANDSCAPE_PAGE])(
+  'fits a $width pt page, seven cues, a note, a chart and a key of twenty on one sheet',
+  async (pageSize) => {
+    const { book, drawSheets } = await openBook(pageSize);
+    await book.addPerformers(createNames('Ensemble', 20));
+    for (const [index, number] of createNames('LQ', 7).entries()) {
+      const line = { ...book.getLine(2, 0.2 + index / 10), quoteText: 'the lamp is lit' };
+      await book.addCue(line, { number, text: 'Slow fade to the garden state, follow Cecily' });
+    }
+    await book.addNote(book.getLine(2), 'Cecily crosses down left and sits');
+    await book.addChart({ title: 'The garden' }, book.getLine(2));
+    expect(await drawSheets({ paperSize: 'a4' })).toHaveLength(PAGES.length);
+  },
+);
 
 test('keeps the script on left-hand pages after a crowded page', async () => {
   const sheets = await (await openCrowdedBook()).drawSheets({ scriptLayout: 'facing' });

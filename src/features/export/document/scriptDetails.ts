@@ -9,9 +9,10 @@ import {
   type Block,
   type Content,
 } from '../../../shared/print/blocks';
-import { createCueFlag } from '../../../shared/print/cueFlags';
+import { createCueFlag, layOutCueFlag } from '../../../shared/print/cueFlags';
+import { drawText } from '../../../shared/print/marks';
 import { printTextStyles } from '../../../shared/print/printTheme';
-import { truncateToWidth } from '../../../shared/print/textLayout';
+import { measureText, shrinkToFit, truncateToWidth } from '../../../shared/print/textLayout';
 import { BADGE_HEIGHT, drawNoteBadge } from './scriptBadges';
 import { getFlagOptions } from './scriptMargins';
 
@@ -22,9 +23,12 @@ const HEADING_GAP = 3;
 const NOTE_INDENT = BADGE_HEIGHT + 4;
 /** In points at the secondary size. The words are on the script page in full. */
 const MAX_QUOTE_WIDTH = 150;
+const TIMING_GAP = 4;
+/** Room for about four words. */
+const MIN_INLINE_TIMING_WIDTH = 90;
 
-export function shortenQuote({ quoteText }: AnchorLocation): string {
-  return truncateToWidth(quoteText.replace(/\s+/g, ' '), printTextStyles.secondary, MAX_QUOTE_WIDTH);
+export function shortenQuote({ quoteText }: AnchorLocation, maxWidth = MAX_QUOTE_WIDTH): string {
+  return truncateToWidth(quoteText.replace(/\s+/g, ' '), printTextStyles.secondary, maxWidth);
 }
 
 export function createWarning(isShown: boolean, key: 'duplicate' | 'needsReview'): Content {
@@ -42,16 +46,39 @@ function layOutEntry(contents: Content[], width: number): Block[] {
   ];
 }
 
+function describeTiming({ isAutoFollow, location }: PlacedCue, maxQuoteWidth?: number): string {
+  if (isAutoFollow) return i18n.t('pdfExport.print.autoFollow');
+  const quote = shortenQuote(location, maxQuoteWidth);
+  return quote && i18n.t('pdfExport.print.onQuote', { text: quote });
+}
+
+/** The flag, the cue's text and its timing. The timing shares the flag's line where the column has room. */
+function listCueContents(cue: PlacedCue, width: number): Content[] {
+  const { body, secondary } = printTextStyles;
+  const flag = createCueFlag(cue, getFlagOptions(cue));
+  const text = createParagraph(cue.text, body);
+  const flagSize = layOutCueFlag(cue, width, getFlagOptions(cue));
+  const offsetX = flagSize.width + TIMING_GAP;
+  if (width - offsetX < MIN_INLINE_TIMING_WIDTH)
+    return [flag, text, createParagraph(describeTiming(cue), secondary)];
+
+  const wordingWidth = measureText(i18n.t('pdfExport.print.onQuote', { text: '' }), secondary);
+  const timing = describeTiming(cue, Math.min(MAX_QUOTE_WIDTH, width - offsetX - wordingWidth));
+  const timingStyle = shrinkToFit(timing, secondary, width - offsetX);
+  const addTiming = (block: Block): Block => ({
+    ...block,
+    draw: (x, y) => [
+      ...block.draw(x, y),
+      drawText(timing, x + offsetX, y + flagSize.height / 2, timingStyle),
+    ],
+  });
+  return [() => flag(width).map(addTiming), text];
+}
+
 function layOutCue(cue: PlacedCue, width: number): Block[] {
-  const quote = shortenQuote(cue.location);
-  const timing = cue.isAutoFollow
-    ? i18n.t('pdfExport.print.autoFollow')
-    : quote && i18n.t('pdfExport.print.onQuote', { text: quote });
   return layOutEntry(
     [
-      createCueFlag(cue, getFlagOptions(cue)),
-      createParagraph(cue.text, printTextStyles.body),
-      createParagraph(timing, printTextStyles.secondary),
+      ...listCueContents(cue, width),
       createWarning(cue.isDuplicate, 'duplicate'),
       createWarning(cue.location.needsReview, 'needsReview'),
     ],

@@ -116,7 +116,7 @@ function planFacingSheets(
   const getBody = (geometry: SheetGeometry): Box => (isSideways ? getSidewaysBody(geometry) : geometry.body);
   const pageBox = getPageBox(size, getBody(left), 0);
   const metrics = getMarginMetrics(pageBox, getBody(left));
-  const sidePanel = new SidePanel({ annotations, metrics, width: right.body.width, ...chartSource });
+  const sidePanel = new SidePanel({ annotations, metrics, width: getBody(right).width, ...chartSource });
   const fillSheet = (geometry: SheetGeometry): SheetContent =>
     sidePanel.isEmpty
       ? { geometry, isSideways, marks: [drawWritingLines(getBody(geometry))] }

@@ -17,8 +17,8 @@ import { getStageLabels } from '../../../shared/stage/stageText';
 
 /** In points. */
 const BOX = { x: 0, y: 0, width: 76, height: 56 };
-/** About 600 dpi. It is not faded as on a chart, because its lines are very thin at this size. */
-const BACKDROP_STYLE = { maxSidePixels: 640, isOpaque: true, opacity: 1 };
+/** About 600 dpi. */
+const BACKDROP_SIDE_PIXELS = 640;
 
 /** Highlighting an id that no subject has dims every performer. */
 const UNUSED_SUBJECT_ID = 'none';
@@ -41,7 +41,7 @@ export class TrackThumbnails {
       this.style.palette,
       getStageLabels(i18n.t),
     );
-    this.planStamp = createPlanStamp(scene, BOX, imagePaths, BACKDROP_STYLE);
+    this.planStamp = createPlanStamp(scene, BOX, imagePaths, BACKDROP_SIDE_PIXELS);
   }
 
   /** The thumbnail is built when its sheet is printed, because layout needs only its height. */
