@@ -3,6 +3,7 @@ import { createId } from '../../domain/ids';
 import { applyUndoStep } from '../commitAction';
 import { readChartWindow } from '../repositories/chartOrder';
 import { deleteChart, duplicateChart, insertChart, moveChart } from '../repositories/charts';
+import { getChartSummary } from '../repositories/chartSummaries';
 import { setPlacements, updatePlacements } from '../repositories/placements';
 import { listNumberedCharts, readChartContents } from '../repositories/stageData';
 import { createStrokes } from '../repositories/strokes';
@@ -111,4 +112,15 @@ test('a window numbers a chart and its neighbours without the deleted ones', asy
     previousCharts: [{ title: 'A', number: 1 }],
     nextCharts: [{ title: 'D', number: 3 }],
   });
+});
+
+test('a summary numbers the preferred chart', async () => {
+  const { store, productionId, ids } = await openCharts('B', 'C');
+  expect(await getChartSummary(store, productionId, ids.C!)).toMatchObject({ title: 'C', number: 3 });
+});
+
+test('a summary falls back to the first chart when the preferred one is deleted', async () => {
+  const { store, productionId, ids } = await openCharts('B', 'C');
+  await deleteChart(store, productionId, ids.C!);
+  expect(await getChartSummary(store, productionId, ids.C!)).toMatchObject({ title: 'A', number: 1 });
 });

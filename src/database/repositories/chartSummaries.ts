@@ -1,4 +1,5 @@
 import type { SqlReader } from '../LocalStore';
+import { listAdjacentCharts, readChartWindow } from './chartOrder';
 
 export interface ChartSummary {
   id: string;
@@ -13,12 +14,8 @@ export async function getChartSummary(
   productionId: string,
   preferredChartId: string | null,
 ): Promise<ChartSummary | null> {
-  const [summary] = await reader.query<ChartSummary>(
-    `SELECT id, title,
-       (SELECT count(*) FROM visible_charts earlier WHERE earlier.production_id = chart.production_id
-          AND (earlier.order_key, earlier.id) <= (chart.order_key, chart.id)) AS number
-     FROM (SELECT * FROM visible_charts WHERE production_id = ? ORDER BY id IS NOT ?, order_key, id LIMIT 1) chart`,
-    [productionId, preferredChartId],
-  );
-  return summary ?? null;
+  const chartWindow = preferredChartId && (await readChartWindow(reader, productionId, preferredChartId, 0));
+  if (chartWindow) return chartWindow.chart;
+  const [firstChart] = await listAdjacentCharts(reader, productionId, null, 'next', 1);
+  return firstChart ? { ...firstChart, number: 1 } : null;
 }
