@@ -53,10 +53,12 @@ function PlaybackCanvas({
 
   const poses = useDerivedValue(() => {
     const index = clamp(Math.floor(progress.get()), 0, lastIndex);
+    const fraction = progress.get() - index;
     const posesBySubjectId: Record<string, Pose> = {};
     for (const [subjectId, route] of Object.entries(transitions[index] ?? {})) {
-      const pose = getPose(route, progress.get() - index);
-      posesBySubjectId[subjectId] = { ...pose, ...toScreenPoint(pose, projection) };
+      const pose = getPose(route, fraction);
+      const { x, y } = toScreenPoint(pose, projection);
+      posesBySubjectId[subjectId] = { x, y, opacity: pose.opacity, rotation: pose.rotation };
     }
     return posesBySubjectId;
   });

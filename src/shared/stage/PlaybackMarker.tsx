@@ -28,10 +28,8 @@ export const PlaybackMarker = memo(function PlaybackMarker({
   const canRotate = !isPerformer(subject);
   const poseStyle = useAnimatedStyle(() => {
     const { x, y, opacity, rotation } = poses.get()[subjectId] ?? HIDDEN_POSE;
-    return {
-      opacity,
-      transform: [{ translateX: x }, { translateY: y }, { rotate: `${canRotate ? rotation : 0}deg` }],
-    };
+    const translation = [{ translateX: x }, { translateY: y }];
+    return { opacity, transform: canRotate ? [...translation, { rotate: `${rotation}deg` }] : translation };
   });
   return (
     <Animated.View testID={`playbackMarker:${subject.name}`} style={[markerStyles.origin, poseStyle]}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getChartCounts } from '../../../database/repositories/scoreLinks';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import { describeCounts } from '../../../shared/stage/describeCounts';
 import { getChartTitle } from '../../../shared/stage/stageText';
@@ -25,6 +26,8 @@ export function ChartEditorHeader({
   const { chart, chartCount } = chartWindow;
   const { canUndo, canRedo } = useUndo(productionId, 'charts');
   const applyStep = useChartUndo(productionId, chartWindow, onOpenChart);
+  const undo = useStableCallback(() => applyStep('undo'));
+  const redo = useStableCallback(() => applyStep('redo'));
   const position = t('charts.position', { number: chart.number, total: chartCount });
   const counts = describeCounts(t, getChartCounts(chart, links.scoreLinks));
   return (
@@ -34,12 +37,7 @@ export function ChartEditorHeader({
       right={
         <>
           {canEdit && canRedo && (
-            <IconButton
-              icon="arrow-redo-outline"
-              size={22}
-              label={t('common.redo')}
-              onPress={() => applyStep('redo')}
-            />
+            <IconButton icon="arrow-redo-outline" size={22} label={t('common.redo')} onPress={redo} />
           )}
           {canEdit && (
             <IconButton
@@ -47,7 +45,7 @@ export function ChartEditorHeader({
               size={22}
               label={t('common.undo')}
               isDisabled={!canUndo}
-              onPress={() => applyStep('undo')}
+              onPress={undo}
             />
           )}
           <IconButton

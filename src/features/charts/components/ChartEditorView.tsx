@@ -5,6 +5,7 @@ import type { ChartTool } from '../../../domain/stage/chartGesture';
 import type { MenuItem } from '../../../shared/components/MenuSheet';
 import { Sheet } from '../../../shared/components/Sheet';
 import { useBackHandler } from '../../../shared/hooks/useBackHandler';
+import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
 import { getPresence } from '../utils/placementActions';
 import { useChartEditor } from '../hooks/useChartEditor';
@@ -61,11 +62,12 @@ export function ChartEditorView({
     },
   ];
 
-  function toggleMultiple(): void {
+  const openMenu = useStableCallback(() => setSheet({ type: 'menu', chart }));
+  const toggleMultiple = useStableCallback(() => {
     if (selection.isMultiple) return selection.clear();
     selection.setIsMultiple(true);
     onChangeMode('move');
-  }
+  });
 
   function renderPanel(): ReactElement {
     if (tool === 'draw' || tool === 'arrow') return <PenPanel />;
@@ -79,13 +81,7 @@ export function ChartEditorView({
   return (
     <>
       <EditorLayout
-        header={
-          <ChartEditorHeader
-            editor={editor}
-            onOpenChart={onOpenChart}
-            onOpenMenu={() => setSheet({ type: 'menu', chart })}
-          />
-        }
+        header={<ChartEditorHeader editor={editor} onOpenChart={onOpenChart} onOpenMenu={openMenu} />}
         links={
           <LinkRow
             editor={editor}

@@ -10,6 +10,7 @@ import { IconButton } from '../../../shared/components/IconButton';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, spacing, TOUCH_TARGET } from '../../../shared/constants/theme';
 import { useSave } from '../../../shared/hooks/useSave';
+import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import { ChartPickerSheet } from '../../../shared/stage/ChartPickerSheet';
 import { ChartThumbnail, THUMBNAIL_ASPECT_RATIO } from '../../../shared/stage/ChartThumbnail';
 import { getChartCaption } from '../../../shared/stage/stageText';
@@ -22,6 +23,21 @@ const SIZES = {
   tall: { thumbnailWidth: 66, visibleCount: 3 },
   tablet: { thumbnailWidth: 84, visibleCount: 5 },
 };
+
+const AddChartButton = memo(function AddChartButton({
+  height,
+  onPress,
+}: {
+  height: number;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Touchable aria-label={t('charts.strip.add')} onPress={onPress} style={[styles.addButton, { height }]}>
+      <Icon name="add" size={22} />
+    </Touchable>
+  );
+});
 
 interface ChartStripProps {
   productionId: string;
@@ -52,10 +68,14 @@ export const ChartStrip = memo(function ChartStrip({
     0,
     Math.max(0, charts.length - visibleCount),
   );
-  const addChart = (): void =>
-    void save(async (store) =>
-      onOpenChart(await insertChart(store, productionId, { side: 'after', chartId: chart.id })),
-    );
+  const openPrevious = useStableCallback(() => onOpenChart(previousCharts[0]!.id));
+  const openNext = useStableCallback(() => onOpenChart(nextCharts[0]!.id));
+  const addChart = useStableCallback(
+    () =>
+      void save(async (store) =>
+        onOpenChart(await insertChart(store, productionId, { side: 'after', chartId: chart.id })),
+      ),
+  );
 
   return (
     <View style={styles.strip}>
@@ -63,7 +83,7 @@ export const ChartStrip = memo(function ChartStrip({
         icon="chevron-back"
         label={t('charts.strip.previous')}
         isDisabled={!previousCharts[0]}
-        onPress={() => onOpenChart(previousCharts[0]!.id)}
+        onPress={openPrevious}
       />
       <View style={styles.charts}>
         {charts.slice(firstIndex, firstIndex + visibleCount).map((item) => (
@@ -86,21 +106,13 @@ export const ChartStrip = memo(function ChartStrip({
             </AppText>
           </Touchable>
         ))}
-        {canEdit && (
-          <Touchable
-            aria-label={t('charts.strip.add')}
-            onPress={addChart}
-            style={[styles.addButton, { height: frameHeight }]}
-          >
-            <Icon name="add" size={22} />
-          </Touchable>
-        )}
+        {canEdit && <AddChartButton height={frameHeight} onPress={addChart} />}
       </View>
       <IconButton
         icon="chevron-forward"
         label={t('charts.strip.next')}
         isDisabled={!nextCharts[0]}
-        onPress={() => onOpenChart(nextCharts[0]!.id)}
+        onPress={openNext}
       />
       {isPickerOpen && (
         <ChartPickerSheet

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, type SharedValue } from 'react-native-reanimated';
 import type { ChartGesture } from '../../../domain/stage/chartGesture';
@@ -26,7 +26,7 @@ interface GestureOverlayProps {
 }
 
 /** What follows the finger or pen, drawn on the UI thread. */
-export function GestureOverlay({
+export const GestureOverlay = memo(function GestureOverlay({
   gesture,
   projection,
   guideTarget,
@@ -60,7 +60,7 @@ export function GestureOverlay({
       </SvgLayer>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   guide: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../shared/components/Chip';
@@ -20,6 +20,7 @@ export function LinkRow({ editor, onToggleMultiple, onEditDetails }: LinkRowProp
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isViewSheetOpen, setIsViewSheetOpen] = useState(false);
+  const openViewSheet = useCallback(() => setIsViewSheetOpen(true), []);
   const { canEdit, selection, data } = editor;
   const {
     productionId,
@@ -74,12 +75,7 @@ export function LinkRow({ editor, onToggleMultiple, onEditDetails }: LinkRowProp
           onPress={onToggleMultiple}
         />
       )}
-      <IconButton
-        icon="layers-outline"
-        size={22}
-        label={t('charts.view.open')}
-        onPress={() => setIsViewSheetOpen(true)}
-      />
+      <IconButton icon="layers-outline" size={22} label={t('charts.view.open')} onPress={openViewSheet} />
       {isViewSheetOpen && <ViewOptionsSheet canEdit={canEdit} onClose={() => setIsViewSheetOpen(false)} />}
     </View>
   );

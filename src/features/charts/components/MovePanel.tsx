@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
@@ -27,16 +27,13 @@ export function MovePanel({
   const navigation = useNavigation();
   const [sheet, setSheet] = useState<'list' | 'actions' | null>(null);
   const { selection, canEdit, data } = editor;
+  const openList = useCallback(() => setSheet('list'), []);
   const closeSheet = (): void => setSheet(null);
 
   function renderCard(): ReactElement {
     if (selection.selected.length > 0 || selection.isMultiple) {
       return (
-        <SelectionCard
-          editor={editor}
-          onOpenList={() => setSheet('list')}
-          onOpenActions={() => setSheet('actions')}
-        />
+        <SelectionCard editor={editor} onOpenList={openList} onOpenActions={() => setSheet('actions')} />
       );
     }
     if (selection.subjects.length === 0) {
@@ -52,12 +49,7 @@ export function MovePanel({
       return <UnplacedTray editor={editor} handlers={trayHandlers} entries={unplaced} />;
     return (
       <HintCard hint={t(canEdit ? 'charts.trays.hint' : 'charts.trays.viewerHint')}>
-        <IconButton
-          icon="list"
-          size={22}
-          label={t('charts.selection.open')}
-          onPress={() => setSheet('list')}
-        />
+        <IconButton icon="list" size={22} label={t('charts.selection.open')} onPress={openList} />
       </HintCard>
     );
   }

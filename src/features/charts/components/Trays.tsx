@@ -73,7 +73,7 @@ function WingTray({
           </AppText>
         )}
       </View>
-      <TrayItems editor={editor} handlers={handlers} entries={entries} />
+      {entries.length > 0 && <TrayItems editor={editor} handlers={handlers} entries={entries} />}
     </Animated.View>
   );
 }

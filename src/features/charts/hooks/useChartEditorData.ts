@@ -46,14 +46,19 @@ function useNeighborPrefetch(productionId: string, chartWindow: ChartWindow | un
     if (!chartWindow) return;
     const prefetchQuery = <Data>(query: LocalQuery<Data>): void =>
       void queryClient.prefetchQuery(getLocalQueryOptions(store, query));
-    for (const [nearest, second] of [chartWindow.nextCharts, chartWindow.previousCharts]) {
-      if (!nearest) continue;
-      prefetchQuery(getChartWindowQuery(productionId, nearest.id));
-      prefetchQuery(getChartRowsQuery('placement', productionId, nearest.id));
-      prefetchQuery(getChartRowsQuery('stroke', productionId, nearest.id));
-      prefetchQuery(getChartLinksQuery(productionId, nearest.id));
-      prefetchQuery(getChartRowsQuery('placement', productionId, second?.id ?? null));
-    }
+    const prefetchNeighbors = (): void => {
+      for (const [nearest, second] of [chartWindow.nextCharts, chartWindow.previousCharts]) {
+        if (!nearest) continue;
+        prefetchQuery(getChartWindowQuery(productionId, nearest.id));
+        prefetchQuery(getChartRowsQuery('placement', productionId, nearest.id));
+        prefetchQuery(getChartRowsQuery('stroke', productionId, nearest.id));
+        prefetchQuery(getChartLinksQuery(productionId, nearest.id));
+        prefetchQuery(getChartRowsQuery('placement', productionId, second?.id ?? null));
+      }
+    };
+    // A task of its own, so that the open chart is shown first.
+    const timer = setTimeout(prefetchNeighbors);
+    return () => clearTimeout(timer);
   }, [store, queryClient, productionId, chartWindow]);
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
@@ -15,11 +15,12 @@ import { useLastChartSetting } from '../hooks/useLastChartSetting';
 
 export function ChartEditorScreen({ route, navigation }: ScreenProps<'ChartEditor'>): ReactElement {
   const { t } = useTranslation();
-  const { productionId, chartId } = route.params;
+  const { productionId } = route.params;
+  // State and not a route parameter, whose change would render the whole navigator.
+  const [chartId, openChart] = useState(route.params.chartId);
   const canEdit = useCanEdit(productionId);
   const { data, isMissing } = useChartEditorData(productionId, chartId);
   const [mode, setMode] = useState<EditorMode>('move');
-  const openChart = useCallback((id: string) => navigation.setParams({ chartId: id }), [navigation]);
 
   const displayedWindow = data?.chartWindow;
   const displayedChartId = displayedWindow?.chart.id;
@@ -28,9 +29,7 @@ export function ChartEditorScreen({ route, navigation }: ScreenProps<'ChartEdito
   // When the open chart is deleted, here or by a collaborator, its neighbour takes over.
   const neighborId = (displayedWindow?.previousCharts[0] ?? displayedWindow?.nextCharts[0])?.id;
   const fallbackChartId = isMissing && displayedChartId === chartId ? neighborId : undefined;
-  useEffect(() => {
-    if (fallbackChartId) openChart(fallbackChartId);
-  }, [fallbackChartId, openChart]);
+  if (fallbackChartId) openChart(fallbackChartId);
 
   function renderContent(): ReactElement {
     if (isMissing && !fallbackChartId) {
