@@ -102,7 +102,8 @@ test('a backdrop and a scenery picture, zoomed in', async ({ demo, browser }) =>
   await setBackdrop(store, id, fileKey, { x: 0, y: 4, width: 10, height: 7, rotation: 0 });
   const [bench] = await listRows(store, 'setItem', id, { name: 'Bench' });
   await updateSetItem(store, id, bench!.id, { imageKey: fileKey, depth: 1.2 });
-  const { page } = await openChart(demo, '4 · Straphangers');
+  const device = await openChart(demo, '4 · Straphangers');
+  const { page } = device;
   await expect(getCanvas(page).locator('img')).toHaveCount(2);
   await tapStage(page, 0, 5.8);
   await checkScreen(page, 'chart-editor-backdrop');
@@ -112,6 +113,10 @@ test('a backdrop and a scenery picture, zoomed in', async ({ demo, browser }) =>
   await finger.moveTo(await toPagePoint(page, -2, 5), await toPagePoint(page, 2, 5));
   await finger.lift();
   await checkScreen(page, 'chart-editor-zoomed');
+  await device.tapButton('View options');
+  await page.getByRole('switch', { name: 'Zoom and pan buttons' }).tap();
+  await device.tapButton('Close');
+  await checkScreen(page, 'chart-editor-zoom-buttons');
 });
 
 test('a viewer, while the backdrop waits for upload', async ({ demo }) => {

@@ -51,6 +51,11 @@ test('a drawn plan', async ({ demo }) => {
   await chooseTool(page, 'Select');
   await device.tapButton('All shapes');
   await checkScreen(page, 'ground-plan-shape-list');
+  await device.tapButton('Close');
+
+  await device.tapButton('Zoom and pan buttons');
+  await device.tapButton('Zoom in');
+  await checkScreen(page, 'ground-plan-zoom-buttons');
 });
 
 test('a backdrop imported offline', async ({ browser, production }) => {

@@ -1,5 +1,5 @@
 import { clamp } from '../numbers';
-import type { Point, Size, StageSize } from './geometry';
+import { getDistance, type Point, type Size, type StageSize } from './geometry';
 
 /** `full` leaves room for the number line and the side names; `thumbnail` draws no text. */
 export type SceneDetail = 'full' | 'thumbnail';
@@ -23,6 +23,11 @@ export interface Zoom extends Point {
 
 export const NO_ZOOM: Zoom = { x: 0, y: 0, scale: 1 };
 const MAX_ZOOM_SCALE = 8;
+
+/** A change of the view by button. `x` and `y` move the view right and down, in canvas widths and heights. */
+export interface ZoomStep extends Point {
+  scaleFactor: number;
+}
 
 const MARGINS = {
   full: { side: 14, upstage: 22, downstage: 44 },
@@ -95,4 +100,18 @@ export function updateZoom(zoom: Zoom, canvas: Size, from: Point, to: Point, sca
     x: clamp(to.x - (from.x - zoom.x) * appliedFactor, canvas.width * (1 - scale), 0),
     y: clamp(to.y - (from.y - zoom.y) * appliedFactor, canvas.height * (1 - scale), 0),
   };
+}
+
+/** Scales about the centre of `canvas`. A `step.scaleFactor` of 0 fits the stage again. */
+export function stepZoom(zoom: Zoom, canvas: Size, step: ZoomStep): Zoom {
+  'worklet';
+  const center = { x: canvas.width / 2, y: canvas.height / 2 };
+  const from = { x: center.x + step.x * canvas.width, y: center.y + step.y * canvas.height };
+  return updateZoom(zoom, canvas, from, center, step.scaleFactor);
+}
+
+/** False at the limit of the scale, and within a point of the edge that `step` moves towards. */
+export function canStepZoom(zoom: Zoom, canvas: Size, step: ZoomStep): boolean {
+  const next = stepZoom(zoom, canvas, step);
+  return next.scale !== zoom.scale || getDistance(next, zoom) >= 1;
 }

@@ -83,7 +83,17 @@ export const charts = {
     outlinesHint: 'Outlines where people stood in the chart before.',
     snap: 'Snap to the number line',
     snapHint: 'Markers settle on whole and half numbers.',
+  },
+  zoom: {
+    buttons: 'Zoom and pan buttons',
+    buttonsHint: 'Look around the stage without pinching.',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
     fit: 'Fit the stage',
+    left: 'Pan left',
+    right: 'Pan right',
+    up: 'Pan up',
+    down: 'Pan down',
   },
   trays: {
     offstageLeft: 'Off left',

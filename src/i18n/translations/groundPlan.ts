@@ -3,7 +3,6 @@ export const groundPlan = {
   canvas: 'Plan of the stage',
   toolbar: 'Tools',
   snap: 'Snap',
-  zoomIn: 'Zoom in',
   readOnly: 'View only. Ask the owner to make you an editor to change the plan.',
   tools: { select: 'Select', line: 'Line', rectangle: 'Box', arc: 'Arc', text: 'Text', backdrop: 'Backdrop' },
   empty: {
@@ -30,10 +29,10 @@ export const groundPlan = {
     text: 'Drag it to move it.',
   },
   nudge: {
-    stageRight: 'Move stage right',
-    stageLeft: 'Move stage left',
-    upstage: 'Move upstage',
-    downstage: 'Move downstage',
+    left: 'Move stage right',
+    right: 'Move stage left',
+    up: 'Move upstage',
+    down: 'Move downstage',
   },
   shape: {
     count_zero: 'Nothing drawn yet',

@@ -1,26 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { IconButton } from '../components/IconButton';
-import { colors, radii, spacing } from '../constants/theme';
 import { useStageGesture, type StageTool } from './useStageGesture';
 import type { StageViewport } from './useStageViewport';
+import { ZoomBar } from './ZoomBar';
 
 interface StageViewportViewProps {
   viewport: StageViewport;
   tool: StageTool;
   /** Read by screen readers. */
   label: string;
+  hasZoomButtons: boolean;
   /** Layers in the coordinates of `viewport.fittedProjection`, such as a `SettledLayer`. */
   children: ReactNode;
 }
 
 /** A canvas that pans and zooms on the UI thread. */
-export function StageViewportView({ viewport, tool, label, children }: StageViewportViewProps): ReactElement {
-  const { t } = useTranslation();
-  const { liveZoom, settledZoom, fittedProjection, zoomBy } = viewport;
+export function StageViewportView({
+  viewport,
+  tool,
+  label,
+  hasZoomButtons,
+  children,
+}: StageViewportViewProps): ReactElement {
+  const { liveZoom, fittedProjection } = viewport;
   const gesture = useStageGesture(viewport, tool);
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y, scale } = liveZoom.get();
@@ -34,11 +38,7 @@ export function StageViewportView({ viewport, tool, label, children }: StageView
           <Animated.View style={[styles.layer, zoomStyle]}>{children}</Animated.View>
         </View>
       </GestureDetector>
-      {settledZoom.scale > 1 && (
-        <View style={styles.fitButton}>
-          <IconButton icon="contract" size={20} label={t('charts.view.fit')} onPress={() => zoomBy(0)} />
-        </View>
-      )}
+      <ZoomBar viewport={viewport} isExpanded={hasZoomButtons} />
     </View>
   );
 }
@@ -62,11 +62,4 @@ export function SettledLayer({
 const styles = StyleSheet.create({
   canvas: { overflow: 'hidden' },
   layer: { ...StyleSheet.absoluteFill, transformOrigin: 'left top', pointerEvents: 'none' },
-  fitButton: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    backgroundColor: colors.raised,
-    borderRadius: radii.md,
-  },
 });

@@ -6,9 +6,10 @@ import {
   applyZoom,
   fitStage,
   NO_ZOOM,
-  updateZoom,
+  stepZoom,
   type Projection,
   type Zoom,
+  type ZoomStep,
 } from '../../domain/stage/projection';
 
 export interface StageViewport {
@@ -21,8 +22,7 @@ export interface StageViewport {
   /** What the layers are drawn with: `fittedProjection` under `settledZoom`. */
   projection: Projection;
   settleZoom: (zoom: Zoom) => void;
-  /** Zooms about the centre of the canvas. A factor of 0 fits the stage again. */
-  zoomBy: (scaleFactor: number) => void;
+  applyStep: (step: ZoomStep) => void;
 }
 
 export function useStageViewport(
@@ -36,12 +36,11 @@ export function useStageViewport(
     () => fitStage({ stageWidth, stageDepth }, { width, height }, { isPerformerView }),
     [stageWidth, stageDepth, width, height, isPerformerView],
   );
-  const zoomBy = useCallback(
-    (scaleFactor: number) =>
+  const applyStep = useCallback(
+    (step: ZoomStep) =>
       scheduleOnUI(() => {
         'worklet';
-        const center = { x: width / 2, y: height / 2 };
-        const zoom = updateZoom(liveZoom.get(), { width, height }, center, center, scaleFactor);
+        const zoom = stepZoom(liveZoom.get(), { width, height }, step);
         liveZoom.set(zoom);
         scheduleOnRN(settleZoom, zoom);
       }),
@@ -49,8 +48,8 @@ export function useStageViewport(
   );
   // A zoom that covered the old canvas may leave part of a resized one empty.
   useEffect(() => {
-    if (liveZoom.get().scale > 1) zoomBy(1);
-  }, [liveZoom, zoomBy]);
+    if (liveZoom.get().scale > 1) applyStep({ x: 0, y: 0, scaleFactor: 1 });
+  }, [liveZoom, applyStep]);
   return useMemo(
     () => ({
       fittedProjection,
@@ -58,8 +57,8 @@ export function useStageViewport(
       settledZoom,
       projection: applyZoom(fittedProjection, settledZoom),
       settleZoom,
-      zoomBy,
+      applyStep,
     }),
-    [fittedProjection, liveZoom, settledZoom, zoomBy],
+    [fittedProjection, liveZoom, settledZoom, applyStep],
   );
 }

@@ -2,7 +2,16 @@ import fc from 'fast-check';
 import { sampleArc } from '../arcs';
 import { getDistance, rotatePoint } from '../geometry';
 import { getFloorRect } from '../planScene';
-import { applyZoom, fitStage, NO_ZOOM, toScreenPoint, toStagePoint, updateZoom } from '../projection';
+import {
+  applyZoom,
+  canStepZoom,
+  fitStage,
+  NO_ZOOM,
+  stepZoom,
+  toScreenPoint,
+  toStagePoint,
+  updateZoom,
+} from '../projection';
 import { matchPoint, PROJECTION, STAGE } from './stageFixtures';
 
 const SEEDED = { seed: 4 };
@@ -101,6 +110,31 @@ test('zooming fully out fits the stage again', () => {
     }),
     SEEDED,
   );
+});
+
+describe('a zoom step', () => {
+  const canvas = { width: 300, height: 200 };
+  const panRight = { x: 0.25, y: 0, scaleFactor: 1 };
+
+  test('scales about the centre of the canvas', () => {
+    expect(stepZoom(NO_ZOOM, canvas, { x: 0, y: 0, scaleFactor: 2 })).toEqual({ x: -150, y: -100, scale: 2 });
+  });
+
+  test('to the right moves the content to the left', () => {
+    expect(stepZoom({ x: -150, y: -100, scale: 2 }, canvas, panRight)).toEqual({
+      x: -225,
+      y: -100,
+      scale: 2,
+    });
+  });
+
+  test('is unavailable at the edge that it moves towards', () => {
+    expect(canStepZoom({ x: -300, y: -100, scale: 2 }, canvas, panRight)).toBe(false);
+  });
+
+  test('is unavailable at the largest scale', () => {
+    expect(canStepZoom({ x: -9.1, y: -7.3, scale: 8 }, canvas, { x: 0, y: 0, scaleFactor: 2 })).toBe(false);
+  });
 });
 
 test('a rotation is reversed by its negative', () => {

@@ -2,18 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
+import { ArrowButtons } from '../../../shared/stage/ArrowButtons';
 import { hasAngle, listOnstagePlacements } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useEditorPreferences } from '../hooks/useEditorPreferences';
 import { panelStyles } from '../styles/panelStyles';
-
-/** The stage direction of each arrow in the audience's view. */
-const NUDGES = [
-  { name: 'left', icon: 'arrow-back', x: -1, y: 0 },
-  { name: 'up', icon: 'arrow-up', x: 0, y: 1 },
-  { name: 'down', icon: 'arrow-down', x: 0, y: -1 },
-  { name: 'right', icon: 'arrow-forward', x: 1, y: 0 },
-] as const;
 
 /** Moves and turns the selection without a drag. */
 export function AdjustRow({ editor: { actions, selection } }: { editor: ChartEditor }): ReactElement {
@@ -22,15 +15,10 @@ export function AdjustRow({ editor: { actions, selection } }: { editor: ChartEdi
   const isTurned = listOnstagePlacements(selection.selected).some(hasAngle);
   return (
     <View style={panelStyles.buttonRow}>
-      {NUDGES.map(({ name, icon, x, y }) => (
-        <IconButton
-          key={name}
-          icon={icon}
-          size={22}
-          label={t(`charts.adjust.${name}`)}
-          onPress={() => actions.nudge({ x: x * sign, y: y * sign })}
-        />
-      ))}
+      <ArrowButtons
+        getLabel={(name) => t(`charts.adjust.${name}`)}
+        onPress={({ x, y }) => actions.nudge({ x: x * sign, y: y * sign })}
+      />
       <View style={styles.mirrored}>
         <IconButton
           icon="refresh"

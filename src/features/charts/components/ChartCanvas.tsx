@@ -34,7 +34,8 @@ export function ChartCanvas({
   const { productionId, stage, placements, previousPlacements, strokes } = data;
   const { selectedIds } = selection;
   const { canvasRef, positions } = dragState;
-  const { isPerformerView, hasOutlines, isSnapping, isFingerDrawing } = useEditorPreferences();
+  const { isPerformerView, hasOutlines, hasZoomButtons, isSnapping, isFingerDrawing } =
+    useEditorPreferences();
   const viewport = useStageViewport(stage.plan, size, isPerformerView);
   const { projection, fittedProjection, settledZoom } = viewport;
   useEffect(() => dragState.projection.set(projection), [dragState, projection]);
@@ -92,7 +93,12 @@ export function ChartCanvas({
 
   return (
     <Animated.View ref={canvasRef} collapsable={false}>
-      <StageViewportView viewport={viewport} tool={stageTool} label={t('charts.canvas')}>
+      <StageViewportView
+        viewport={viewport}
+        tool={stageTool}
+        label={t('charts.canvas')}
+        hasZoomButtons={hasZoomButtons}
+      >
         <SettledLayer viewport={viewport}>
           <PlanLayer productionId={productionId} plan={stage.plan} projection={projection} />
         </SettledLayer>

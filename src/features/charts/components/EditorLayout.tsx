@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastClearance } from '../../../shared/hooks/useToastClearance';
 import { useEditorLayout } from '../hooks/useEditorLayout';
 import { editorLayoutStyles as styles } from '../styles/editorLayoutStyles';
 
@@ -27,6 +28,7 @@ export function EditorLayout({
 }: EditorLayoutProps): ReactElement {
   const layout = useEditorLayout();
   const { bottom } = useSafeAreaInsets();
+  const reportControlsHeight = useToastClearance();
   const isLandscape = layout === 'landscape';
   const hasSidePane = useWindowDimensions().width >= SIDE_PANE_MIN_WIDTH && layout === 'tablet';
   const barStyle = isLandscape && styles.landscapeBar;
@@ -39,7 +41,9 @@ export function EditorLayout({
         </View>
         <View style={isLandscape ? [styles.landscapeCanvas, { bottom }] : styles.main}>{canvas}</View>
         <View style={[barStyle, isLandscape && styles.landscapeControls]}>
-          <View style={styles.controls}>{controls}</View>
+          <View style={styles.controls} onLayout={reportControlsHeight}>
+            {controls}
+          </View>
           {modeBar}
         </View>
       </View>

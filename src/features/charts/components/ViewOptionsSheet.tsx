@@ -27,6 +27,12 @@ export function ViewOptionsSheet({
         value={preferences.hasOutlines}
         onChange={(hasOutlines) => setEditorPreferences({ hasOutlines })}
       />
+      <SwitchRow
+        label={t('charts.zoom.buttons')}
+        description={t('charts.zoom.buttonsHint')}
+        value={preferences.hasZoomButtons}
+        onChange={(hasZoomButtons) => setEditorPreferences({ hasZoomButtons })}
+      />
       {canEdit && (
         <SwitchRow
           label={t('charts.view.snap')}

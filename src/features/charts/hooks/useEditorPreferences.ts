@@ -10,6 +10,7 @@ export const PEN_WIDTHS = { thin: 1.5, medium: 2.5, thick: 5 };
 interface EditorPreferences {
   isPerformerView: boolean;
   hasOutlines: boolean;
+  hasZoomButtons: boolean;
   isSnapping: boolean;
   /** Null takes the colour of the performer whose path it is. */
   penColor: string | null;
@@ -23,6 +24,7 @@ interface EditorPreferences {
 export const useEditorPreferences = create<EditorPreferences>(() => ({
   isPerformerView: false,
   hasOutlines: true,
+  hasZoomButtons: false,
   isSnapping: true,
   penColor: null,
   penWidth: PEN_WIDTHS.medium,

@@ -4,15 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { LengthUnit } from '../../../domain/entities';
 import { NUDGE_METERS } from '../../../domain/ground-plan/shapes';
 import type { Point } from '../../../domain/stage/geometry';
-import { IconButton } from '../../../shared/components/IconButton';
 import { colors } from '../../../shared/constants/theme';
-
-const DIRECTIONS = [
-  { name: 'stageRight', icon: 'arrow-back', x: -1, y: 0 },
-  { name: 'upstage', icon: 'arrow-up', x: 0, y: 1 },
-  { name: 'downstage', icon: 'arrow-down', x: 0, y: -1 },
-  { name: 'stageLeft', icon: 'arrow-forward', x: 1, y: 0 },
-] as const;
+import { ArrowButtons } from '../../../shared/stage/ArrowButtons';
 
 interface NudgeButtonsProps {
   unit: LengthUnit;
@@ -27,16 +20,11 @@ export function NudgeButtons({ unit, onNudge, children }: NudgeButtonsProps): Re
   const step = NUDGE_METERS[unit];
   return (
     <View style={styles.row}>
-      {DIRECTIONS.map(({ name, icon, x, y }) => (
-        <IconButton
-          key={name}
-          icon={icon}
-          size={20}
-          color={colors.text}
-          label={t(`groundPlan.nudge.${name}`)}
-          onPress={() => onNudge({ x: x * step, y: y * step })}
-        />
-      ))}
+      <ArrowButtons
+        color={colors.text}
+        getLabel={(name) => t(`groundPlan.nudge.${name}`)}
+        onPress={({ x, y }) => onNudge({ x: x * step, y: y * step })}
+      />
       <View style={styles.spacer} />
       {children}
     </View>

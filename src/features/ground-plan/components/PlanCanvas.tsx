@@ -1,4 +1,4 @@
-import { useImperativeHandle, type ReactElement, type Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Size } from '../../../domain/stage/geometry';
 import { PlanLayer } from '../../../shared/stage/PlanLayer';
@@ -16,27 +16,22 @@ import { RotationOverlay } from './RotationOverlay';
 import { ScaleOverlay } from './ScaleOverlay';
 import { ShapeOverlay } from './ShapeOverlay';
 
-export interface PlanCanvasHandle {
-  zoomBy: (scaleFactor: number) => void;
-}
-
 interface PlanCanvasProps {
   editor: PlanEditor;
   size: Size;
-  ref: Ref<PlanCanvasHandle>;
+  hasZoomButtons: boolean;
 }
 
-export function PlanCanvas({ editor, size, ref }: PlanCanvasProps): ReactElement {
+export function PlanCanvas({ editor, size, hasZoomButtons }: PlanCanvasProps): ReactElement {
   const { t } = useTranslation();
   const { productionId, plan, scaleMarks } = editor;
   const { backdropFileKey: fileKey, backdropTransform: savedTransform } = plan.groundPlan;
   const isEditingBackdrop = editor.tool === 'backdrop' && fileKey !== null && savedTransform !== null;
   const viewport = usePlanViewport(plan, size, isEditingBackdrop);
-  const { projection, zoomBy } = viewport;
+  const { projection } = viewport;
   const shapes = useShapeTool(editor);
   const backdrop = useBackdropTool(editor);
   const scale = useScaleTool(editor);
-  useImperativeHandle(ref, () => ({ zoomBy }), [zoomBy]);
 
   function getActiveTool(): StageTool {
     if (!editor.canEdit) return createTapTool(null);
@@ -61,7 +56,12 @@ export function PlanCanvas({ editor, size, ref }: PlanCanvasProps): ReactElement
 
   return (
     <>
-      <StageViewportView viewport={viewport} tool={getActiveTool()} label={t('groundPlan.canvas')}>
+      <StageViewportView
+        viewport={viewport}
+        tool={getActiveTool()}
+        label={t('groundPlan.canvas')}
+        hasZoomButtons={hasZoomButtons}
+      >
         <SettledLayer viewport={viewport}>
           <PlanLayer
             productionId={productionId}

@@ -6,7 +6,13 @@ import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import type { PlanEditor } from '../hooks/usePlanEditor';
 
-export function PlanHeader({ editor, onZoomIn }: { editor: PlanEditor; onZoomIn: () => void }): ReactElement {
+interface PlanHeaderProps {
+  editor: PlanEditor;
+  hasZoomButtons: boolean;
+  onToggleZoomButtons: () => void;
+}
+
+export function PlanHeader({ editor, hasZoomButtons, onToggleZoomButtons }: PlanHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { productionId, plan, canEdit } = editor;
   const { canUndo, canRedo, undo, redo } = useUndo(productionId, 'groundPlan');
@@ -32,7 +38,13 @@ export function PlanHeader({ editor, onZoomIn }: { editor: PlanEditor; onZoomIn:
               onPress={redo}
             />
           )}
-          <IconButton icon="expand-outline" size={22} label={t('groundPlan.zoomIn')} onPress={onZoomIn} />
+          <IconButton
+            icon="search-outline"
+            size={22}
+            label={t('charts.zoom.buttons')}
+            isActive={hasZoomButtons}
+            onPress={onToggleZoomButtons}
+          />
         </>
       }
     />

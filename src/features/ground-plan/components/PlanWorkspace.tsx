@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useStoredFile } from '../../../shared/hooks/useStoredFile';
+import { useToastClearance } from '../../../shared/hooks/useToastClearance';
 import { ImageImportProgress } from '../../../shared/images/ImageImportProgress';
 import { ImageStatusNotice } from '../../../shared/images/ImageStatusNotice';
 import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
@@ -15,15 +16,13 @@ import { useBackdropImport } from '../hooks/useBackdropImport';
 import { usePlanEditor } from '../hooks/usePlanEditor';
 import { styles } from '../styles/planWorkspaceStyles';
 import { BackdropTransferBadge } from './BackdropTransferBadge';
-import { PlanCanvas, type PlanCanvasHandle } from './PlanCanvas';
+import { PlanCanvas } from './PlanCanvas';
 import { PlanHeader } from './PlanHeader';
 import { PlanSettingChips } from './PlanSettingChips';
 import { PlanSheets } from './PlanSheets';
 import { PlanToolbar } from './PlanToolbar';
 import { ShapeList } from './ShapeList';
 import { ToolPanel } from './ToolPanel';
-
-const ZOOM_STEP = 1.5;
 
 /** The canvas with its controls: under it in portrait, and beside it in landscape. */
 export function PlanWorkspace({
@@ -40,7 +39,8 @@ export function PlanWorkspace({
   const insets = useSafeAreaInsets();
   const editor = usePlanEditor(productionId, plan, useCanEdit(productionId));
   const imageImport = useBackdropImport(editor);
-  const canvasRef = useRef<PlanCanvasHandle>(null);
+  const [hasZoomButtons, setHasZoomButtons] = useState(false);
+  const reportPanelHeight = useToastClearance();
   const { backdropFileKey } = plan.groundPlan;
   const backdropFile = useStoredFile(productionId, backdropFileKey);
   useBackHandler(editor.scaleMarks !== null, () => editor.setScaleMarks(null));
@@ -48,16 +48,26 @@ export function PlanWorkspace({
 
   return (
     <>
-      <PlanHeader editor={editor} onZoomIn={() => canvasRef.current?.zoomBy(ZOOM_STEP)} />
+      <PlanHeader
+        editor={editor}
+        hasZoomButtons={hasZoomButtons}
+        onToggleZoomButtons={() => setHasZoomButtons(!hasZoomButtons)}
+      />
       {!isLandscape && <PlanSettingChips editor={editor} />}
       <View style={[styles.workspace, isLandscape && styles.landscapeWorkspace]}>
         <View style={[styles.canvasPane, isLandscape && { paddingBottom: insets.bottom }]}>
-          <MeasuredArea>{(size) => <PlanCanvas ref={canvasRef} editor={editor} size={size} />}</MeasuredArea>
+          <MeasuredArea>
+            {(size) => <PlanCanvas editor={editor} size={size} hasZoomButtons={hasZoomButtons} />}
+          </MeasuredArea>
           <BackdropTransferBadge file={backdropFile} />
         </View>
         <View style={isLandscape ? styles.sidePane : styles.bottomPane}>
           {isLandscape && <PlanSettingChips editor={editor} />}
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.panels}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.panels}
+            onLayout={reportPanelHeight}
+          >
             <ImageImportProgress imageImport={imageImport} />
             {backdropFileKey && backdropFile.status === 'refused' && (
               <ImageStatusNotice productionId={productionId} fileKey={backdropFileKey} />
