@@ -25,6 +25,8 @@ export function createPool(databaseUrl: string, size: number, logger: Logger): p
     connectionString: databaseUrl,
     max: size,
     keepAlive: true,
+    // Statements that a transaction starts together share one round trip, and still run in order.
+    pipeline: true,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     types: createTypeParsers(),

@@ -29,11 +29,17 @@ async function runTransaction<Result>(
   work: (repositories: Repositories) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect().catch(rethrowDatabaseError);
-  const sql = createSql(client);
+  let isWorkSettled = false;
   let isConnectionBroken = false;
+  const sql = createSql(client);
+  // When one of several concurrent branches of `work` fails, the others must not outlive the transaction.
+  const workSql = createSql({
+    query: (config) =>
+      isWorkSettled ? Promise.reject(new Error('the transaction has ended')) : client.query(config),
+  });
   try {
     await sql.execute(beginStatement);
-    const result = await work(createRepositories(sql));
+    const result = await work(createRepositories(workSql)).finally(() => (isWorkSettled = true));
     await sql.execute('COMMIT');
     return result;
   } catch (error) {

@@ -51,10 +51,11 @@ export function createRowRepository(sql: Sql): RowRepository {
     listTuples: ({ productionId, afterVersion, untilVersion }, entity) =>
       sql.queryTuples(rowStatements[entity].selectTuples, [productionId, afterVersion, untilVersion]),
     async save(productionId, rows) {
-      for (const [entity, entityRows] of groupBy(rows, (row) => row.entity)) {
+      const writes = [...groupBy(rows, (row) => row.entity)].map(([entity, entityRows]) => {
         const rowsJson = JSON.stringify(entityRows.map(toColumnValues));
-        await sql.execute(rowStatements[entity].upsertRows, [productionId, rowsJson]);
-      }
+        return sql.execute(rowStatements[entity].upsertRows, [productionId, rowsJson]);
+      });
+      await Promise.all(writes);
     },
     async deleteByProduction(productionId) {
       for (const entity of entityNames) await sql.execute(rowStatements[entity].deleteRows, [productionId]);

@@ -32,7 +32,11 @@ export function rethrowDatabaseError(error: unknown): never {
   throw new ServiceError('service_unavailable', 'The database is unavailable', { cause: error });
 }
 
-export function createSql(connection: pg.Pool | pg.PoolClient): Sql {
+interface Connection {
+  query(config: pg.QueryConfig): Promise<pg.QueryResult>;
+}
+
+export function createSql(connection: Connection): Sql {
   function runQuery(config: pg.QueryConfig | pg.QueryArrayConfig): Promise<pg.QueryResult> {
     return connection.query({ ...config, name: getStatementName(config.text) }).catch(rethrowDatabaseError);
   }

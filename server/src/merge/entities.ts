@@ -16,8 +16,10 @@ interface EntityDefinition<EntityFields = Fields> {
   /** Fields that a change sets together or not at all. */
   coupledFields?: string[];
   fileKeyField?: string;
+  /** The fields that `getExpectedId` reads. */
+  idFields?: string[];
   /** The only id that a row with these fields can have. */
-  getExpectedId?(fields: EntityFields, productionId: string): string;
+  getExpectedId?: (fields: EntityFields, productionId: string) => string;
   /** Rows whose deletion hides this one. */
   getParents?(fields: Partial<EntityFields>): Reference[];
   /** Rows that must exist, deleted or not. */
@@ -48,6 +50,7 @@ const definitions: { [Name in EntityName]: EntityDefinition<z.infer<(typeof enti
     table: 'placements',
     ops: UPSERT_OPS,
     coupledFields: ['x', 'y', 'stagePresence'],
+    idFields: ['subjectId', 'chartId'],
     getExpectedId: (fields) => deriveId(fields.subjectId, fields.chartId),
     getParents: (fields) => [
       { entity: 'chart', id: fields.chartId },
@@ -65,6 +68,7 @@ const definitions: { [Name in EntityName]: EntityDefinition<z.infer<(typeof enti
     table: 'anchor_positions',
     ops: UPSERT_OPS,
     coupledFields: ['page', 'rect'],
+    idFields: ['scriptFileId', 'anchorId'],
     getExpectedId: (fields) => deriveId(fields.scriptFileId, fields.anchorId),
     getParents: (fields) => [
       { entity: 'scriptAnchor', id: fields.anchorId },
@@ -104,6 +108,7 @@ const definitions: { [Name in EntityName]: EntityDefinition<z.infer<(typeof enti
   scoreCell: {
     table: 'score_cells',
     ops: UPSERT_OPS,
+    idFields: ['performerId', 'count', 'barId'],
     getExpectedId: (fields) => deriveId(`${fields.performerId ?? 'lyrics'}:${fields.count}`, fields.barId),
     getParents: (fields) => [
       { entity: 'scoreBar', id: fields.barId },

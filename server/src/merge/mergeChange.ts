@@ -34,11 +34,17 @@ function isHidden(key: RowKey, rows: RowMap): boolean {
   return row.isDeleted || listParents(row.entity, row.fields).some((parent) => isHidden(parent, rows));
 }
 
-function findReferenceDefect(change: Change, fields: Fields, context: MergeContext): string | null {
-  const { entity, entityId, productionId } = change;
-  const expectedId = entities[entity].getExpectedId?.(fields, productionId) ?? entityId;
-  if (entityId !== expectedId) return `entityId must be ${expectedId}, received ${entityId}`;
+/** Only a change that sets a field from which the id derives can make the two disagree. */
+function findIdDefect(change: Change, fields: Fields): string | null {
+  const { entity, entityId, productionId, op } = change;
+  const { getExpectedId, idFields = [] } = entities[entity];
+  if (op !== 'create' && !idFields.some((name) => name in change.fields)) return null;
+  const expectedId = getExpectedId?.(fields, productionId) ?? entityId;
+  return entityId === expectedId ? null : `entityId must be ${expectedId}, received ${entityId}`;
+}
 
+function findReferenceDefect(change: Change, fields: Fields, context: MergeContext): string | null {
+  const { entity } = change;
   const isMissing = (key: RowKey): boolean => !context.rows.has(formatRowKey(key));
   const missingKey = [...listParents(entity, fields), ...listOptionalReferences(entity, change.fields)].find(
     isMissing,
@@ -67,7 +73,7 @@ function dropUnknownAuthor(change: Change, authorIds: Set<string>): Change {
 function mergeWrite(change: Change, stored: StoredRow | undefined, context: MergeContext): MergeOutcome {
   if (stored?.isDeleted) return { code: 'entity_deleted' };
   const fields = { ...stored?.fields, ...change.fields };
-  const message = findReferenceDefect(change, fields, context);
+  const message = findIdDefect(change, fields) ?? findReferenceDefect(change, fields, context);
   if (message) return { code: 'invalid_change', message };
   if (listParents(change.entity, fields).some((parent) => isHidden(parent, context.rows))) {
     return { code: 'entity_deleted' };

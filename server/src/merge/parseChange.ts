@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { entityFieldSchemas, type EntityName } from '../schemas/entityFields.js';
 import { describeIssues } from '../schemas/primitives.js';
 import { changeSchema, changeTargetSchema, type Change } from '../schemas/sync.js';
@@ -13,16 +13,21 @@ export interface ParsedChange {
   defect: string | null;
 }
 
-const updateSchemas = Object.fromEntries(
-  entityNames.map((entity) => [entity, (entityFieldSchemas[entity] as z.ZodObject).partial()]),
-) as Record<EntityName, z.ZodObject>;
+const compiledChangeSchema = z.compile(changeSchema);
+
+const fieldSchemas = Object.fromEntries(
+  entityNames.map((entity) => {
+    const schema: z.ZodObject = entityFieldSchemas[entity];
+    return [entity, { create: z.compile(schema), update: z.compile(schema.partial()) }];
+  }),
+) as Record<EntityName, Record<'create' | 'update', z.ZodObject>>;
 
 function findDefect({ entity, op, fields }: Change): string | null {
   const { ops, coupledFields = [] } = entities[entity];
   if (!ops.includes(op)) return `op ${op} is not allowed on ${entity}`;
   if (op === 'delete' || op === 'restore') return null;
 
-  const { error } = (op === 'create' ? entityFieldSchemas[entity] : updateSchemas[entity]).safeParse(fields);
+  const { error } = fieldSchemas[entity][op].safeParse(fields);
   if (error) return describeIssues(error);
 
   const coupledFieldCount = coupledFields.filter((name) => name in fields).length;
@@ -38,7 +43,7 @@ function findDefect({ entity, op, fields }: Change): string | null {
 
 /** Returns only the defect when `input` does not even name a row. */
 export function parseChange(input: unknown, index: number): ParsedChange | string {
-  const { data: change, error } = changeSchema.safeParse(input);
+  const { data: change, error } = compiledChangeSchema.safeParse(input);
   if (error) {
     const target = changeTargetSchema.safeParse(input).data;
     const defect = describeIssues(error);

@@ -95,12 +95,22 @@ const changeResultSchema = z
   })
   .meta({ id: 'ChangeResult' });
 
+const pushedCursorSchema = z
+  .object({
+    productionId: idSchema,
+    cursor: z.string().meta({
+      description: 'The latest cursor. Send it back as acknowledged, unless previousCursor is your since.',
+    }),
+    previousCursor: z.string().optional().meta({
+      description: 'A sent cursor from which only the rows of results have changed. cursor can replace it.',
+    }),
+  })
+  .meta({ id: 'PushedCursor' });
+
 export const pushResponseSchema = z
   .object({
     results: z.array(changeResultSchema).meta({ description: 'One per change, in request order.' }),
-    cursors: z.array(z.object({ productionId: idSchema, cursor: z.string() })).meta({
-      description: 'The latest cursor of each production. Send it back as acknowledged, never as since.',
-    }),
+    cursors: z.array(pushedCursorSchema),
     serverTime: timestampSchema,
   })
   .meta({ id: 'PushResponse' });
@@ -161,6 +171,7 @@ export type Change = z.infer<typeof changeSchema>;
 export type PushEnvelope = z.infer<typeof pushEnvelopeSchema>;
 export type ServerRow = z.infer<typeof serverRowSchema>;
 export type ChangeResult = z.infer<typeof changeResultSchema>;
+export type PushedCursor = z.infer<typeof pushedCursorSchema>;
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 export type PulledTable = z.infer<typeof pulledTableSchema>;

@@ -23,14 +23,25 @@ function findRoleDenial(role: Role, minimumRole: Role): 'owner_required' | 'role
   return null;
 }
 
-export async function findAccess(
-  repositories: Repositories,
+function getAccess(
   production: ProductionRecord | null,
+  membership: MembershipRecord | null,
+): Access | AccessDenial {
+  if (!production || !membership) return 'production_not_found';
+  return membership.status === 'active' ? { production, membership } : getRemovalCode(production);
+}
+
+/** Takes the production's lock first, so that the role cannot change before the transaction ends. */
+export async function findLockedAccess(
+  repositories: Repositories,
+  productionId: string,
   userId: string,
 ): Promise<Access | AccessDenial> {
-  const membership = production && (await repositories.memberships.findByUser(production.id, userId));
-  if (!membership) return 'production_not_found';
-  return membership.status === 'active' ? { production, membership } : getRemovalCode(production);
+  const [production, membership] = await Promise.all([
+    repositories.productions.lock(productionId),
+    repositories.memberships.findByUser(productionId, userId),
+  ]);
+  return getAccess(production, membership);
 }
 
 function assertAccess(access: Access | AccessDenial, productionId: string, minimumRole: Role): Access {
@@ -48,16 +59,15 @@ export async function requireAccess(
   minimumRole: Role,
 ): Promise<Access> {
   const production = await repositories.productions.find(productionId);
-  return assertAccess(await findAccess(repositories, production, userId), productionId, minimumRole);
+  const membership = await repositories.memberships.findByUser(productionId, userId);
+  return assertAccess(getAccess(production, membership), productionId, minimumRole);
 }
 
-/** Takes the production's lock first, so that the role cannot change before the transaction ends. */
 export async function requireLockedAccess(
   repositories: Repositories,
   productionId: string,
   userId: string,
   minimumRole: Role,
 ): Promise<Access> {
-  const production = await repositories.productions.lock(productionId);
-  return assertAccess(await findAccess(repositories, production, userId), productionId, minimumRole);
+  return assertAccess(await findLockedAccess(repositories, productionId, userId), productionId, minimumRole);
 }

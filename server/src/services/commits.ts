@@ -28,14 +28,16 @@ export async function commitChanges(
     row.version = firstVersion + index;
   });
 
-  await transaction.rows.save(production.id, rows);
   const committedProduction = {
     ...production,
     version,
     membersVersion: hasMemberChanges ? version : production.membersVersion,
     filesVersion: hasFileChanges ? version : production.filesVersion,
   };
-  await transaction.productions.saveCommit(committedProduction, firstVersion, nonce);
+  await Promise.all([
+    transaction.productions.saveCommit(committedProduction, firstVersion, nonce),
+    transaction.rows.save(production.id, rows),
+  ]);
 
   const cursor = encodeCursor({ productionId: production.id, version, nonce });
   const entityIds = rows.slice(0, MAX_EVENT_ENTITY_ID_COUNT).map((row) => row.id);

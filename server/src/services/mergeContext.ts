@@ -10,15 +10,14 @@ async function loadRows(repositories: Repositories, productionId: string, keys: 
   const rows: RowMap = new Map();
   let pendingKeys = keys;
   while (pendingKeys.length > 0) {
-    const parentKeys: RowKey[] = [];
-    for (const [entity, entityKeys] of groupBy(pendingKeys, (key) => key.entity)) {
-      const ids = [...new Set(entityKeys.map((key) => key.id))];
-      for (const row of await repositories.rows.findByIds(productionId, entity, ids)) {
-        rows.set(formatRowKey(row), row);
-        parentKeys.push(...listParents(entity, row.fields));
-      }
-    }
-    pendingKeys = parentKeys.filter((key) => !rows.has(formatRowKey(key)));
+    const reads = [...groupBy(pendingKeys, (key) => key.entity)].map(([entity, entityKeys]) =>
+      repositories.rows.findByIds(productionId, entity, [...new Set(entityKeys.map((key) => key.id))]),
+    );
+    const foundRows = (await Promise.all(reads)).flat();
+    for (const row of foundRows) rows.set(formatRowKey(row), row);
+    pendingKeys = foundRows
+      .flatMap((row) => listParents(row.entity, row.fields))
+      .filter((key) => !rows.has(formatRowKey(key)));
   }
   return rows;
 }

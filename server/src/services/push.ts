@@ -8,10 +8,11 @@ import {
   changeStatuses,
   type ChangeCode,
   type ChangeResult,
+  type PushedCursor,
   type PushEnvelope,
   type PushResponse,
 } from '../schemas/sync.js';
-import { findAccess, type Access } from './access.js';
+import { findLockedAccess, type Access } from './access.js';
 import { commitChanges } from './commits.js';
 import { runTransaction, type ServiceContext, type Transaction } from './context.js';
 import { loadMergeContext } from './mergeContext.js';
@@ -30,7 +31,7 @@ interface ProductionPush {
 interface PushOutcome {
   decisions: Decision[];
   rows: RowMap;
-  cursor: string | null;
+  cursor: PushedCursor | null;
 }
 
 function isProductionCreation({ change }: ParsedChange): boolean {
@@ -66,24 +67,28 @@ async function applyChanges(
 ): Promise<PushOutcome> {
   const { productionId, user, deviceId, parsedChanges } = push;
   const changes = parsedChanges.map(({ change }) => change);
-  const processedCodes = await transaction.productions.findProcessedChanges(
-    productionId,
-    changes.map(({ id }) => id),
-  );
-  const mergeContext = await loadMergeContext(
-    transaction,
-    { productionId, userId: user.id, deviceId },
-    changes,
-  );
+  const [processedCodes, mergeContext] = await Promise.all([
+    transaction.productions.findProcessedChanges(
+      productionId,
+      changes.map(({ id }) => id),
+    ),
+    loadMergeContext(transaction, { productionId, userId: user.id, deviceId }, changes),
+  ]);
   const batch = mergeBatch(parsedChanges, membership.role, processedCodes, mergeContext);
 
-  await transaction.productions.insertProcessedChanges(productionId, batch.newlyProcessedCodes);
-  const cursor =
+  const [, cursor] = await Promise.all([
+    transaction.productions.insertProcessedChanges(productionId, batch.newlyProcessedCodes),
     batch.changedRows.size > 0
-      ? await commitChanges(transaction, production, { rows: [...batch.changedRows.values()] })
-      : encodeCursor(await transaction.productions.getCursor(productionId, production.version));
+      ? commitChanges(transaction, production, { rows: [...batch.changedRows.values()] })
+      : transaction.productions.getCursor(productionId, production.version).then(encodeCursor),
+  ]);
   await updateFileReleases(transaction, productionId, batch.affectedFileKeys);
-  return { decisions: batch.decisions, rows: mergeContext.rows, cursor };
+  const previousCursor = push.cursors.find(({ version }) => version === production.version);
+  return {
+    decisions: batch.decisions,
+    rows: mergeContext.rows,
+    cursor: { productionId, cursor, previousCursor: previousCursor && encodeCursor(previousCursor) },
+  };
 }
 
 async function pushToProduction(transaction: Transaction, push: ProductionPush): Promise<PushOutcome> {
@@ -92,7 +97,10 @@ async function pushToProduction(transaction: Transaction, push: ProductionPush):
   if (!hasCursor && parsedChanges.some(canCreateProduction))
     await insertProduction(transaction, productionId, user);
 
-  const access = await findAccess(transaction, await transaction.productions.lock(productionId), user.id);
+  const [access, hasUnknownCursor] = await Promise.all([
+    findLockedAccess(transaction, productionId, user.id),
+    transaction.productions.hasUnknownCursor(cursors),
+  ]);
   if (access === 'production_not_found') {
     if (hasCursor) return buildPushOutcome(push, () => 'reset_required');
     return buildPushOutcome(push, (change) =>
@@ -100,8 +108,7 @@ async function pushToProduction(transaction: Transaction, push: ProductionPush):
     );
   }
   if (typeof access === 'string') return buildPushOutcome(push, () => access);
-  if (hasCursor && (await transaction.productions.hasUnknownCursor(cursors)))
-    return buildPushOutcome(push, () => 'reset_required');
+  if (hasUnknownCursor) return buildPushOutcome(push, () => 'reset_required');
   if (access.membership.role === 'owner' && parsedChanges.some(isProductionDeletion)) {
     await purgeProduction(transaction, productionId);
     return buildPushOutcome(push, (change) =>
@@ -133,7 +140,7 @@ export async function pushChanges(
   });
 
   const sentCursors = groupBy(decodeCursors(request.cursor), (cursor) => cursor.productionId);
-  const cursors: PushResponse['cursors'] = [];
+  const cursors: PushedCursor[] = [];
   for (const [productionId, productionChanges] of groupBy(
     parsedChanges,
     ({ change }) => change.productionId,
@@ -149,7 +156,7 @@ export async function pushChanges(
       pushToProduction(transaction, push),
     );
     for (const decision of decisions) results[decision.parsedChange.index] = toChangeResult(decision, rows);
-    if (cursor) cursors.push({ productionId, cursor });
+    if (cursor) cursors.push(cursor);
   }
   return { results, cursors, serverTime: Date.now() };
 }

@@ -48,10 +48,9 @@ export async function readRowPage(
   // A first page holds the production's own row even if it was edited last, so the app can name it at once.
   if (range.afterVersion === 0) entities.add('production');
 
-  const tables: PulledTable[] = [];
-  for (const entity of entities) {
+  const reads = [...entities].map(async (entity) => {
     const tuples = await rows.listTuples(entity === 'production' ? range : pageRange, entity);
-    tables.push({ entity, fieldNames: listFieldNames(entity), rows: tuples });
-  }
-  return { version, byteCount, tables };
+    return { entity, fieldNames: listFieldNames(entity), rows: tuples };
+  });
+  return { version, byteCount, tables: await Promise.all(reads) };
 }

@@ -222,6 +222,38 @@ describeContract('push', (server) => {
     ]);
   });
 
+  test('a push from the latest cursor returns it as previousCursor', async () => {
+    const { cursor } = await pullProduction(owner, productionId);
+    const { cursors } = await push(owner, [buildCreate(productionId, 'chart')], cursor);
+    expect(cursors[0]?.previousCursor).toBe(cursor);
+  });
+
+  test('a push from an earlier cursor returns no previousCursor', async () => {
+    const { cursor } = await pullProduction(owner, productionId);
+    await applyChanges(owner, [buildCreate(productionId, 'chart')]);
+    const { cursors } = await push(owner, [buildCreate(productionId, 'chart')], cursor);
+    expect(cursors[0]?.previousCursor).toBeUndefined();
+  });
+
+  test.each([
+    ['placement', 'chartId', 'chart'],
+    ['placement', 'subjectId', 'performer'],
+    ['anchorPosition', 'anchorId', 'scriptAnchor'],
+    ['anchorPosition', 'scriptFileId', 'scriptFile'],
+    ['scoreCell', 'barId', 'scoreBar'],
+    ['scoreCell', 'performerId', 'performer'],
+  ] as const)('an update of %s.%s, from which the id derives, is invalid', async (entity, field, parent) => {
+    const otherParent = buildCreate(productionId, parent, content[parent].fields);
+    const update = buildUpdate(content[entity], { [field]: otherParent.entityId });
+    expect(await pushForCodes(owner, [otherParent, update])).toEqual(['applied', 'invalid_change']);
+  });
+
+  test('an update of scoreCell.count, from which the id derives, is invalid', async () => {
+    expect(await pushForCodes(owner, [buildUpdate(content.scoreCell, { count: 7 })])).toEqual([
+      'invalid_change',
+    ]);
+  });
+
   test("a push's cursor is the production's latest", async () => {
     const { cursors } = await push(owner, [buildCreate(productionId, 'chart')]);
     expect(cursors).toEqual([{ productionId, cursor: (await pullProduction(owner, productionId)).cursor }]);
