@@ -112,6 +112,29 @@ test('a superseded edit takes the server value and keeps its text in "Not saved"
   ]);
 });
 
+test('a device does not pull the rows that it has just pushed', async () => {
+  const pulledTables = [];
+  owner.proxy.interceptOnce('GET /sync', async ({ forward, headers }) => {
+    delete headers['accept-encoding'];
+    const reply = await forward();
+    pulledTables.push(JSON.parse(reply.body.toString()).productions[0].tables);
+    return reply;
+  });
+  await addPerformer(owner, productionId, 'Mara');
+  await owner.syncRows();
+  expect(pulledTables).toEqual([[]]);
+});
+
+test("a push does not move the cursor past a collaborator's change", async () => {
+  const editor = await addCollaborator(owner, productionId);
+  await owner.syncRows();
+  await addPerformer(editor, productionId, 'Earlier');
+  await editor.syncRows();
+  await addPerformer(owner, productionId, 'Later');
+  await owner.syncRows();
+  expect(await listNames(owner, productionId)).toEqual(['Earlier', 'Later']);
+});
+
 test('a delete beats a later edit', async () => {
   const { performerId, editor } = await sharePerformer();
   await owner.commitChanges(productionId, { entity: 'performer', id: performerId, op: 'delete' });

@@ -69,6 +69,13 @@ test('a failed push is retried', async () => {
   await expect(waitForName(owner, productionId, 'Retried')).resolves.toBe(true);
 });
 
+test('the status is online again once a failed push has been retried', async () => {
+  editor.proxy.interceptOnce('POST /sync/push', async () => null);
+  await addPerformer(editor, productionId, 'Retried');
+  await waitUntil('the status is offline', () => !getStatus().isOnline);
+  await expect(waitUntil('the status is online', () => getStatus().isOnline)).resolves.toBe(true);
+});
+
 test('a socket that reconnects pulls what was missed', async () => {
   editor.proxy.setBlocksWebSockets(true);
   await pushOwnerEdit('Missed');

@@ -1,4 +1,4 @@
-import { createId } from '../domain/ids';
+import { createChangeId, createId } from '../domain/ids';
 import type { SqlReader, Transaction } from './LocalStore';
 import type { FieldValues } from './rowCodec';
 import type { StampedChange } from './storedRows';
@@ -37,7 +37,7 @@ async function insertAction(
   firstSequence: number | null,
 ): Promise<void> {
   const tuples = changes.map(({ entity, entityId, op, fields, updatedAt }) => [
-    createId(),
+    createChangeId(),
     entity,
     entityId,
     op,
@@ -138,7 +138,7 @@ export function replacePendingChange(
   fields: FieldValues,
 ): Promise<void> {
   return transaction.run('UPDATE pending_changes SET id = ?, fields = ? WHERE sequence = ?', [
-    createId(),
+    createChangeId(),
     JSON.stringify(fields),
     change.sequence,
   ]);

@@ -10,6 +10,7 @@ import {
   buildUpsert,
   markRowChanged,
   readStoredRows,
+  writeRowVersions,
   writeStoredRows,
   type RowState,
   type StoredRow,
@@ -69,18 +70,23 @@ export async function replaceRows(
   const ids = [...serverRows.keys()];
   const previousRows = indexById(await readStoredRows(transaction, entity, productionId, ids));
   const changesByRow = await readChangesByRow(transaction, entity, productionId, ids);
+  const confirmedRows: StoredRow[] = [];
   const writtenRows: StoredRow[] = [];
   const removedIds: string[] = [];
   for (const [id, serverRow] of serverRows) {
     const previousRow = previousRows.get(id);
     const baseRow: StoredRow | undefined = serverRow ? { ...serverRow, serverState: null } : undefined;
     const row = (changesByRow.get(id) ?? []).reduce(applyChange, baseRow);
+    if (hasEqualContent(previousRow, row)) {
+      if (row) confirmedRows.push(row);
+      continue;
+    }
     if (row) writtenRows.push(row);
     else removedIds.push(id);
-    if (hasEqualContent(previousRow, row)) continue;
     markRowChanged(transaction, entity, productionId, (row ?? previousRow)!);
     transaction.markChanged(productionId, getVisibilityTopic(entity));
   }
+  await writeRowVersions(transaction, entity, productionId, confirmedRows);
   await writeStoredRows(transaction, entity, productionId, writtenRows);
   if (removedIds.length > 0) {
     await transaction.run(

@@ -102,6 +102,28 @@ export async function writeStoredRows(
   await transaction.run(buildUpsert(entity, columnNames), [productionId, JSON.stringify(tuples)]);
 }
 
+/** Updates only the sync state of `rows`, which are stored with their content already. */
+export async function writeRowVersions(
+  transaction: Transaction,
+  entity: EntityName,
+  productionId: string,
+  rows: StoredRow[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const { name } = ENTITY_TABLES[entity];
+  const tuples = rows.map((row) => [row.id, row.version, row.updatedAt, row.serverState]);
+  // With a plain join, the planner scans the tuples once for each stored row.
+  await transaction.run(
+    `WITH confirmed AS MATERIALIZED (
+       SELECT stored.rowid AS row_id, value FROM json_each(?) CROSS JOIN ${name} AS stored
+       WHERE production_id = ? AND stored.id = value ->> 0
+     )
+     UPDATE ${name} SET version = value ->> 1, updated_at = value ->> 2, server_state = value ->> 3
+     FROM confirmed WHERE ${name}.rowid = row_id`,
+    [JSON.stringify(tuples), productionId],
+  );
+}
+
 /** Reports the topics of the queries that read `row`. */
 export function markRowChanged(
   transaction: Transaction,

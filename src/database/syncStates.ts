@@ -37,16 +37,32 @@ export async function writeSyncState(transaction: Transaction, state: SyncState)
   transaction.markChanged(productionId, SYNC_STATE_TOPIC);
 }
 
-/** A production that has no sync state yet was created on this device. */
-export function writeAcknowledgedCursor(
+/**
+ * Advances the pulled cursor if the push's own rows are all that changed since, and returns true.
+ * Otherwise keeps `cursor` as acknowledged. Call it in the transaction that stores those rows.
+ */
+export async function writePushedCursor(
   transaction: Transaction,
-  { productionId, cursor }: ApiSchemas['PushResponse']['cursors'][number],
-): Promise<void> {
-  return transaction.run(
+  { productionId, cursor, previousCursor }: ApiSchemas['PushedCursor'],
+  deviceTime: number,
+): Promise<boolean> {
+  const state = (await listSyncStates(transaction)).find((stored) => stored.productionId === productionId);
+  if (state && state.cursor === previousCursor) {
+    await writeSyncState(transaction, {
+      ...state,
+      cursor,
+      acknowledgedCursor: null,
+      lastSyncedAt: deviceTime,
+    });
+    return true;
+  }
+  // A production that has no sync state yet was created on this device.
+  await transaction.run(
     `INSERT INTO sync_states (production_id, role, acknowledged_cursor, is_complete) VALUES (?, 'owner', ?, 1)
      ON CONFLICT DO UPDATE SET acknowledged_cursor = excluded.acknowledged_cursor`,
     [productionId, cursor],
   );
+  return false;
 }
 
 /** Returns `owner` for a production that was created on this device and is not synced. Topic: `MEMBERS_TOPIC`. */

@@ -1,9 +1,14 @@
-import { v4, v5 } from 'uuid';
+import { v4, v5, v7 } from 'uuid';
 
 const PARENT_PREFIX_LENGTH = 8;
 
 export function createId(): string {
   return v4();
+}
+
+/** Time-ordered, so that the server appends to its index of processed changes, which only grows. */
+export function createChangeId(): string {
+  return v7();
 }
 
 /**

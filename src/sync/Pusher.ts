@@ -2,7 +2,7 @@ import { ApiError } from '../api/ApiError';
 import type { ApiSchemas, ChangeCode, RemovalCode } from '../api/types';
 import { readPushBatch, type PendingChange } from '../database/pendingChanges';
 import type { Rejection } from '../database/rejectedChanges';
-import { listSyncStates, writeAcknowledgedCursor } from '../database/syncStates';
+import { listSyncStates, writePushedCursor } from '../database/syncStates';
 import { groupBy } from '../domain/collections';
 import { AdaptiveSize } from './AdaptiveSize';
 import { joinCursors } from './cursors';
@@ -34,6 +34,8 @@ export class Pusher {
   constructor(
     private readonly context: SyncContext,
     private readonly deviceId: string,
+    /** Called when a response leaves the device without some of what the server has. */
+    private readonly requirePull: () => void,
   ) {}
 
   /**
@@ -102,8 +104,10 @@ export class Pusher {
     const finalResults = results.filter(({ code }) => !DEFERRED_CODES.includes(code));
     const cursor = cursors.find((candidate) => candidate.productionId === productionId);
     const rejections = await store.runTransaction(async (transaction) => {
-      if (cursor) await writeAcknowledgedCursor(transaction, cursor);
-      return storePushResults(transaction, productionId, finalResults, store.getDeviceTime());
+      const deviceTime = store.getDeviceTime();
+      const isUpToDate = cursor && (await writePushedCursor(transaction, cursor, deviceTime));
+      if (!isUpToDate) this.requirePull();
+      return storePushResults(transaction, productionId, finalResults, deviceTime);
     });
     this.announceRejections(rejections);
     return finalResults.length < results.length;

@@ -16,6 +16,8 @@ interface RealtimeHandlers {
   getAccessToken(): string;
   onConnectionChange(isConnected: boolean): void;
   onPullNeeded(): void;
+  /** The server's history of one production has reached `cursor`. */
+  onChange(cursor: string): void;
   onMembershipChange(): void;
 }
 
@@ -54,7 +56,7 @@ export class RealtimeConnection {
     this.socket.on('connect_error', () => {
       if (!this.socket.active) this.handleRefusal();
     });
-    this.socket.on('change', () => handlers.onPullNeeded());
+    this.socket.on('change', ({ cursor }) => handlers.onChange(cursor));
     this.socket.on('membership', ({ productionId }) => {
       // A removal takes the socket out of the room.
       this.joinedIds.delete(productionId);

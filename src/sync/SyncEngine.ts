@@ -77,6 +77,10 @@ export class SyncEngine {
         this.schedulePoll();
       },
       onPullNeeded: () => this.requestSync(),
+      onChange: (cursor) => {
+        this.cycle.requireCursor(cursor);
+        this.syncTask.request();
+      },
       onMembershipChange: () => this.emitNotice({ type: 'invitationsChanged' }),
     });
     const isEnabled = (): boolean => this.isStarted && this.hasNetwork && !authenticator.getIsExpired();

@@ -32,9 +32,5 @@ export function planRowRepair(
 
 /** `changes` must be in the order of `ENTITY_TABLES`, which puts parents first. */
 export function orderRepairChanges(changes: StampedChange[]): StampedChange[] {
-  return OP_ORDER.flatMap((op) => {
-    const opChanges = changes.filter((change) => change.op === op);
-    // The server refuses to delete a child of a deleted parent.
-    return op === 'delete' ? opChanges.reverse() : opChanges;
-  });
+  return OP_ORDER.flatMap((op) => changes.filter((change) => change.op === op));
 }
