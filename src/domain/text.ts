@@ -41,3 +41,8 @@ export function addEmailBreakPoints(email: string): string {
 export function splitSearchWords(searchText: string): string[] {
   return foldText(searchText).split(/\s+/).filter(Boolean);
 }
+
+/** Joins the parts that have text with middle dots: "Act 1 · Counts 9–16". */
+export function joinParts(parts: readonly (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -36,7 +36,7 @@ export interface SceneImage extends Point, Size {
 export const CIRCLE_CONTROL_DISTANCE = 0.5523;
 
 /** The distance from the middle of capitals to their baseline, in ems. */
-const BASELINE_OFFSET = 0.36;
+export const BASELINE_OFFSET = 0.36;
 
 /** A generous mean character width, in ems. */
 export const CHARACTER_WIDTH = 0.6;

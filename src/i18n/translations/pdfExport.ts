@@ -37,6 +37,7 @@ export const pdfExport = {
   preview: {
     sheet: 'Sheet {{first}} of {{sheetCount}}',
     sheets: 'Sheets {{first}}–{{last}} of {{sheetCount}}',
+    end: 'End of preview',
     image: 'Preview of sheet {{sheetNumber}}',
     previous: 'Previous sheet',
     next: 'Next sheet',

@@ -1,4 +1,4 @@
-import { CIRCLE_CONTROL_DISTANCE } from '../../domain/stage/primitives';
+import { BASELINE_OFFSET, CIRCLE_CONTROL_DISTANCE } from '../../domain/stage/primitives';
 import type {
   Box,
   DrawingShape,
@@ -12,9 +12,6 @@ import type {
 
 // A printed drawing is a list of marks, in points from the top left. Texts and paths go through the
 // system's print engine, which has fonts for every script. pdf-lib draws all other marks above them.
-
-/** The baseline lies this far below the centre of a line: half of Inter's capital height. */
-const BASELINE_OFFSET_EM = 0.36;
 
 export interface TextStyle {
   size: number;
@@ -58,7 +55,7 @@ export function drawText(
   style: TextStyle,
   align: TextMark['align'] = 'start',
 ): TextMark {
-  return { kind: 'text', text, x, y: centerY + style.size * BASELINE_OFFSET_EM, style, align };
+  return { kind: 'text', text, x, y: centerY + style.size * BASELINE_OFFSET, style, align };
 }
 
 export function drawPath(path: string, style: PathStyle): PathMark {

@@ -22,7 +22,7 @@ import { ScriptSearchSheet } from '../../../shared/script/ScriptSearchSheet';
 import { describePagePosition } from '../../../shared/script/scriptText';
 import { useScriptNavigation } from '../../../shared/script/useScriptNavigation';
 import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
-import { useHasSidePane } from '../hooks/useHasSidePane';
+import { useHasSidePane } from '../../../shared/hooks/useHasSidePane';
 import { CallingList } from './CallingList';
 import { CallingListPanel } from './CallingListPanel';
 

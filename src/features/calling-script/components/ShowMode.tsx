@@ -20,7 +20,7 @@ import { ScriptPages, type ScriptPagesHandle } from '../../../shared/script/Scri
 import { getPageName } from '../../../shared/script/scriptText';
 import { START_POSITION } from '../../../shared/script/useScriptNavigation';
 import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
-import { useHasSidePane } from '../hooks/useHasSidePane';
+import { useHasSidePane } from '../../../shared/hooks/useHasSidePane';
 import { useShowRun } from '../hooks/useShowRun';
 import { JumpSheet } from './JumpSheet';
 import { SHOW_COLORS } from './showColors';

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { splitIntoChunks } from '../../../domain/collections';
 import type { Size } from '../../../domain/stage/geometry';
+import { joinParts } from '../../../domain/text';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { IconButton } from '../../../shared/components/IconButton';
-import { spacing } from '../../../shared/constants/theme';
+import { BAR_MAX_FONT_SCALE, spacing } from '../../../shared/constants/theme';
 import { getSheetGeometry } from '../../../shared/print/sheets';
 import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
 import type { ExportDocument } from '../document/buildExportDocument';
 import { getOrientation, type ExportOptions } from '../document/exportOptions';
 import { PREVIEW_SHEET_COUNT, type PreviewFile } from '../hooks/usePreviewFile';
+import { PreviewMessage } from './PreviewMessage';
 import { PreviewSheet } from './PreviewSheet';
 
 const SHEET_GAP = spacing.xs;
@@ -54,15 +56,13 @@ export function ExportPreview({ document, file, options, message, style }: Expor
   const shownMessage = message ?? (file.status === 'failed' ? t('pdfExport.preview.failed') : undefined);
   const position = { first: spread[0]!, last: spread.at(-1)!, sheetCount: document?.sheetCount ?? 0 };
 
-  if (shownMessage) {
-    return (
-      <Card style={[styles.card, styles.messageCard, style]}>
-        <AppText variant="secondary" isCentered>
-          {shownMessage}
-        </AppText>
-      </Card>
-    );
-  }
+  const isCutShort = spreadIndex === spreads.length - 1 && position.last < position.sheetCount;
+  const positionText = joinParts([
+    t(spread.length > 1 ? 'pdfExport.preview.sheets' : 'pdfExport.preview.sheet', position),
+    isCutShort ? t('pdfExport.preview.end') : null,
+  ]);
+
+  if (shownMessage) return <PreviewMessage message={shownMessage} style={style} />;
   return (
     <Card style={[styles.card, style]}>
       <MeasuredArea>
@@ -86,10 +86,14 @@ export function ExportPreview({ document, file, options, message, style }: Expor
           isDisabled={spreadIndex === 0}
           onPress={() => setChosenIndex(spreadIndex - 1)}
         />
-        <AppText variant="secondary" isTabular isCentered style={styles.position}>
-          {document
-            ? t(spread.length > 1 ? 'pdfExport.preview.sheets' : 'pdfExport.preview.sheet', position)
-            : ''}
+        <AppText
+          variant="secondary"
+          isTabular
+          isCentered
+          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+          style={styles.position}
+        >
+          {document ? positionText : ''}
         </AppText>
         <IconButton
           icon="chevron-forward"
@@ -104,7 +108,6 @@ export function ExportPreview({ document, file, options, message, style }: Expor
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingHorizontal: spacing.md },
-  messageCard: { justifyContent: 'center', paddingBottom: spacing.md, paddingHorizontal: spacing.xxl },
   spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SHEET_GAP },
   pager: { flexDirection: 'row', alignItems: 'center' },
   position: { flex: 1 },

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Notice } from '../../../shared/components/Notice';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
-import { useIsTablet } from '../../../shared/hooks/useIsTablet';
+import { useHasSidePane } from '../../../shared/hooks/useHasSidePane';
 import type { DisplayedScript } from '../../../shared/pdf/useDisplayedScript';
 import { getOrientation } from '../document/exportOptions';
 import type { LabelledPages } from '../document/pageRanges';
@@ -27,7 +27,7 @@ interface ExportSettingsProps {
   labelledPages: LabelledPages;
 }
 
-/** The options with their preview: beneath it on a phone, and beside it on a tablet. */
+/** The options with their preview: beneath it on an upright phone, and otherwise beside it. */
 export function ExportSettings({
   productionId,
   form,
@@ -35,7 +35,7 @@ export function ExportSettings({
   labelledPages,
 }: ExportSettingsProps): ReactElement {
   const { t } = useTranslation();
-  const isTablet = useIsTablet();
+  const hasSidePane = useHasSidePane();
   const { options, updateOptions, rangeText, setRangeText } = form;
   const { request, rangeError, blockingMessage } = useExportRequest(
     productionId,
@@ -62,7 +62,7 @@ export function ExportSettings({
       file={previewFile}
       options={document?.options ?? options}
       message={blockingMessage}
-      style={isTablet ? styles.tabletPreview : styles.phonePreview}
+      style={hasSidePane ? styles.sidePreview : styles.inlinePreview}
     />
   );
 
@@ -70,13 +70,13 @@ export function ExportSettings({
     <>
       <ScreenHeader title={t('pdfExport.title')} subtitle={summary ?? undefined} />
       <View style={styles.panes}>
-        <View style={isTablet ? styles.tabletOptions : styles.phoneOptions}>
+        <View style={hasSidePane ? styles.sideOptions : styles.mainPane}>
           <ScrollContent contentContainerStyle={styles.fields}>
             <ContentPicker value={content} onChange={(value) => updateOptions({ content: value })} />
             {document?.warnings?.map((warning) => (
               <Notice key={warning} icon="cloud-upload" tone="warning" message={warning} />
             ))}
-            {!isTablet && preview}
+            {!hasSidePane && preview}
             <RangeField
               content={content}
               labelledPages={labelledPages}
@@ -94,7 +94,7 @@ export function ExportSettings({
           </ScrollContent>
           <ExportButton productionId={productionId} request={request} />
         </View>
-        {isTablet && preview}
+        {hasSidePane && preview}
       </View>
     </>
   );

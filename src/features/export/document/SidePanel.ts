@@ -1,10 +1,11 @@
 import { layOutMargins, type MarginMetrics } from '../../../domain/anchors/marginLayout';
 import type { PageAnnotations, PlacedChartLink } from '../../../domain/cues/scriptAnnotations';
+import { joinParts } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 import type { Box } from '../../../pdf/compositionTypes';
 import { drawBlocks, takeColumn, type Block } from '../../../shared/print/blocks';
 import type { Mark } from '../../../shared/print/marks';
-import { describeChart, joinCaptionParts } from './chartCaptions';
+import { describeChart } from './chartCaptions';
 import type { ChartPanels, ChartSlot, PlannedSheet } from './ChartPanels';
 import type { ExportChart } from './exportSource';
 import { layOutDetails, shortenQuote } from './scriptDetails';
@@ -112,7 +113,7 @@ export class SidePanel {
     return layout.chartLinks.map(({ item: { chartNumber, location }, top }) => {
       const chart = charts[chartNumber - 1]!;
       const quote = shortenQuote(location);
-      const detail = joinCaptionParts([
+      const detail = joinParts([
         location.needsReview ? i18n.t('pdfExport.print.needsReview') : '',
         describeChart(chart) || (quote && i18n.t('pdfExport.print.onQuote', { text: quote })),
       ]);

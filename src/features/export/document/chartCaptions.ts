@@ -1,15 +1,10 @@
 import { getPageLabel } from '../../../domain/anchors/pageLabels';
 import type { Placement, ScriptFile } from '../../../domain/entities';
 import { indexBySubjectId, isPerformer, type StageData } from '../../../domain/stage/stageData';
+import { joinParts } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 import { describeCounts } from '../../../shared/stage/describeCounts';
 import type { ExportChart } from './exportSource';
-
-const SEPARATOR = ' · ';
-
-export function joinCaptionParts(parts: (string | undefined)[]): string {
-  return parts.filter((part) => part).join(SEPARATOR);
-}
 
 /** The words of the chart editor, with a capital: "Counts 9–16". */
 export function formatCounts(countStart: number | null, countEnd: number | null): string {
@@ -20,7 +15,7 @@ export function formatCounts(countStart: number | null, countEnd: number | null)
 /** Such as "Act 1 · Light the Lamp · Counts 9–16". */
 export function describeChart({ sceneTitle, scoreLink, countStart, countEnd }: ExportChart): string {
   const sectionTitle = scoreLink?.sectionTitle === sceneTitle ? undefined : scoreLink?.sectionTitle;
-  return joinCaptionParts([sceneTitle, sectionTitle, formatCounts(countStart, countEnd)]);
+  return joinParts([sceneTitle, sectionTitle, formatCounts(countStart, countEnd)]);
 }
 
 export function describeScriptPages({ scriptPages }: ExportChart, scriptFile: ScriptFile | null): string {
@@ -32,7 +27,7 @@ export function describeScriptPages({ scriptPages }: ExportChart, scriptFile: Sc
 /** Such as "Off right: FI, Bench · Off left: KE". */
 export function describeWings({ performers, setItems }: StageData, placements: readonly Placement[]): string {
   const placementsBySubjectId = indexBySubjectId(placements);
-  return joinCaptionParts(
+  return joinParts(
     (['offstageRight', 'offstageLeft'] as const).map((side) => {
       const names = [...performers, ...setItems]
         .filter((subject) => placementsBySubjectId.get(subject.id)?.stagePresence === side)

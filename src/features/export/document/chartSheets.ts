@@ -1,9 +1,10 @@
 import { splitIntoChunks } from '../../../domain/collections';
+import { joinParts } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 import type { Bookmark } from '../../../pdf/compositionTypes';
 import { getSheetGeometry } from '../../../shared/print/sheets';
 import { getChartCaption } from '../../../shared/stage/stageText';
-import { describeChart, describeScriptPages, joinCaptionParts } from './chartCaptions';
+import { describeChart, describeScriptPages } from './chartCaptions';
 import type { ChartPanels, PlannedSheet } from './ChartPanels';
 import { CHART_GRIDS, type ExportOptions } from './exportOptions';
 import type { ExportChart, ExportSource } from './exportSource';
@@ -50,7 +51,7 @@ export function planChartSheets(
     keyBox,
     chartSlots: sheetCharts.map((chart, index) => ({
       chart,
-      detail: joinCaptionParts([describeChart(chart), describeScriptPages(chart, scriptFile)]),
+      detail: joinParts([describeChart(chart), describeScriptPages(chart, scriptFile)]),
       box: {
         x: body.x + (index % columnCount) * columnPitch,
         y: body.y + Math.floor(index / columnCount) * rowPitch,

@@ -5,13 +5,13 @@ import {
   type CountRange,
   type TimelineBar,
 } from '../../../domain/counts/timeline';
+import { joinParts } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 import { createParagraph, type Block } from '../../../shared/print/blocks';
 import { drawPath, drawText, getLinePath, getRectanglePath, type Mark } from '../../../shared/print/marks';
 import { printColors, printTextStyles, STRONG_RULE, THIN_RULE } from '../../../shared/print/printTheme';
 import { layOutRow } from '../../../shared/print/tableRows';
 import { shrinkToFit } from '../../../shared/print/textLayout';
-import { joinCaptionParts } from './chartCaptions';
 
 /** The longest bar has this many counts, so a sheet never breaks inside one. */
 export const COUNTS_PER_SYSTEM = 16;
@@ -56,7 +56,7 @@ export function layOutCountHeader(system: ScoreSystem, gridWidth: number): Block
   const { bodyStrong, secondary } = printTextStyles;
 
   function drawBar(bar: TimelineBar, x: number, y: number): Mark[] {
-    const title = joinCaptionParts([i18n.t('pdfExport.print.bar', { number: bar.barNumber }), bar.label]);
+    const title = joinParts([i18n.t('pdfExport.print.bar', { number: bar.barNumber }), bar.label]);
     const titleStyle = shrinkToFit(
       title,
       bodyStrong,
@@ -107,7 +107,7 @@ export function layOutGridRow(
         blocks: createParagraph(text, CELL_STYLE)(width - 2 * CELL_PADDING),
       };
     });
-  const title = createParagraph(joinCaptionParts([label, name]), { ...CELL_STYLE, isBold: true });
+  const title = createParagraph(joinParts([label, name]), { ...CELL_STYLE, isBold: true });
   const labelCell = { offsetX: CELL_PADDING, blocks: title(LABEL_WIDTH - 2 * CELL_PADDING) };
 
   return layOutRow([labelCell, ...cells], MAX_ROW_HEIGHT, (x, y, height) => {

@@ -4,13 +4,14 @@ import { indexById, splitIntoChunks } from '../../../domain/collections';
 import { LYRICS_ROW_KEY, type ScoreSpan } from '../../../domain/counts/spans';
 import { areRangesOverlapping, type CountRange } from '../../../domain/counts/timeline';
 import type { Performer, ScoreSection } from '../../../domain/entities';
+import { joinParts } from '../../../domain/text';
 import { i18n } from '../../../i18n';
 import type { Box } from '../../../pdf/compositionTypes';
 import { drawBlocks, getTotalHeight, takeColumn } from '../../../shared/print/blocks';
 import { printColors } from '../../../shared/print/printTheme';
 import { getSheetGeometry, type PaperSize } from '../../../shared/print/sheets';
 import { getChartCaption } from '../../../shared/stage/stageText';
-import { formatCounts, joinCaptionParts } from './chartCaptions';
+import { formatCounts } from './chartCaptions';
 import type { ChartPanels, ChartSlot, PlannedSheet } from './ChartPanels';
 import type { ExportChart, ExportSource } from './exportSource';
 import {
@@ -105,7 +106,7 @@ function placeChartBand(
     const maxOffset = body.width + CHART_GAP - (links.length - index) * pitch;
     const offset = Math.max(minOffset, Math.min(getCountOffset(start, system, body.width), maxOffset));
     minOffset = offset + pitch;
-    const detail = joinCaptionParts([chart.sceneTitle, formatCounts(start, end)]);
+    const detail = joinParts([chart.sceneTitle, formatCounts(start, end)]);
     return { chart, detail, box: { x: body.x + offset, y: body.y, width, height } };
   });
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { useHasSidePane } from '../../../shared/hooks/useHasSidePane';
 import { useRowCount } from '../../../shared/hooks/useRows';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useDisplayedScript, type DisplayedScript } from '../../../shared/pdf/useDisplayedScript';
@@ -26,6 +27,7 @@ interface ExportChoicesProps {
 
 function ExportChoices({ productionId, script, pagesByContent }: ExportChoicesProps): ReactElement {
   const { t } = useTranslation();
+  const hasSidePane = useHasSidePane();
   const form = useExportOptions(
     productionId,
     CONTENTS.find((content) => pagesByContent[content].pageCount > 0) ?? 'script',
@@ -44,10 +46,14 @@ function ExportChoices({ productionId, script, pagesByContent }: ExportChoicesPr
   return (
     <>
       <ScreenHeader title={t('pdfExport.title')} />
-      <View style={styles.emptyPicker}>
-        <ContentPicker value={content} onChange={(value) => form.updateOptions({ content: value })} />
+      <View style={hasSidePane ? styles.panes : styles.mainPane}>
+        <View style={[styles.emptyPicker, hasSidePane && styles.sideOptions]}>
+          <ContentPicker value={content} onChange={(value) => form.updateOptions({ content: value })} />
+        </View>
+        <View style={styles.mainPane}>
+          <EmptyContent productionId={productionId} content={content} />
+        </View>
       </View>
-      <EmptyContent productionId={productionId} content={content} />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
-import { useIsTablet } from '../../../shared/hooks/useIsTablet';
+import { useIsTablet } from './useIsTablet';
 
-/** A phone in landscape has no height for a panel below the script, so it gets a pane beside it too. */
+/** A phone in landscape has no height for a panel below its main content, so it gets a pane beside it too. */
 export function useHasSidePane(): boolean {
   const { width, height } = useWindowDimensions();
   return useIsTablet() || width > height;
