@@ -1,4 +1,4 @@
-import { useCallback, useRef, type RefObject } from 'react';
+import { useCallback, useMemo, useRef, type RefObject } from 'react';
 import type { ScrollView } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef, useScrollOffset, type AnimatedRef, type SharedValue } from 'react-native-reanimated';
@@ -13,8 +13,8 @@ export interface GridViewport {
   verticalRef: RefObject<ScrollView | null>;
   scrollX: SharedValue<number>;
   contentSize: Size;
-  columns: ScrollAxis;
-  rows: ScrollAxis;
+  columnAxis: ScrollAxis;
+  rowAxis: ScrollAxis;
   /** Puts the count at the left edge. */
   scrollToCount: (globalCount: number) => void;
   /** Puts the count at the left edge unless it is in view. */
@@ -35,14 +35,12 @@ export function useGridViewport(
   const rowCount = useEditorState((state) => state.rowKeys.length);
   // The last bar can scroll to the left edge, where it becomes the current bar.
   const lastBarLeft = ((timeline.bars.at(-1)?.start ?? 1) - 1) * columnWidth;
-  const contentSize = {
-    width: Math.max(timeline.countTotal * columnWidth, lastBarLeft + width),
-    height: rowCount * rowHeight,
-  };
-  const columns = useScrollAxis(horizontalRef, 'x', columnWidth, width, contentSize.width);
-  const rows = useScrollAxis(verticalRef, 'y', rowHeight, height, contentSize.height);
-  const { getOffset: getX, scrollTo: scrollToX } = columns;
-  const { getOffset: getY, scrollTo: scrollToY } = rows;
+  const contentWidth = Math.max(timeline.countTotal * columnWidth, lastBarLeft + width);
+  const contentHeight = rowCount * rowHeight;
+  const columnAxis = useScrollAxis(horizontalRef, 'x', columnWidth, width, contentWidth);
+  const rowAxis = useScrollAxis(verticalRef, 'y', rowHeight, height, contentHeight);
+  const { getOffset: getX, scrollTo: scrollToX } = columnAxis;
+  const { getOffset: getY, scrollTo: scrollToY } = rowAxis;
 
   const scrollToCount = useCallback(
     (globalCount: number) => scrollToX((globalCount - 1) * columnWidth),
@@ -69,15 +67,28 @@ export function useGridViewport(
     [getX, getY, scrollToX, scrollToY, columnWidth, rowHeight, width, height],
   );
 
-  return {
-    horizontalRef,
-    verticalRef,
-    scrollX,
-    contentSize,
-    columns,
-    rows,
-    scrollToCount,
-    pageToCount,
-    revealCell,
-  };
+  return useMemo(
+    () => ({
+      horizontalRef,
+      verticalRef,
+      scrollX,
+      contentSize: { width: contentWidth, height: contentHeight },
+      columnAxis,
+      rowAxis,
+      scrollToCount,
+      pageToCount,
+      revealCell,
+    }),
+    [
+      horizontalRef,
+      scrollX,
+      contentWidth,
+      contentHeight,
+      columnAxis,
+      rowAxis,
+      scrollToCount,
+      pageToCount,
+      revealCell,
+    ],
+  );
 }

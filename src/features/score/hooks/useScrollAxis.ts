@@ -1,6 +1,8 @@
-import { startTransition, useCallback, useEffect, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { clamp } from '../../../domain/numbers';
+import type { IndexRange } from '../utils/indexRanges';
 
 /** Items that are mounted beyond each edge of the viewport. */
 const OVERSCAN = 2;
@@ -8,15 +10,17 @@ const OVERSCAN = 2;
 /** A scroll is at rest when it has reported nothing for this long. */
 const REST_DELAY_MS = 100;
 
-/** 0-based, for `slice`. It can end after the last item. */
-export type IndexRange = [startIndex: number, endIndex: number];
-
-export interface ScrollAxis {
+interface ScrollPosition {
   /** The item at the leading edge. */
   firstIndex: number;
-  mountedRange: IndexRange;
-  /** What `mountedRange` was when the scroll last came to rest. */
-  settledRange: IndexRange;
+  /** What `firstIndex` was when the scroll last came to rest. */
+  settledIndex: number;
+}
+
+export interface ScrollAxis {
+  /** A store, so that a scroll renders only the components that list items. */
+  position: StoreApi<ScrollPosition>;
+  visibleItemCount: number;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   getOffset: () => number;
   scrollTo: (offset: number) => void;
@@ -32,11 +36,11 @@ export function useScrollAxis(
 ): ScrollAxis {
   const offsetRef = useRef(0);
   const restTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const [firstIndex, setFirstIndex] = useState(0);
-  const [settledIndex, setSettledIndex] = useState(0);
+  const [position] = useState(() => createStore<ScrollPosition>(() => ({ firstIndex: 0, settledIndex: 0 })));
   useEffect(() => () => clearTimeout(restTimerRef.current), []);
 
   const maxOffset = Math.max(0, contentLength - viewportLength);
+  const visibleItemCount = Math.ceil(viewportLength / itemLength);
 
   const getOffset = useCallback(() => offsetRef.current, []);
 
@@ -46,35 +50,37 @@ export function useScrollAxis(
       if (offset !== offsetRef.current) scrollViewRef.current?.scrollTo({ [axis]: offset, animated: false });
       offsetRef.current = offset;
       clearTimeout(restTimerRef.current);
-      setFirstIndex(Math.round(offset / itemLength));
-      setSettledIndex(Math.round(offset / itemLength));
+      const index = Math.round(offset / itemLength);
+      position.setState({ firstIndex: index, settledIndex: index });
     },
-    [scrollViewRef, axis, itemLength, maxOffset],
+    [scrollViewRef, axis, itemLength, maxOffset, position],
   );
 
   // A change of any length can put other items at the same offset, or the offset beyond the end.
   useEffect(() => scrollTo(offsetRef.current), [scrollTo]);
 
-  // Mounting is a transition, so that it yields to the next frame of the scroll.
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const previousIndex = Math.round(offsetRef.current / itemLength);
-    offsetRef.current = Math.max(0, nativeEvent.contentOffset[axis]);
-    const index = Math.round(offsetRef.current / itemLength);
-    if (index !== previousIndex) startTransition(() => setFirstIndex(index));
-    clearTimeout(restTimerRef.current);
-    restTimerRef.current = setTimeout(() => startTransition(() => setSettledIndex(index)), REST_DELAY_MS);
-  }
+  const handleScroll = useCallback<ScrollAxis['handleScroll']>(
+    ({ nativeEvent }) => {
+      offsetRef.current = Math.max(0, nativeEvent.contentOffset[axis]);
+      const index = Math.round(offsetRef.current / itemLength);
+      if (index !== position.getState().firstIndex) position.setState({ firstIndex: index });
+      clearTimeout(restTimerRef.current);
+      restTimerRef.current = setTimeout(() => position.setState({ settledIndex: index }), REST_DELAY_MS);
+    },
+    [axis, itemLength, position],
+  );
 
-  function getRange(index: number): IndexRange {
-    return [Math.max(0, index - OVERSCAN), index + Math.ceil(viewportLength / itemLength) + OVERSCAN];
-  }
+  return useMemo(
+    () => ({ position, visibleItemCount, handleScroll, getOffset, scrollTo }),
+    [position, visibleItemCount, handleScroll, getOffset, scrollTo],
+  );
+}
 
-  return {
-    firstIndex,
-    mountedRange: getRange(firstIndex),
-    settledRange: getRange(settledIndex),
-    handleScroll,
-    getOffset,
-    scrollTo,
-  };
+/** The items in and next to the viewport. The range keeps its length, so it can pass either end of the items. */
+export function useMountedRange(
+  { position, visibleItemCount }: ScrollAxis,
+  indexName: keyof ScrollPosition = 'firstIndex',
+): IndexRange {
+  const index = useStore(position, (state) => state[indexName]);
+  return useMemo(() => [index - OVERSCAN, index + visibleItemCount + OVERSCAN], [index, visibleItemCount]);
 }

@@ -1,7 +1,8 @@
-import type { CountRange } from '../../../domain/counts/timeline';
+import type { CountRange, TimelineBar } from '../../../domain/counts/timeline';
 import { clamp } from '../../../domain/numbers';
 import type { Size } from '../../../domain/stage/geometry';
-import { BAR_MAX_FONT_SCALE } from '../../../shared/constants/theme';
+import { MAX_FONT_SCALE } from '../../../shared/constants/theme';
+import type { IndexRange } from './indexRanges';
 
 /** Lengths are in points. */
 export interface GridMetrics {
@@ -11,6 +12,7 @@ export interface GridMetrics {
   rowHeight: number;
   rowHeaderWidth: number;
   countHeaderHeight: number;
+  avatarSize: number;
   /** The row headers show names as well as labels. */
   hasNames: boolean;
 }
@@ -29,14 +31,20 @@ const WIDE_MIN_WIDTH = 600;
 /** The least heights, above the keyboard, that leave the grid two rows or more with each part shown. */
 const MIN_HEIGHTS = { screenHeader: 260, navigation: 540, idleNavigation: 420, tools: 440, wideTools: 310 };
 
+/** The text in the count header, the linked charts and two rows, at the default text size. */
+const GRID_TEXT_HEIGHT = 136;
+
+/** Each length is a fixed padding plus the text that it holds, which grows with `fontScale`. */
 export function getGridMetrics(isTablet: boolean, fontScale: number): GridMetrics {
-  const textScale = clamp(fontScale, 1, BAR_MAX_FONT_SCALE);
+  const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
+  const scaleText = (length: number): number => Math.round(length * textScale);
   return {
     textScale,
-    columnWidth: Math.round((isTablet ? 100 : 72) * textScale),
-    rowHeight: Math.round(48 * textScale),
-    rowHeaderWidth: isTablet ? 168 : 60,
-    countHeaderHeight: Math.round(44 * textScale),
+    columnWidth: 18 + scaleText(isTablet ? 82 : 54),
+    rowHeight: 16 + scaleText(32),
+    rowHeaderWidth: 26 + scaleText(isTablet ? 142 : 34),
+    countHeaderHeight: 8 + scaleText(36),
+    avatarSize: scaleText(34),
     hasNames: isTablet,
   };
 }
@@ -44,8 +52,10 @@ export function getGridMetrics(isTablet: boolean, fontScale: number): GridMetric
 /** `size` is the space above the keyboard. */
 export function getScoreLayout(
   { width, height }: Size,
+  fontScale: number,
   { hasSelection, isCounting }: { hasSelection: boolean; isCounting: boolean },
 ): ScoreLayout {
+  const textGrowth = GRID_TEXT_HEIGHT * (clamp(fontScale, 1, MAX_FONT_SCALE) - 1);
   const isWide = width >= WIDE_MIN_WIDTH;
   const idleHeight = isWide ? MIN_HEIGHTS.wideTools : MIN_HEIGHTS.idleNavigation;
   const isStageBelowGrid = isCounting && !isWide;
@@ -53,7 +63,8 @@ export function getScoreLayout(
     isWide,
     hasScreenHeader: height >= MIN_HEIGHTS.screenHeader,
     hasNavigation:
-      !isStageBelowGrid && height >= (hasSelection && !isCounting ? MIN_HEIGHTS.navigation : idleHeight),
+      !isStageBelowGrid &&
+      height - textGrowth >= (hasSelection && !isCounting ? MIN_HEIGHTS.navigation : idleHeight),
     hasTools: height >= (isWide ? MIN_HEIGHTS.wideTools : MIN_HEIGHTS.tools),
   };
 }
@@ -65,9 +76,14 @@ export function getRangeFrame(
   return { left: (start - 1) * columnWidth, width: (end - start + 1) * columnWidth };
 }
 
-/** Converts 0-based column indexes, with an exclusive end, to global counts. */
-export function getColumnCounts([startIndex, endIndex]: [number, number]): CountRange {
+/** Converts column indexes to global counts. */
+export function getColumnCounts([startIndex, endIndex]: IndexRange): CountRange {
   return { start: startIndex + 1, end: endIndex };
+}
+
+/** The result's `start` is after its `end` if `bar` is outside the range. */
+export function clipToBar({ start, end }: CountRange, bar: TimelineBar): CountRange {
+  return { start: Math.max(start, bar.start), end: Math.min(end, bar.end) };
 }
 
 export function listCounts({ start, end }: CountRange): number[] {

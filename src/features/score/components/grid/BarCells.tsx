@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findSpan } from '../../../../domain/counts/spans';
 import type { CountRange, TimelineBar } from '../../../../domain/counts/timeline';
@@ -16,7 +16,10 @@ interface BarCellsProps extends CountRange {
 /** The touch targets of one bar. */
 export const BarCells = memo(function BarCells({ bar, rows, start, end }: BarCellsProps): ReactElement[] {
   const { t } = useTranslation();
-  const spansByRowKey = useBarRows(bar) ?? {};
+  const spansByRowKey = useBarRows(bar);
+  // Deferred, so that the moves are drawn first.
+  const isLoaded = useDeferredValue(spansByRowKey !== undefined, false);
+  if (!spansByRowKey || !isLoaded) return [];
   const columns = listCounts({ start, end }).map((globalCount) => ({
     globalCount,
     positionLabel: t('score.position.count', { bar: bar.barNumber, from: globalCount - bar.start + 1 }),

@@ -66,7 +66,7 @@ export const BarChips = memo(function BarChips({ currentBar, onPressBar }: BarCh
   const insertBar = useBarInsertion();
   const bars = useEditorState((state) => state.timeline.bars);
   const listRef = useRef<FlatList<TimelineBar>>(null);
-  const { textScale } = useGridGeometry();
+  const textScale = Math.min(useGridGeometry().textScale, BAR_MAX_FONT_SCALE);
   const frames = useMemo(() => layOutChips(bars, textScale), [bars, textScale]);
 
   const previousChipOffset = frames[currentBar.barNumber - 2]?.offset ?? 0;

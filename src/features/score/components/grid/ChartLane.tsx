@@ -4,21 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ScoreLink } from '../../../../database/repositories/scoreLinks';
 import { separateRanges } from '../../../../domain/counts/chartTiming';
-import { areRangesOverlapping, type CountRange } from '../../../../domain/counts/timeline';
+import { areRangesOverlapping } from '../../../../domain/counts/timeline';
 import { AppText } from '../../../../shared/components/AppText';
 import { Touchable } from '../../../../shared/components/Touchable';
-import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../../shared/constants/theme';
+import { colors, radii, spacing } from '../../../../shared/constants/theme';
 import { useLocalQuery } from '../../../../shared/hooks/useLocalQuery';
 import { ChartThumbnail } from '../../../../shared/stage/ChartThumbnail';
 import { getChartWindowQuery } from '../../../../shared/stage/stageQueries';
 import { getChartCaption } from '../../../../shared/stage/stageText';
+import { useMountedRange, type ScrollAxis } from '../../hooks/useScrollAxis';
 import { useGridGeometry } from '../../state/gridContext';
 import { useOpenScore } from '../../state/scoreContext';
-import { getRangeFrame } from '../../utils/scoreLayout';
+import { getColumnCounts, getRangeFrame } from '../../utils/scoreLayout';
 import { BLOCK_INSET } from './MoveBlock';
 import { PinnedLane } from './PinnedLane';
 import { StickyLabel } from './StickyLabel';
 
+/** Two lines at the default text size. */
+const CAPTION_HEIGHT = 36;
 const PHONE_SIZES = { laneHeight: 52, thumbnailWidth: 50 };
 const TABLET_SIZES = { laneHeight: 72, thumbnailWidth: 78 };
 
@@ -46,12 +49,7 @@ const LinkedChart = memo(function LinkedChart({
     >
       <StickyLabel {...frame} style={styles.label}>
         <ChartThumbnail productionId={productionId} chartId={chartId} width={thumbnailWidth} />
-        <AppText
-          variant="secondaryStrong"
-          numberOfLines={2}
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          style={styles.caption}
-        >
+        <AppText variant="secondaryStrong" numberOfLines={2} style={styles.caption}>
           {caption}
         </AppText>
       </StickyLabel>
@@ -59,26 +57,33 @@ const LinkedChart = memo(function LinkedChart({
   );
 });
 
-/** The linked charts, each above its counts. */
-export function ChartLane({
-  links,
-  mountedCounts,
-}: {
+interface ChartLaneProps {
   links: ScoreLink[];
-  mountedCounts: CountRange;
-}): ReactElement {
-  const { laneHeight, thumbnailWidth } = useGridGeometry().hasNames ? TABLET_SIZES : PHONE_SIZES;
+  columnAxis: ScrollAxis;
+}
+
+function LinkedCharts({
+  links,
+  columnAxis,
+  thumbnailWidth,
+}: ChartLaneProps & { thumbnailWidth: number }): ReactElement[] {
+  const mountedCounts = getColumnCounts(useMountedRange(columnAxis));
   const separatedLinks = useMemo(() => separateRanges(links), [links]);
+  return separatedLinks
+    .filter((link) => areRangesOverlapping(link, mountedCounts))
+    .map((link) => <LinkedChart key={link.id} link={link} thumbnailWidth={thumbnailWidth} />);
+}
+
+/** The linked charts, each above its counts. */
+export const ChartLane = memo(function ChartLane(props: ChartLaneProps): ReactElement {
+  const { hasNames, textScale } = useGridGeometry();
+  const { laneHeight, thumbnailWidth } = hasNames ? TABLET_SIZES : PHONE_SIZES;
   return (
-    <PinnedLane height={laneHeight}>
-      {separatedLinks
-        .filter((link) => areRangesOverlapping(link, mountedCounts))
-        .map((link) => (
-          <LinkedChart key={link.id} link={link} thumbnailWidth={thumbnailWidth} />
-        ))}
+    <PinnedLane height={Math.max(laneHeight, CAPTION_HEIGHT * textScale + spacing.md)}>
+      <LinkedCharts {...props} thumbnailWidth={thumbnailWidth} />
     </PinnedLane>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chart: {

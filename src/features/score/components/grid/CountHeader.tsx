@@ -1,39 +1,69 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { clipSpans } from '../../../../domain/counts/phrases';
-import { listBarsInRange, type CountRange, type TimelineBar } from '../../../../domain/counts/timeline';
+import { listBarsInRange, type TimelineBar } from '../../../../domain/counts/timeline';
 import { AppText } from '../../../../shared/components/AppText';
 import { Icon } from '../../../../shared/components/Icon';
 import { Touchable } from '../../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../../shared/constants/theme';
+import { useMountedRange, type ScrollAxis } from '../../hooks/useScrollAxis';
 import { useGridGeometry } from '../../state/gridContext';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
-import { getRangeFrame, listCounts } from '../../utils/scoreLayout';
+import type { GridColumn } from '../../utils/gridColumns';
+import { getColumnCounts, getRangeFrame } from '../../utils/scoreLayout';
 import { getBarCaption } from '../../utils/scoreText';
 import { CountLabel } from './CountLabel';
 import { PinnedLane } from './PinnedLane';
+import { RecycledItems } from './RecycledItems';
 import { StickyLabel } from './StickyLabel';
 
 const BAR_NAME_LANE_HEIGHT = 26;
 
+const BarCaption = memo(function BarCaption({ bar }: { bar: TimelineBar }): ReactElement {
+  const { t } = useTranslation();
+  const frame = getRangeFrame(bar, useGridGeometry().columnWidth);
+  return (
+    <View style={[styles.bar, frame]}>
+      <StickyLabel {...frame}>
+        <AppText variant="overline" numberOfLines={1} style={styles.barCaption}>
+          {getBarCaption(t, bar)}
+        </AppText>
+      </StickyLabel>
+    </View>
+  );
+});
+
+function BarCaptions({ columnAxis }: { columnAxis: ScrollAxis }): ReactElement[] {
+  const timeline = useEditorState((state) => state.timeline);
+  const mountedCounts = getColumnCounts(useMountedRange(columnAxis));
+  return listBarsInRange(timeline, mountedCounts).map((bar) => <BarCaption key={bar.id} bar={bar} />);
+}
+
 interface CountHeaderProps {
-  mountedCounts: CountRange;
+  columns: GridColumn[];
+  columnAxis: ScrollAxis;
   currentBar: TimelineBar;
   onOpenBarMenu: (bar: TimelineBar) => void;
 }
 
-export function CountHeader({ mountedCounts, currentBar, onOpenBarMenu }: CountHeaderProps): ReactElement {
+export const CountHeader = memo(function CountHeader({
+  columns,
+  columnAxis,
+  currentBar,
+  onOpenBarMenu,
+}: CountHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useOpenScore();
-  const { countHeaderHeight, columnWidth, hasNames } = useGridGeometry();
-  const bars = listBarsInRange(
-    useEditorState((state) => state.timeline),
-    mountedCounts,
-  );
+  const { countHeaderHeight, textScale, hasNames } = useGridGeometry();
 
   const barName = (
-    <AppText variant="caption" numberOfLines={1} maxFontSizeMultiplier={1} isTabular style={styles.barName}>
+    <AppText
+      variant="caption"
+      numberOfLines={1}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+      isTabular
+      style={styles.barName}
+    >
       {t('score.bar.name', { number: currentBar.barNumber })}
     </AppText>
   );
@@ -53,33 +83,20 @@ export function CountHeader({ mountedCounts, currentBar, onOpenBarMenu }: CountH
   return (
     <View style={styles.header}>
       {hasNames && (
-        <PinnedLane height={BAR_NAME_LANE_HEIGHT}>
-          {bars.map((bar) => (
-            <View key={bar.id} style={[styles.bar, getRangeFrame(bar, columnWidth)]}>
-              <StickyLabel {...getRangeFrame(bar, columnWidth)}>
-                <AppText
-                  variant="overline"
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-                  style={styles.barCaption}
-                >
-                  {getBarCaption(t, bar)}
-                </AppText>
-              </StickyLabel>
-            </View>
-          ))}
+        <PinnedLane height={BAR_NAME_LANE_HEIGHT * textScale}>
+          <BarCaptions columnAxis={columnAxis} />
         </PinnedLane>
       )}
       <PinnedLane height={countHeaderHeight} corner={corner}>
-        {bars.flatMap((bar) =>
-          clipSpans([bar], mountedCounts)
-            .flatMap(listCounts)
-            .map((globalCount) => <CountLabel key={globalCount} bar={bar} globalCount={globalCount} />),
-        )}
+        <RecycledItems
+          axis={columnAxis}
+          items={columns}
+          renderItem={(column) => <CountLabel {...column} />}
+        />
       </PinnedLane>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { backgroundColor: colors.surface },

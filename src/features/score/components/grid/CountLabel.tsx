@@ -1,19 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TimelineBar } from '../../../../domain/counts/timeline';
 import { AppText } from '../../../../shared/components/AppText';
-import { BAR_MAX_FONT_SCALE, colors } from '../../../../shared/constants/theme';
+import { colors } from '../../../../shared/constants/theme';
 import { useGridGeometry } from '../../state/gridContext';
 import { useEditorState } from '../../state/scoreContext';
+import type { GridColumn } from '../../utils/gridColumns';
 
 /** The count within its bar, above the global count. */
-export const CountLabel = memo(function CountLabel({
-  bar,
-  globalCount,
-}: {
-  bar: TimelineBar;
-  globalCount: number;
-}): ReactElement {
+export const CountLabel = memo(function CountLabel({ bar, globalCount }: GridColumn): ReactElement {
   const { columnWidth } = useGridGeometry();
   const isPlaying = useEditorState((state) => state.playingCount === globalCount);
   const isSelected = useEditorState(
@@ -36,10 +30,10 @@ export const CountLabel = memo(function CountLabel({
         { left: (globalCount - 1) * columnWidth, width: columnWidth },
       ]}
     >
-      <AppText variant="header" color={color} isTabular maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <AppText variant="header" color={color} isTabular>
         {globalCount - bar.start + 1}
       </AppText>
-      <AppText variant="caption" color={color} isTabular maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+      <AppText variant="caption" color={color} isTabular>
         {globalCount}
       </AppText>
     </View>

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../shared/components/AppText';
-import { BAR_MAX_FONT_SCALE, colors, radii } from '../../../../shared/constants/theme';
+import { colors, radii } from '../../../../shared/constants/theme';
 import { useGridGeometry } from '../../state/gridContext';
 import type { GridRow } from '../../utils/gridRows';
 import { getRangeFrame } from '../../utils/scoreLayout';
@@ -15,6 +15,7 @@ const TINT_ALPHA = '2e';
 
 interface MoveBlockProps {
   row: GridRow;
+  /** Counts from the left edge of the parent view, which is count 1. */
   start: number;
   end: number;
   text: string;
@@ -44,13 +45,7 @@ export const MoveBlock = memo(function MoveBlock({
     backgroundColor: row.color + TINT_ALPHA,
   };
   const label = (
-    <AppText
-      variant="secondary"
-      color={colors.text}
-      numberOfLines={2}
-      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-      style={styles.text}
-    >
+    <AppText variant="secondary" color={colors.text} numberOfLines={2} style={styles.text}>
       {isOpenAtStart ? `… ${text}` : text}
     </AppText>
   );

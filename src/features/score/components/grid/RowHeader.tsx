@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../shared/components/AppText';
 import { Touchable } from '../../../../shared/components/Touchable';
-import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../../shared/constants/theme';
+import { colors, spacing } from '../../../../shared/constants/theme';
 import { useGridGeometry } from '../../state/gridContext';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
 import type { GridRow } from '../../utils/gridRows';
@@ -12,7 +12,7 @@ import { RowAvatar } from '../RowAvatar';
 export const RowHeader = memo(function RowHeader({ row }: { row: GridRow }): ReactElement {
   const { t } = useTranslation();
   const { editor, canEdit } = useOpenScore();
-  const { rowHeight, rowHeaderWidth, hasNames } = useGridGeometry();
+  const { rowHeight, rowHeaderWidth, avatarSize, hasNames } = useGridGeometry();
   const isSelected = useEditorState(
     (state) => state.playingCount === null && !!state.selection?.rowKeys.includes(row.key),
   );
@@ -23,14 +23,9 @@ export const RowHeader = memo(function RowHeader({ row }: { row: GridRow }): Rea
         onPress={() => editor.pressRow(row.key, canEdit ? 'range' : 'edit')}
         style={[styles.header, isSelected && styles.selectedHeader, { width: rowHeaderWidth }]}
       >
-        <RowAvatar performer={row.performer} />
+        <RowAvatar performer={row.performer} size={avatarSize} />
         {hasNames && (
-          <AppText
-            variant="secondaryStrong"
-            numberOfLines={2}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-            style={styles.name}
-          >
+          <AppText variant="secondaryStrong" numberOfLines={2} style={styles.name}>
             {row.name}
           </AppText>
         )}

@@ -1,18 +1,15 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import type { ScoreLink } from '../../../../database/repositories/scoreLinks';
-import {
-  findBar,
-  getBarPosition,
-  getGlobalCount,
-  type TimelineBar,
-} from '../../../../domain/counts/timeline';
+import { findBar, getGlobalCount, type TimelineBar } from '../../../../domain/counts/timeline';
 import type { Size } from '../../../../domain/stage/geometry';
 import { useIsTablet } from '../../../../shared/hooks/useIsTablet';
 import { useGridViewport } from '../../hooks/useGridViewport';
 import { GridContext } from '../../state/gridContext';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
-import { getColumnCounts, getGridMetrics } from '../../utils/scoreLayout';
+import { buildGridColumns } from '../../utils/gridColumns';
+import { getGridMetrics } from '../../utils/scoreLayout';
 import { BarChips } from './BarChips';
 import { ChartLane } from './ChartLane';
 import { CountHeader } from './CountHeader';
@@ -43,12 +40,17 @@ export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProp
     width: viewportWidth,
     height: (bodySize ?? windowSize).height,
   });
-  const { scrollX, columns, scrollToCount, revealCell, pageToCount } = viewport;
+  const { scrollX, columnAxis, scrollToCount, revealCell, pageToCount } = viewport;
   const geometry = useMemo(() => ({ ...metrics, viewportWidth, scrollX }), [metrics, viewportWidth, scrollX]);
-  const mountedCounts = getColumnCounts(columns.mountedRange);
-  const currentBar = getBarPosition(timeline, Math.min(columns.firstIndex + 1, timeline.countTotal)).bar;
+  const columns = useMemo(() => buildGridColumns(timeline), [timeline]);
+  const leadingBar = useStore(
+    columnAxis.position,
+    ({ firstIndex }) => (columns[firstIndex] ?? columns.at(-1)!).bar,
+  );
+  // Deferred, so that the chips and the corner do not delay the column that scrolls in.
+  const currentBar = useDeferredValue(leadingBar);
 
-  useEffect(() => editor.state.setState({ currentBarRange: currentBar }), [editor, currentBar]);
+  useEffect(() => editor.state.setState({ currentBarRange: leadingBar }), [editor, leadingBar]);
 
   useEffect(() => {
     const bar = scrollTarget && findBar(timeline, scrollTarget.barId);
@@ -84,8 +86,13 @@ export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProp
     <GridContext value={geometry}>
       <View style={styles.fill}>
         {hasNavigation && <BarChips currentBar={currentBar} onPressBar={pressBarChip} />}
-        <CountHeader mountedCounts={mountedCounts} currentBar={currentBar} onOpenBarMenu={onOpenBarMenu} />
-        {hasNavigation && links.length > 0 && <ChartLane links={links} mountedCounts={mountedCounts} />}
+        <CountHeader
+          columns={columns}
+          columnAxis={columnAxis}
+          currentBar={currentBar}
+          onOpenBarMenu={onOpenBarMenu}
+        />
+        {hasNavigation && links.length > 0 && <ChartLane links={links} columnAxis={columnAxis} />}
         <View
           testID="gridBody"
           style={styles.fill}
@@ -94,7 +101,7 @@ export function ScoreGrid({ links, hasNavigation, onOpenBarMenu }: ScoreGridProp
             if (layout.width > 0) setBodySize({ width: layout.width, height: layout.height });
           }}
         >
-          <GridBody viewport={viewport} />
+          <GridBody viewport={viewport} columns={columns} />
           {performers.length === 0 && <NoPerformersState top={metrics.rowHeight} />}
         </View>
       </View>
