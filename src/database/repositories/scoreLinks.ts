@@ -38,7 +38,7 @@ export async function listScoreLinks(
      WHERE production_id = ? AND score_cell_range IS NOT NULL
      ${filter.chartId ? 'AND chart_id = ?' : ''}
      ${filter.sectionId ? "AND score_cell_range ->> 'sectionId' = ?" : ''}
-     ORDER BY id`,
+     ORDER BY chart_id, id`,
     [productionId, ...[filter.chartId, filter.sectionId].filter((value) => value !== undefined)],
   );
   if (records.length === 0) return [];

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import { startTransition, useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { createStore, type StoreApi } from 'zustand';
 import { clamp } from '../../../domain/numbers';
 import type { IndexRange } from '../utils/indexRanges';
 
@@ -59,13 +59,18 @@ export function useScrollAxis(
   // A change of any length can put other items at the same offset, or the offset beyond the end.
   useEffect(() => scrollTo(offsetRef.current), [scrollTo]);
 
+  // These updates are transitions, so that rendering yields to the next frame of the scroll.
   const handleScroll = useCallback<ScrollAxis['handleScroll']>(
     ({ nativeEvent }) => {
       offsetRef.current = Math.max(0, nativeEvent.contentOffset[axis]);
       const index = Math.round(offsetRef.current / itemLength);
-      if (index !== position.getState().firstIndex) position.setState({ firstIndex: index });
+      if (index !== position.getState().firstIndex)
+        startTransition(() => position.setState({ firstIndex: index }));
       clearTimeout(restTimerRef.current);
-      restTimerRef.current = setTimeout(() => position.setState({ settledIndex: index }), REST_DELAY_MS);
+      restTimerRef.current = setTimeout(
+        () => startTransition(() => position.setState({ settledIndex: index })),
+        REST_DELAY_MS,
+      );
     },
     [axis, itemLength, position],
   );
@@ -81,6 +86,12 @@ export function useMountedRange(
   { position, visibleItemCount }: ScrollAxis,
   indexName: keyof ScrollPosition = 'firstIndex',
 ): IndexRange {
-  const index = useStore(position, (state) => state[indexName]);
+  // React state, because an update through `useStore` cannot be a transition.
+  const [index, setIndex] = useState(position.getState()[indexName]);
+  useEffect(() => {
+    const readIndex = (): void => setIndex(position.getState()[indexName]);
+    readIndex();
+    return position.subscribe(readIndex);
+  }, [position, indexName]);
   return useMemo(() => [index - OVERSCAN, index + visibleItemCount + OVERSCAN], [index, visibleItemCount]);
 }

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listBarsInRange } from '../../../../domain/counts/timeline';
 import type { GridViewport } from '../../hooks/useGridViewport';
@@ -12,8 +12,8 @@ import { BarCells } from './BarCells';
 /** The touch targets over the moves. They cost more, so they mount at low priority once the scroll is at rest. */
 export function TouchLayer({ viewport, rows }: { viewport: GridViewport; rows: GridRow[] }): ReactElement {
   const timeline = useEditorState((state) => state.timeline);
-  const counts = getColumnCounts(useDeferredValue(useMountedRange(viewport.columnAxis, 'settledIndex')));
-  const rowRange = useDeferredValue(useMountedRange(viewport.rowAxis, 'settledIndex'));
+  const counts = getColumnCounts(useMountedRange(viewport.columnAxis, 'settledIndex'));
+  const rowRange = useMountedRange(viewport.rowAxis, 'settledIndex');
   const mountedRows = useMemo(() => sliceRange(rows, rowRange), [rows, rowRange]);
   return (
     <View style={StyleSheet.absoluteFill}>
