@@ -1,6 +1,6 @@
 import { checkScreen } from '../support/checkScreen';
 import { expect, test } from '../support/fixtures';
-import { EOS_EXPORT, LIGHTING_UPDATE, pickCueList } from './cueListPage';
+import { EOS_EXPORT, getCueRow, LIGHTING_UPDATE, pickCueList } from './cueListPage';
 
 test('an empty cue list and its first import', async ({ production }) => {
   const device = await production.open('Cue list');
@@ -13,6 +13,9 @@ test('an empty cue list and its first import', async ({ production }) => {
   await pickCueList(device, EOS_EXPORT);
   await expect(device.page.getByText('Preset')).toBeVisible();
   await checkScreen(device.page, 'cue-import-eos');
+  await device.tapButton('Import 1 cue');
+  await getCueRow(device.page, 'Preset').tap();
+  await checkScreen(device.page, 'cue-list-edit');
 });
 
 test('the cue list of the demo and a newer list', async ({ demo }) => {

@@ -2,6 +2,7 @@ type CueListErrorCode =
   | 'too_large'
   | 'too_many_cues'
   | 'undecodable'
+  | 'undecodable_cell'
   | 'missing_header'
   | 'ambiguous_columns'
   | 'no_cues'

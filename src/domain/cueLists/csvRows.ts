@@ -27,6 +27,7 @@ export interface CsvHeader extends CsvRow {
 /** Reduces a column title or a keyword to lower-case letters and digits: "Cue #" becomes "cuenumber". */
 export function normalizeName(text: string): string {
   return text
+    .normalize('NFKC')
     .toLowerCase()
     .replace(/#|\b(?:no|nr|num)\b/g, 'number')
     .replace(/[^a-z0-9]/g, '');

@@ -9,15 +9,6 @@ export function assertCueListSize(sizeBytes: number): void {
   if (sizeBytes > LIMITS.cueListBytes) throw new CueListError('too_large');
 }
 
-/** The decoder drops a byte-order mark. */
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new CueListError('undecodable');
-  }
-}
-
 function parseText(text: string): CueListFile {
   const source = { text, firstRowNumber: 1 };
   const isEosExport = findHeader(source, (names) => names.includes('targettype')) !== null;
@@ -31,8 +22,9 @@ function parseText(text: string): CueListFile {
 /** Reads a spreadsheet's CSV or an ETC Eos CSV export. Throws `CueListError`. */
 export function parseCueList(bytes: Uint8Array): CueListFile {
   assertCueListSize(bytes.length);
-  const text = decodeText(bytes);
-  // NUL is valid UTF-8, but no cue can store it.
+  // The decoder drops a byte-order mark, and replaces each invalid sequence with U+FFFD.
+  const text = new TextDecoder().decode(bytes);
+  // Workbooks and UTF-16 files contain NUL, which no cue can store.
   if (text.includes('\0')) throw new CueListError('undecodable');
   const file = parseText(text.replace(/\r\n?/g, '\n'));
   if (file.lists.length === 0) throw new CueListError('no_cues');

@@ -71,6 +71,8 @@ export const cueList = {
     too_many_cues: 'This list has more than {{cueLimit}} cues. Split it into smaller files.',
     undecodable:
       'This is not a UTF-8 CSV file. Open it in a spreadsheet and save it as “CSV UTF-8”, then try again.',
+    undecodable_cell:
+      'Row {{rowNumber}} has a character that cannot be read, in “{{value}}”. Open the file in a spreadsheet and save it as “CSV UTF-8”, then try again.',
     missing_header: 'No row of column titles was found. Give the column of cue numbers the title Number.',
     ambiguous_columns:
       'Row {{rowNumber}} has more than one column for the same thing: {{value}}. Rename all but one.',

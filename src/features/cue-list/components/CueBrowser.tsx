@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_CUE_FILTER, type CueFilter } from '../../../domain/cueLists/filterCues';
@@ -16,20 +15,19 @@ import { buildCueSections } from '../cueSections';
 import { describeTiming, listWarnings } from '../cueText';
 
 interface CueBrowserProps {
-  productionId: string;
   scriptFile: ScriptFile | null;
   /** Those that `filter` leaves. */
   cues: ScriptCue[];
   filter: CueFilter;
   onChangeFilter: (filter: CueFilter) => void;
+  onOpenCue: (cue: ScriptCue) => void;
   hasBottomInset: boolean;
 }
 
-/** The search field, the filters and the cues. A cue opens in the script. */
+/** The search field, the filters and the cues. */
 export function CueBrowser(props: CueBrowserProps): ReactElement {
-  const { productionId, scriptFile, cues, filter, onChangeFilter, hasBottomInset } = props;
+  const { scriptFile, cues, filter, onChangeFilter, onOpenCue, hasBottomInset } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
 
   function renderCue(cue: ScriptCue): ReactElement {
     return (
@@ -38,7 +36,7 @@ export function CueBrowser(props: CueBrowserProps): ReactElement {
         title={cue.text || t('script.details.noText')}
         subtitle={describeTiming(t, cue)}
         warnings={listWarnings(t, cue)}
-        onPress={() => navigation.navigate('Script', { productionId, editCueId: cue.id })}
+        onPress={() => onOpenCue(cue)}
       />
     );
   }

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EMPTY_CUE_FILTER, filterCues } from '../../../domain/cueLists/filterCues';
+import type { ScriptCue } from '../../../domain/cues/callingOrder';
 import { listAllCues } from '../../../domain/cues/scriptAnnotations';
 import { IconButton } from '../../../shared/components/IconButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
@@ -15,6 +16,7 @@ import { useDisplayedScript } from '../../../shared/pdf/useDisplayedScript';
 import { useScriptAnnotations } from '../../../shared/script/useScriptAnnotations';
 import { showToast } from '../../../shared/utils/toasts';
 import { CueBrowser } from '../components/CueBrowser';
+import { CueEditSheet } from '../components/CueEditSheet';
 import { CueExportSheet } from '../components/CueExportSheet';
 import { CueListBar } from '../components/CueListBar';
 import { ImportSheet } from '../components/ImportSheet';
@@ -22,7 +24,7 @@ import { NoCuesState } from '../components/NoCuesState';
 import { describeCueCount } from '../cueText';
 import { cueListStyles as styles } from '../styles/cueListStyles';
 
-export function CueListScreen({ route }: ScreenProps<'CueList'>): ReactElement {
+export function CueListScreen({ route, navigation }: ScreenProps<'CueList'>): ReactElement {
   const { t } = useTranslation();
   const { productionId } = route.params;
   const canEdit = useCanEdit(productionId);
@@ -33,6 +35,7 @@ export function CueListScreen({ route }: ScreenProps<'CueList'>): ReactElement {
   const annotations = useScriptAnnotations(productionId, script && script.scriptFile.id);
   const [filter, setFilter] = useState(EMPTY_CUE_FILTER);
   const [sheet, setSheet] = useState<'import' | 'export' | null>(null);
+  const [selectedCue, setSelectedCue] = useState<ScriptCue | null>(null);
   const allCues = useMemo(() => (annotations ? listAllCues(annotations) : []), [annotations]);
   const cues = useMemo(() => filterCues(allCues, filter), [allCues, filter]);
   const subtitleParts = [
@@ -40,6 +43,11 @@ export function CueListScreen({ route }: ScreenProps<'CueList'>): ReactElement {
     !canEdit && t('common.viewOnly'),
   ];
   const hasBar = canEdit && allCues.length > 0 && !isKeyboardVisible;
+
+  function openCue(cue: ScriptCue): void {
+    if (canEdit && !script?.path) setSelectedCue(cue);
+    else navigation.navigate('Script', { productionId, editCueId: cue.id });
+  }
 
   function undoImport(): void {
     history.undo();
@@ -61,11 +69,11 @@ export function CueListScreen({ route }: ScreenProps<'CueList'>): ReactElement {
       return <NoCuesState productionId={productionId} onImport={() => setSheet('import')} />;
     return (
       <CueBrowser
-        productionId={productionId}
         scriptFile={scriptFile}
         cues={cues}
         filter={filter}
         onChangeFilter={setFilter}
+        onOpenCue={openCue}
         hasBottomInset={!hasBar}
       />
     );
@@ -92,6 +100,15 @@ export function CueListScreen({ route }: ScreenProps<'CueList'>): ReactElement {
       />
       <View style={styles.column}>{renderContent()}</View>
       {hasBar && <CueListBar productionId={productionId} cues={cues} onImport={() => setSheet('import')} />}
+      {selectedCue && canEdit && (
+        <CueEditSheet
+          productionId={productionId}
+          scriptFile={scriptFile}
+          cue={selectedCue}
+          allCues={allCues}
+          onClose={() => setSelectedCue(null)}
+        />
+      )}
       {sheet === 'import' && canEdit && (
         <ImportSheet
           productionId={productionId}

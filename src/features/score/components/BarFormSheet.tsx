@@ -4,8 +4,7 @@ import { editBar, type BarDetails } from '../../../database/repositories/scoreBa
 import type { TimelineBar } from '../../../domain/counts/timeline';
 import { pickChangedFields } from '../../../domain/fields';
 import { LIMITS, TEXT_LIMITS } from '../../../domain/limits';
-import { Button } from '../../../shared/components/Button';
-import { Sheet } from '../../../shared/components/Sheet';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { Stepper } from '../../../shared/components/Stepper';
 import { TextField } from '../../../shared/components/TextField';
 import { useTextRemovalConfirm } from '../hooks/useTextRemovalConfirm';
@@ -19,35 +18,41 @@ export function BarFormSheet({ bar, onClose }: { bar: TimelineBar; onClose: () =
   const [countTotal, setCountTotal] = useState(bar.countTotal);
   const changedDetails = pickChangedFields<BarDetails>(bar, { label: label.trim(), countTotal });
 
-  function submitForm(): void {
-    void editor.runAfterDraft(async (store) => {
-      if (await editBar(store, productionId, bar, changedDetails, confirmTextRemoval)) onClose();
+  async function saveBar(): Promise<boolean> {
+    let isSaved = false;
+    await editor.runAfterDraft(async (store) => {
+      isSaved = await editBar(store, productionId, bar, changedDetails, confirmTextRemoval);
     });
+    return isSaved;
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('score.bar.name', { number: bar.barNumber })}
+      hasChanges={Object.keys(changedDetails).length > 0}
+      onSave={saveBar}
       onClose={onClose}
-      hasUnsavedChanges={Object.keys(changedDetails).length > 0}
-      footer={<Button label={t('common.save')} onPress={submitForm} />}
     >
-      <Stepper
-        label={t('score.bar.countTotal')}
-        value={countTotal}
-        minimum={1}
-        maximum={LIMITS.countsPerBar}
-        onChange={setCountTotal}
-      />
-      <TextField
-        label={t('score.bar.label')}
-        value={label}
-        onChangeText={setLabel}
-        placeholder={t('score.bar.labelPlaceholder')}
-        maxCodePoints={TEXT_LIMITS.scoreBar.label}
-        returnKeyType="done"
-        onSubmitEditing={submitForm}
-      />
-    </Sheet>
+      {(submit) => (
+        <>
+          <Stepper
+            label={t('score.bar.countTotal')}
+            value={countTotal}
+            minimum={1}
+            maximum={LIMITS.countsPerBar}
+            onChange={setCountTotal}
+          />
+          <TextField
+            label={t('score.bar.label')}
+            value={label}
+            onChangeText={setLabel}
+            placeholder={t('score.bar.labelPlaceholder')}
+            maxCodePoints={TEXT_LIMITS.scoreBar.label}
+            returnKeyType="done"
+            onSubmitEditing={submit}
+          />
+        </>
+      )}
+    </FormSheet>
   );
 }

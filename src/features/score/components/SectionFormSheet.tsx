@@ -10,8 +10,7 @@ import type { ScoreSection } from '../../../domain/entities';
 import { pickChangedFields } from '../../../domain/fields';
 import { LIMITS, TEXT_LIMITS } from '../../../domain/limits';
 import { AppText } from '../../../shared/components/AppText';
-import { Button } from '../../../shared/components/Button';
-import { Sheet } from '../../../shared/components/Sheet';
+import { FormSheet } from '../../../shared/components/FormSheet';
 import { Stepper } from '../../../shared/components/Stepper';
 import { TextField } from '../../../shared/components/TextField';
 import { useSave } from '../../../shared/hooks/useSave';
@@ -44,7 +43,6 @@ export function SectionFormSheet({
   const [barCountText, setBarCountText] = useState(String(initialDetails.barCount));
   const [countsPerBar, setCountsPerBar] = useState(initialDetails.countsPerBar);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
 
   const details = { title: title.trim(), barCount: Number(barCountText), countsPerBar };
   const changedDetails = pickChangedFields(initialDetails, details);
@@ -52,35 +50,36 @@ export function SectionFormSheet({
   const isBarCountValid =
     Number.isInteger(details.barCount) && details.barCount >= 1 && details.barCount <= LIMITS.sectionBarCount;
 
-  async function submitForm(): Promise<void> {
+  async function saveSection(): Promise<boolean> {
     setHasSubmitted(true);
-    if (!isTitleValid || !isBarCountValid || isSaving) return;
-    setIsSaving(true);
+    if (!isTitleValid || !isBarCountValid) return false;
+    let isSaved = false;
     await save(async (store) => {
       if (section) {
-        if (await updateSection(store, productionId, section, changedDetails, confirmTextRemoval, undoScope))
-          onClose();
+        isSaved = await updateSection(
+          store,
+          productionId,
+          section,
+          changedDetails,
+          confirmTextRemoval,
+          undoScope,
+        );
       } else {
         const sectionId = await createSection(store, productionId, details);
-        onClose();
+        isSaved = true;
         onCreated?.(sectionId);
       }
     });
-    setIsSaving(false);
+    return isSaved;
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t(section ? 'score.sections.edit' : 'score.sectionForm.newTitle')}
+      saveLabel={t(section ? 'common.save' : 'score.sectionForm.create')}
+      hasChanges={Object.keys(changedDetails).length > 0}
+      onSave={saveSection}
       onClose={onClose}
-      hasUnsavedChanges={Object.keys(changedDetails).length > 0}
-      footer={
-        <Button
-          label={t(section ? 'common.save' : 'score.sectionForm.create')}
-          isBusy={isSaving}
-          onPress={submitForm}
-        />
-      }
     >
       <TextField
         label={t('score.sectionForm.title')}
@@ -113,6 +112,6 @@ export function SectionFormSheet({
         onChange={setCountsPerBar}
       />
       <AppText variant="secondary">{t('score.sectionForm.countsPerBarHint')}</AppText>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import type { LocalStore } from '../../../database/LocalStore';
 import type { AnchorTarget } from '../../../database/repositories/anchors';
 import { placeCue, placeStandby } from '../../../database/repositories/cues';
 import { moveNote } from '../../../database/repositories/notes';
@@ -8,22 +7,14 @@ import { getScriptOffset, type ScriptSelection } from '../../../domain/anchors/a
 import { getPageLabel } from '../../../domain/anchors/pageLabels';
 import { selectLineStart } from '../../../domain/anchors/wordSelection';
 import type { Standby } from '../../../domain/cues/standbys';
-import { useSave } from '../../../shared/hooks/useSave';
-import { useStore } from '../../../shared/hooks/useSession';
-import { useUndo } from '../../../shared/hooks/useUndo';
+import { useSaveWithUndo, type SaveWithUndo } from '../../../shared/hooks/useSaveWithUndo';
 import { usePdfClient } from '../../../shared/pdf/usePdfClient';
 import type { OpenScript } from '../../../shared/script/openScript';
-import { showUndoToast } from '../../../shared/utils/toasts';
 import type { PlacementRequest } from '../types';
 
 interface ScriptEdits {
   toTarget: (selection: ScriptSelection) => AnchorTarget;
-  /** Saves, and confirms with `message` and an Undo button. Resolves to whether it saved. */
-  saveWithUndo: (
-    message: string,
-    write: (store: LocalStore) => Promise<unknown>,
-    tone?: 'warning',
-  ) => Promise<boolean>;
+  saveWithUndo: SaveWithUndo;
   applyPlacement: (request: PlacementRequest, selection: ScriptSelection) => Promise<boolean>;
   dropStandby: (standby: Standby, scriptOffset: number) => Promise<void>;
 }
@@ -31,9 +22,7 @@ interface ScriptEdits {
 export function useScriptEdits({ productionId, scriptFile, path }: OpenScript): ScriptEdits {
   const { t } = useTranslation();
   const pdf = usePdfClient();
-  const save = useSave();
-  const { undoHistory } = useStore();
-  const { undo } = useUndo(productionId, 'script');
+  const saveWithUndo = useSaveWithUndo(productionId, 'script');
 
   const toTarget: ScriptEdits['toTarget'] = ({ page, rect, quoteText }) => ({
     scriptFileId: scriptFile.id,
@@ -41,13 +30,6 @@ export function useScriptEdits({ productionId, scriptFile, path }: OpenScript): 
     rect,
     quoteText,
   });
-
-  const saveWithUndo: ScriptEdits['saveWithUndo'] = async (message, write, tone) => {
-    const isSaved = await save(write);
-    if (isSaved)
-      showUndoToast(undoHistory, { message, tone, action: { label: t('common.undo'), onPress: undo } });
-    return isSaved;
-  };
 
   const applyPlacement: ScriptEdits['applyPlacement'] = (request, selection) => {
     const target = toTarget(selection);

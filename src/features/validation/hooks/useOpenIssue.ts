@@ -6,7 +6,7 @@ import { useSession } from '../../../shared/hooks/useSession';
 import { showToast } from '../../../shared/utils/toasts';
 
 /** Returns a function that leads to the fix of an issue. */
-export function useOpenIssue(productionId: string): (issue: ValidationIssue) => void {
+export function useOpenIssue(productionId: string, hasScript: boolean): (issue: ValidationIssue) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = useCanEdit(productionId);
@@ -24,7 +24,9 @@ export function useOpenIssue(productionId: string): (issue: ValidationIssue) => 
   return (issue) => {
     switch (issue.kind) {
       case 'duplicateCueNumber':
-        return navigation.navigate('Script', { productionId, editCueId: issue.cues.at(-1)!.id });
+        return hasScript
+          ? navigation.navigate('Script', { productionId, editCueId: issue.cues.at(-1)!.id })
+          : navigation.navigate('CueList', { productionId });
       case 'cueOutOfOrder':
         return navigation.navigate('Script', { productionId, editCueId: issue.cue.id });
       case 'unplacedCues':

@@ -34,7 +34,7 @@ export function ProductionValidationScreen({
   const issues = useValidationIssues(productionId, script && script.scriptFile.id);
   const cueCount = useRowCount('cue', productionId);
   const chartCount = useRowCount('chart', productionId);
-  const openIssue = useOpenIssue(productionId);
+  const openIssue = useOpenIssue(productionId, Boolean(script?.path));
   const context = { scriptFile: script?.scriptFile ?? null, isOnline };
 
   function renderContent(): ReactElement {

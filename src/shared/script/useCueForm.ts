@@ -1,19 +1,15 @@
 import { useState } from 'react';
-import type { CueDetails } from '../../../database/repositories/cues';
-import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
-import type { ScriptCue } from '../../../domain/cues/callingOrder';
-import { getCueKey } from '../../../domain/cues/cueNumbers';
-import {
-  suggestCueNumber,
-  suggestPointCue,
-  type PointCueSuggestion,
-} from '../../../domain/cues/cueSuggestions';
-import type { CueType } from '../../../domain/entities';
-import { pickChangedFields } from '../../../domain/fields';
+import type { CueDetails } from '../../database/repositories/cues';
+import type { ScriptSelection } from '../../domain/anchors/anchorLocations';
+import type { ScriptCue } from '../../domain/cues/callingOrder';
+import { getCueKey } from '../../domain/cues/cueNumbers';
+import { suggestCueNumber, suggestPointCue, type PointCueSuggestion } from '../../domain/cues/cueSuggestions';
+import type { CueType } from '../../domain/entities';
+import { pickChangedFields } from '../../domain/fields';
 
 export type CueFormSubject = { cue: ScriptCue } | { selection: ScriptSelection; type: CueType };
 
-interface CueForm {
+export interface CueForm {
   values: CueDetails;
   setValues: (values: Partial<CueDetails>) => void;
   setType: (type: CueType) => void;

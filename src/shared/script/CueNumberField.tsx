@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getPageLabel } from '../../../domain/anchors/pageLabels';
-import type { ScriptCue } from '../../../domain/cues/callingOrder';
-import type { PointCueSuggestion } from '../../../domain/cues/cueSuggestions';
-import type { ScriptFile } from '../../../domain/entities';
-import { TEXT_LIMITS } from '../../../domain/limits';
-import { AppText } from '../../../shared/components/AppText';
-import { Chip } from '../../../shared/components/Chip';
-import { TextField } from '../../../shared/components/TextField';
-import { spacing } from '../../../shared/constants/theme';
+import { getPageLabel } from '../../domain/anchors/pageLabels';
+import type { ScriptCue } from '../../domain/cues/callingOrder';
+import type { PointCueSuggestion } from '../../domain/cues/cueSuggestions';
+import type { ScriptFile } from '../../domain/entities';
+import { TEXT_LIMITS } from '../../domain/limits';
+import { AppText } from '../components/AppText';
+import { Chip } from '../components/Chip';
+import { TextField } from '../components/TextField';
+import { spacing } from '../constants/theme';
 
 interface CueNumberFieldProps {
-  scriptFile: ScriptFile;
+  scriptFile: ScriptFile | null;
   value: string;
   onChange: (number: string) => void;
   duplicate: ScriptCue | null;
@@ -32,7 +32,7 @@ export function CueNumberField({
     if (value.trim() === '') return t('script.cue.numberRequired');
     if (!duplicate) return null;
     const { number, location } = duplicate;
-    return location
+    return location && scriptFile
       ? t('script.cue.duplicateOnPage', { number, label: getPageLabel(scriptFile, location.page) })
       : t('script.cue.duplicateUnplaced', { number });
   }
