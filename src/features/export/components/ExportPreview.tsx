@@ -110,5 +110,5 @@ const styles = StyleSheet.create({
   card: { paddingTop: spacing.md, paddingHorizontal: spacing.md },
   spread: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SHEET_GAP },
   pager: { flexDirection: 'row', alignItems: 'center' },
-  position: { flex: 1 },
+  position: { flex: 1, marginVertical: spacing.xs },
 });
