@@ -39,7 +39,7 @@ export function ChartEditorView({
 }: ChartEditorViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const editor = useChartEditor(data);
+  const editor = useChartEditor(data, tool !== 'view');
   const { handlers: trayHandlers, draggedSubject } = useTrayHandlers(editor);
   const [sheet, setSheet] = useState<ChartSheet | null>(null);
   const [isApplySheetOpen, setIsApplySheetOpen] = useState(false);
@@ -63,6 +63,7 @@ export function ChartEditorView({
   ];
 
   const openMenu = useStableCallback(() => setSheet({ type: 'menu', chart }));
+  const openDetails = useStableCallback(() => setSheet({ type: 'details', chart }));
   const toggleMultiple = useStableCallback(() => {
     if (selection.isMultiple) return selection.clear();
     selection.setIsMultiple(true);
@@ -82,13 +83,7 @@ export function ChartEditorView({
     <>
       <EditorLayout
         header={<ChartEditorHeader editor={editor} onOpenChart={onOpenChart} onOpenMenu={openMenu} />}
-        links={
-          <LinkRow
-            editor={editor}
-            onToggleMultiple={toggleMultiple}
-            onEditDetails={() => setSheet({ type: 'details', chart })}
-          />
-        }
+        links={<LinkRow editor={editor} onToggleMultiple={toggleMultiple} onEditDetails={openDetails} />}
         canvas={
           <MeasuredArea>{(size) => <ChartCanvas editor={editor} tool={tool} size={size} />}</MeasuredArea>
         }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import {
   createPlacementActions,
   listOnstagePlacements,
@@ -23,9 +22,8 @@ export interface ChartEditor {
   toggleAdjusting: () => void;
 }
 
-export function useChartEditor(data: ChartEditorData): ChartEditor {
+export function useChartEditor(data: ChartEditorData, canEdit: boolean): ChartEditor {
   const { productionId, stage, chartWindow, placements } = data;
-  const canEdit = useCanEdit(productionId);
   const selection = useSelection(stage, placements);
   const edits = useChartEdits(productionId);
   const dragState = useDragState();
