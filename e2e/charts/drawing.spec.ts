@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { insertChart } from '../../src/database/repositories/charts';
+import { updatePlacements } from '../../src/database/repositories/placements';
 import { listRows } from '../../src/database/visibleRows';
 import type { Stroke } from '../../src/domain/entities';
 import { Finger } from '../support/Finger';
@@ -11,6 +13,7 @@ import {
   getStrokePaths,
   openChart,
   seedChart,
+  tapStage,
   toPagePoint,
 } from './chartFixtures';
 import { Pen } from './Pen';
@@ -118,4 +121,28 @@ test('the eraser removes the arrow that it crosses, and undo restores it', async
   await waitForStoredStrokes(production, 0);
   await page.getByRole('button', { name: 'Undo' }).tap();
   await expect(getStrokePaths(page)).toHaveCount(2);
+});
+
+test('a button draws an arrow from a performer’s previous position', async ({ production }) => {
+  const { store, id } = production;
+  const subjectId = (await seedChart(production, { Mara: { x: -3, y: 6 } })).performerIds[0]!;
+  await updatePlacements(store, id, await insertChart(store, id, 'end'), [{ subjectId, x: 2 }]);
+  const device = await openChart(production, 'Chart 2');
+  await tapStage(device.page, 2, 6);
+  await device.tapButton('Arrange and more');
+  await device.tapButton('Draw the move as an arrow');
+
+  const [stroke] = await waitForStoredStrokes(production, 1);
+  expect(stroke).toMatchObject({ kind: 'arrow', subjectId });
+  expectEnds(stroke!, [-3, 6, 1.45, 6]);
+});
+
+test('a tap of the eraser removes an arrow', async ({ production }) => {
+  const { page } = await openDrawing(production, 'Arrow');
+  await dragFinger(page, await toPagePoint(page, -3, 2), await toPagePoint(page, 3, 2));
+  await waitForStoredStrokes(production, 1);
+
+  await chooseTool(page, 'Erase');
+  await tapStage(page, 0, 2);
+  await waitForStoredStrokes(production, 0);
 });

@@ -12,6 +12,12 @@ const OWNER_DISTANCE = 24;
 const STRAIGHT_TOLERANCE = 0.05;
 /** In marker radii. An arrow stops this far from the centre, so that the marker does not hide its head. */
 const ARROW_CLEARANCE = 1.4;
+/** The most of a short arrow that its clearance takes. */
+const MAX_CLEARANCE_FRACTION = 0.5;
+
+function encodePath(path: readonly Point[]): number[] {
+  return path.flatMap(({ x, y }) => [x, y, DEFAULT_PRESSURE]);
+}
 
 function findNearestPerformer(
   targets: readonly HitTarget[],
@@ -68,7 +74,19 @@ export function normalizeArrowPath(
   const tolerance = getDistance(start, end) * STRAIGHT_TOLERANCE;
   const isStraight = path.every((point) => getDistanceToSegment(point, start, end) <= tolerance);
   path = isStraight ? [start, end] : smoothPath(smoothPath(path));
-  return path.flatMap(({ x, y }) => [x, y, DEFAULT_PRESSURE]);
+  return encodePath(path);
+}
+
+/** Returns a straight arrow that ends short of the marker at `end`. `markerRadius` is in points. */
+export function buildStraightArrow(
+  start: Point,
+  end: Point,
+  markerRadius: number,
+  { scale }: Projection,
+): number[] {
+  const clearanceFraction = (markerRadius * ARROW_CLEARANCE) / scale / getDistance(start, end);
+  const tip = interpolatePoint(end, start, Math.min(clearanceFraction, MAX_CLEARANCE_FRACTION));
+  return encodePath([start, tip]);
 }
 
 /** Rounds to millimetres, and splits at the point limit. Each part starts where the one before it ends. */

@@ -21,7 +21,6 @@ export const charts = {
   noScene: 'No scene',
   search: {
     label: 'Search charts',
-    placeholder: 'Title, scene or number',
     noMatchTitle: 'No matching charts',
     noMatchMessage: 'Try part of a title or scene, or a chart’s number.',
   },
@@ -148,6 +147,8 @@ export const charts = {
     offstageLeft: 'Exit left',
     offstageRight: 'Exit right',
     absent: 'Remove',
+    drawMoves_one: 'Draw the move as an arrow',
+    drawMoves_other: 'Draw {{count}} moves as arrows',
   },
   apply: {
     title: 'Apply to following charts',
@@ -167,7 +168,7 @@ export const charts = {
     widths: { thin: 'Thin', medium: 'Medium', thick: 'Thick' },
     fingerDraws: 'Finger draws',
     hint: 'Draw from a performer to make it their path.',
-    eraseHint: 'Rub across a path or an arrow to erase it.',
+    eraseHint: 'Tap or rub a path or an arrow to erase it.',
     pathCount_zero: 'No paths on this chart',
     pathCount_one: '{{count}} path on this chart',
     pathCount_other: '{{count}} paths on this chart',

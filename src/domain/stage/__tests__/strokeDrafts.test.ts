@@ -1,6 +1,11 @@
 import { LIMITS } from '../../limits';
 import { buildHitTargets } from '../hitTesting';
-import { findStrokeOwnerId, splitStrokePoints, normalizeArrowPath } from '../strokeDrafts';
+import {
+  buildStraightArrow,
+  findStrokeOwnerId,
+  splitStrokePoints,
+  normalizeArrowPath,
+} from '../strokeDrafts';
 import { createPlacement, createStroke, PROJECTION, SCENE_STYLE, STAGE } from './stageFixtures';
 
 const TARGETS = buildHitTargets(
@@ -73,4 +78,21 @@ test('a stroke past the point limit continues from its last point as a second on
   const [first, second] = splitStrokePoints(points);
   expect(first).toHaveLength(LIMITS.strokePointCount * 3);
   expect(second).toEqual([4999, 0, 0.5, 5000, 0, 0.5]);
+});
+
+test('a straight arrow ends short of the marker', () => {
+  const halfMeterRadius = PROJECTION.scale / 2;
+  expect(buildStraightArrow({ x: 0, y: 1 }, { x: 4, y: 1 }, halfMeterRadius, PROJECTION)).toEqual([
+    0,
+    1,
+    0.5,
+    expect.closeTo(3.3),
+    1,
+    0.5,
+  ]);
+});
+
+test('a straight arrow shorter than the marker still points at it', () => {
+  const [, , , tipX] = buildStraightArrow({ x: 0, y: 1 }, { x: 0.2, y: 1 }, PROJECTION.scale, PROJECTION);
+  expect(tipX).toBeCloseTo(0.1);
 });

@@ -11,6 +11,7 @@ import { getPresence, listOnstagePlacements } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { ActionTile, FormationIcon } from './ActionTile';
 import { ApplyOptions } from './ApplyOptions';
+import { MoveArrowsButton } from './MoveArrowsButton';
 
 const TIDY_ACTIONS = [
   { name: 'alignAcross', icon: 'ellipsis-horizontal', minCount: 2 },
@@ -127,6 +128,7 @@ export function SelectionActionsSheet({
         ))}
         {onstageCount === 1 && mirrorTile}
       </TileGroup>
+      <MoveArrowsButton editor={editor} onDone={onClose} />
       <Button
         variant="secondary"
         icon="play-forward-outline"
