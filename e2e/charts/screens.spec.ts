@@ -50,9 +50,12 @@ test('the index', async ({ demo }) => {
 test('the editor', async ({ demo }) => {
   const device = await openChart(demo, '5 · Pim and the cake');
   const { page } = device;
-  const marker = await getCenter(getMarker(page, 'Ferris'));
+  const marker = await getCenter(getMarker(page, 'Odile'));
   await page.touchscreen.tap(marker.x, marker.y);
   await checkScreen(page, 'chart-editor');
+  await device.tapButton('Arrange and more');
+  await checkScreen(page, 'chart-arrange-one');
+  await device.tapButton('Close');
   await device.tapButton('Nudge and turn');
   await checkScreen(page, 'chart-editor-adjust');
   await device.tapButton('View options');

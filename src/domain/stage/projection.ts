@@ -102,6 +102,15 @@ export function updateZoom(zoom: Zoom, canvas: Size, from: Point, to: Point, sca
   };
 }
 
+/** Keeps the view on the same part of a canvas whose size changes. */
+export function resizeZoom({ x, y, scale }: Zoom, previousCanvas: Size, canvas: Size): Zoom {
+  return {
+    x: (x * canvas.width) / previousCanvas.width,
+    y: (y * canvas.height) / previousCanvas.height,
+    scale,
+  };
+}
+
 /** Scales about the centre of `canvas`. A `step.scaleFactor` of 0 fits the stage again. */
 export function stepZoom(zoom: Zoom, canvas: Size, step: ZoomStep): Zoom {
   'worklet';

@@ -7,7 +7,5 @@ export function ChartSearchField(props: {
   onChangeText: (text: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  return (
-    <SearchField {...props} label={t('charts.search.label')} placeholder={t('charts.search.placeholder')} />
-  );
+  return <SearchField {...props} label={t('charts.search.label')} placeholder={t('charts.search.label')} />;
 }

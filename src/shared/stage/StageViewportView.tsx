@@ -4,13 +4,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStageGesture, type StageTool } from './useStageGesture';
 import type { StageViewport } from './useStageViewport';
-import { ZoomBar } from './ZoomBar';
+import { ZoomControls } from './ZoomControls';
 
 interface StageViewportViewProps {
   viewport: StageViewport;
   tool: StageTool;
   /** Read by screen readers. */
   label: string;
+  /** They go under the canvas, so size `viewport` with `getCanvasSize`. */
   hasZoomButtons: boolean;
   /** Layers in the coordinates of `viewport.fittedProjection`, such as a `SettledLayer`. */
   children: ReactNode;
@@ -32,13 +33,13 @@ export function StageViewportView({
   });
   const size = { width: fittedProjection.width, height: fittedProjection.height };
   return (
-    <View style={size}>
+    <View>
       <GestureDetector gesture={gesture}>
         <View role="group" aria-label={label} collapsable={false} style={[styles.canvas, size]}>
           <Animated.View style={[styles.layer, zoomStyle]}>{children}</Animated.View>
         </View>
       </GestureDetector>
-      <ZoomBar viewport={viewport} isExpanded={hasZoomButtons} />
+      <ZoomControls viewport={viewport} hasZoomButtons={hasZoomButtons} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import type { Size, StageSize } from '../../domain/stage/geometry';
@@ -6,6 +6,7 @@ import {
   applyZoom,
   fitStage,
   NO_ZOOM,
+  resizeZoom,
   stepZoom,
   type Projection,
   type Zoom,
@@ -46,10 +47,14 @@ export function useStageViewport(
       }),
     [liveZoom, width, height],
   );
-  // A zoom that covered the old canvas may leave part of a resized one empty.
+  const previousCanvas = useRef({ width, height });
   useEffect(() => {
-    if (liveZoom.get().scale > 1) applyStep({ x: 0, y: 0, scaleFactor: 1 });
-  }, [liveZoom, applyStep]);
+    const zoom = resizeZoom(liveZoom.get(), previousCanvas.current, { width, height });
+    previousCanvas.current = { width, height };
+    if (zoom.scale === 1) return;
+    liveZoom.set(zoom);
+    settleZoom(zoom);
+  }, [liveZoom, width, height]);
   return useMemo(
     () => ({
       fittedProjection,

@@ -7,6 +7,7 @@ import {
   canStepZoom,
   fitStage,
   NO_ZOOM,
+  resizeZoom,
   stepZoom,
   toScreenPoint,
   toStagePoint,
@@ -110,6 +111,15 @@ test('zooming fully out fits the stage again', () => {
     }),
     SEEDED,
   );
+});
+
+test('a view of the middle stays there when the device turns', () => {
+  const zoom = resizeZoom(
+    { x: -150, y: -300, scale: 2 },
+    { width: 300, height: 600 },
+    { width: 600, height: 300 },
+  );
+  expect(zoom).toEqual({ x: -300, y: -150, scale: 2 });
 });
 
 describe('a zoom step', () => {

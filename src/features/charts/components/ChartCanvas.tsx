@@ -12,6 +12,7 @@ import { SettledLayer, StageViewportView } from '../../../shared/stage/StageView
 import { SvgLayer } from '../../../shared/stage/SvgLayer';
 import { SvgPrimitives } from '../../../shared/stage/SvgPrimitives';
 import { useStageViewport } from '../../../shared/stage/useStageViewport';
+import { getCanvasSize } from '../../../shared/stage/ZoomControls';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useChartTool } from '../hooks/useChartTool';
 import { useEditorPreferences } from '../hooks/useEditorPreferences';
@@ -36,7 +37,7 @@ export function ChartCanvas({
   const { canvasRef, positions } = dragState;
   const { isPerformerView, hasOutlines, hasZoomButtons, isSnapping, isFingerDrawing } =
     useEditorPreferences();
-  const viewport = useStageViewport(stage.plan, size, isPerformerView);
+  const viewport = useStageViewport(stage.plan, getCanvasSize(size, hasZoomButtons), isPerformerView);
   const { projection, fittedProjection, settledZoom } = viewport;
   useEffect(() => dragState.projection.set(projection), [dragState, projection]);
 

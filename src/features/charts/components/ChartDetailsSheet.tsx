@@ -8,6 +8,7 @@ import { TEXT_LIMITS } from '../../../domain/limits';
 import { parseCountRange } from '../../../domain/stage/chartDetails';
 import { FieldError } from '../../../shared/components/FieldError';
 import { FormSheet } from '../../../shared/components/FormSheet';
+import { FieldPair } from '../../../shared/components/LengthField';
 import { Notice } from '../../../shared/components/Notice';
 import { TextField } from '../../../shared/components/TextField';
 import { spacing } from '../../../shared/constants/theme';
@@ -81,17 +82,18 @@ export function ChartDetailsSheet({ productionId, chart, onClose }: ChartDetails
         />
       ) : (
         <View style={styles.counts}>
-          <View style={styles.countFields}>
-            {(['countStart', 'countEnd'] as const).map((name) => (
-              <TextField
-                key={name}
-                label={t(`charts.details.${name}`)}
-                keyboardType="number-pad"
-                containerStyle={styles.countField}
-                {...getFieldProps(name)}
-              />
-            ))}
-          </View>
+          <FieldPair>
+            <TextField
+              label={t('charts.details.countStart')}
+              keyboardType="number-pad"
+              {...getFieldProps('countStart')}
+            />
+            <TextField
+              label={t('charts.details.countEnd')}
+              keyboardType="number-pad"
+              {...getFieldProps('countEnd')}
+            />
+          </FieldPair>
           {hasSubmitted && 'error' in counts && <FieldError message={t(`charts.details.${counts.error}`)} />}
         </View>
       )}
@@ -99,8 +101,4 @@ export function ChartDetailsSheet({ productionId, chart, onClose }: ChartDetails
   );
 }
 
-const styles = StyleSheet.create({
-  counts: { gap: spacing.sm },
-  countFields: { flexDirection: 'row', gap: spacing.md },
-  countField: { flex: 1 },
-});
+const styles = StyleSheet.create({ counts: { gap: spacing.sm } });

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChartCounts } from '../../../database/repositories/scoreLinks';
+import { joinParts } from '../../../domain/text';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import { describeCounts } from '../../../shared/stage/describeCounts';
 import { getChartTitle } from '../../../shared/stage/stageText';
+import { UndoButtons } from '../../../shared/stage/UndoButtons';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useChartUndo } from '../hooks/useChartUndo';
 
@@ -33,21 +35,10 @@ export function ChartEditorHeader({
   return (
     <ScreenHeader
       title={getChartTitle(t, chart)}
-      subtitle={counts ? `${position} · ${counts}` : position}
+      subtitle={joinParts([position, counts])}
       right={
         <>
-          {canEdit && canRedo && (
-            <IconButton icon="arrow-redo-outline" size={22} label={t('common.redo')} onPress={redo} />
-          )}
-          {canEdit && (
-            <IconButton
-              icon="arrow-undo-outline"
-              size={22}
-              label={t('common.undo')}
-              isDisabled={!canUndo}
-              onPress={undo}
-            />
-          )}
+          {canEdit && <UndoButtons {...{ canUndo, canRedo, undo, redo }} />}
           <IconButton
             icon="ellipsis-horizontal-circle-outline"
             label={t('common.more')}

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getChartCounts } from '../../../database/repositories/scoreLinks';
+import { clamp } from '../../../domain/numbers';
 import { groupByScene } from '../../../domain/stage/chartDetails';
 import type { NumberedChart } from '../../../domain/stage/chartSearch';
 import { AppText } from '../../../shared/components/AppText';
@@ -12,8 +13,17 @@ import { describeCounts } from '../../../shared/stage/describeCounts';
 import { CARD_GAP, chartsScreenStyles as styles, GRID_MARGIN } from '../styles/chartsScreenStyles';
 import { ChartCard } from './ChartCard';
 
-const MIN_COLUMN_COUNT = 2;
 const PREFERRED_CARD_WIDTH = 200;
+/** From this text size, half a phone's width holds only a word of a title. */
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
+
+function getColumnCount(width: number, fontScale: number): number {
+  const minCount = fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+  return Math.max(
+    minCount,
+    Math.floor(width / (PREFERRED_CARD_WIDTH * clamp(fontScale, 1, SINGLE_COLUMN_FONT_SCALE))),
+  );
+}
 
 type GridItem = { key: string } & (
   { type: 'heading'; sceneTitle: string; chartCount: number } | { type: 'row'; charts: NumberedChart[] }
@@ -54,7 +64,7 @@ export function ChartGrid({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const scoreLinks = useScoreLinks(productionId);
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / PREFERRED_CARD_WIDTH));
+  const columnCount = getColumnCount(width, useWindowDimensions().fontScale);
   const cardWidth = Math.floor((width - 2 * GRID_MARGIN - (columnCount - 1) * CARD_GAP) / columnCount);
   const items = useMemo(() => buildGridItems(charts, columnCount), [charts, columnCount]);
   const [initialIndex] = useState(() =>

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { NumberedChart } from '../../../domain/stage/chartSearch';
+import { joinParts } from '../../../domain/text';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -92,10 +93,7 @@ function LoadedPlayer({
   return (
     <EditorLayout
       header={
-        <ScreenHeader
-          title={getChartTitle(t, chart)}
-          subtitle={chart.sceneTitle ? `${position} · ${chart.sceneTitle}` : position}
-        />
+        <ScreenHeader title={getChartTitle(t, chart)} subtitle={joinParts([position, chart.sceneTitle])} />
       }
       canvas={
         <MeasuredArea>

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { clamp } from '../../../domain/numbers';
 import { useToastClearance } from '../../../shared/hooks/useToastClearance';
 import { useEditorLayout } from '../hooks/useEditorLayout';
 import { editorLayoutStyles as styles } from '../styles/editorLayoutStyles';
 
 /** The window width from which a tablet has room for the side pane. */
 const SIDE_PANE_MIN_WIDTH = 1000;
+/** The controls beside the stage on a phone in landscape. */
+const LANDSCAPE_BAR = { widthFraction: 0.46, minWidth: 350, maxWidth: 400 };
 
 interface EditorLayoutProps {
   header: ReactNode;
@@ -30,8 +33,10 @@ export function EditorLayout({
   const { bottom } = useSafeAreaInsets();
   const reportControlsHeight = useToastClearance();
   const isLandscape = layout === 'landscape';
-  const hasSidePane = useWindowDimensions().width >= SIDE_PANE_MIN_WIDTH && layout === 'tablet';
-  const barStyle = isLandscape && styles.landscapeBar;
+  const { width } = useWindowDimensions();
+  const hasSidePane = width >= SIDE_PANE_MIN_WIDTH && layout === 'tablet';
+  const barWidth = clamp(width * LANDSCAPE_BAR.widthFraction, LANDSCAPE_BAR.minWidth, LANDSCAPE_BAR.maxWidth);
+  const barStyle = isLandscape && { width: barWidth };
   return (
     <View style={styles.columns}>
       <View style={styles.main}>
@@ -39,7 +44,9 @@ export function EditorLayout({
           {header}
           {links}
         </View>
-        <View style={isLandscape ? [styles.landscapeCanvas, { bottom }] : styles.main}>{canvas}</View>
+        <View style={isLandscape ? [styles.landscapeCanvas, { left: barWidth, bottom }] : styles.main}>
+          {canvas}
+        </View>
         <View style={[barStyle, isLandscape && styles.landscapeControls]}>
           <View style={styles.controls} onLayout={reportControlsHeight}>
             {controls}

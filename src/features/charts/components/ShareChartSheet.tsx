@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getChartCounts } from '../../../database/repositories/scoreLinks';
 import type { NumberedChart } from '../../../domain/stage/chartSearch';
+import { joinParts } from '../../../domain/text';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Notice } from '../../../shared/components/Notice';
@@ -32,7 +33,11 @@ export function ShareChartSheet({ productionId, chart, onClose }: ShareChartShee
   const imageRef = useRef<View>(null);
   const [width, setWidth] = useState(0);
   const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
-  const details = [production?.title, chart.sceneTitle, describeCounts(t, getChartCounts(chart, scoreLinks))];
+  const details = joinParts([
+    production?.title,
+    chart.sceneTitle,
+    describeCounts(t, getChartCounts(chart, scoreLinks)),
+  ]);
 
   async function shareImage(): Promise<void> {
     setStatus('sharing');
@@ -69,8 +74,12 @@ export function ShareChartSheet({ productionId, chart, onClose }: ShareChartShee
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <View style={styles.caption}>
-          <AppText variant="header">{getChartCaption(t, chart)}</AppText>
-          <AppText variant="secondary">{details.filter(Boolean).join(' · ')}</AppText>
+          <AppText variant="header" allowFontScaling={false}>
+            {getChartCaption(t, chart)}
+          </AppText>
+          <AppText variant="secondary" allowFontScaling={false}>
+            {details}
+          </AppText>
         </View>
         {width > 0 && <StaticChart productionId={productionId} chartId={chart.id} width={width} />}
       </View>

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { insertChart } from '../../../database/repositories/charts';
 import { searchCharts, type NumberedChart } from '../../../domain/stage/chartSearch';
+import { joinParts } from '../../../domain/text';
 import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
@@ -81,13 +82,13 @@ export function ChartsScreen({ route, navigation }: ScreenProps<'Charts'>): Reac
     );
   }
 
-  const subtitle = [
-    charts?.length && t('charts.chartCount', { count: charts.length }),
-    !canEdit && t('common.viewOnly'),
-  ];
+  const subtitle = joinParts([
+    charts?.length ? t('charts.chartCount', { count: charts.length }) : null,
+    canEdit ? null : t('common.viewOnly'),
+  ]);
   return (
     <Screen>
-      <ScreenHeader title={t('charts.title')} subtitle={subtitle.filter(Boolean).join(' · ')} />
+      <ScreenHeader title={t('charts.title')} subtitle={subtitle} />
       {renderContent()}
       <ChartSheets productionId={productionId} sheet={sheet} onChange={setSheet} onChartAdded={openChart} />
     </Screen>

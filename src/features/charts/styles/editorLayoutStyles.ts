@@ -1,17 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { colors, CONTENT_MAX_WIDTH, spacing } from '../../../shared/constants/theme';
 
-const LANDSCAPE_BAR_WIDTH = 350;
-
 export const editorLayoutStyles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   main: { flex: 1 },
   controls: { width: '100%', maxWidth: CONTENT_MAX_WIDTH, alignSelf: 'center', paddingTop: spacing.xs },
-  landscapeBar: { width: LANDSCAPE_BAR_WIDTH },
   landscapeControls: { flex: 1, justifyContent: 'flex-end' },
   landscapeCanvas: {
     ...StyleSheet.absoluteFill,
-    left: LANDSCAPE_BAR_WIDTH,
     paddingVertical: spacing.xs,
     borderLeftWidth: 1,
     borderLeftColor: colors.border,

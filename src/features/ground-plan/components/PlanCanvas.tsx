@@ -4,6 +4,7 @@ import type { Size } from '../../../domain/stage/geometry';
 import { PlanLayer } from '../../../shared/stage/PlanLayer';
 import { SettledLayer, StageViewportView } from '../../../shared/stage/StageViewportView';
 import type { StageTool } from '../../../shared/stage/useStageGesture';
+import { getCanvasSize } from '../../../shared/stage/ZoomControls';
 import { createTapTool } from '../createTapTool';
 import { useBackdropTool } from '../hooks/useBackdropTool';
 import type { PlanEditor } from '../hooks/usePlanEditor';
@@ -27,7 +28,7 @@ export function PlanCanvas({ editor, size, hasZoomButtons }: PlanCanvasProps): R
   const { productionId, plan, scaleMarks } = editor;
   const { backdropFileKey: fileKey, backdropTransform: savedTransform } = plan.groundPlan;
   const isEditingBackdrop = editor.tool === 'backdrop' && fileKey !== null && savedTransform !== null;
-  const viewport = usePlanViewport(plan, size, isEditingBackdrop);
+  const viewport = usePlanViewport(plan, getCanvasSize(size, hasZoomButtons), isEditingBackdrop);
   const { projection } = viewport;
   const shapes = useShapeTool(editor);
   const backdrop = useBackdropTool(editor);

@@ -4,6 +4,7 @@ import { formatDimensions } from '../../../domain/stage/lengths';
 import { IconButton } from '../../../shared/components/IconButton';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useUndo } from '../../../shared/hooks/useUndo';
+import { UndoButtons } from '../../../shared/stage/UndoButtons';
 import type { PlanEditor } from '../hooks/usePlanEditor';
 
 interface PlanHeaderProps {
@@ -15,29 +16,14 @@ interface PlanHeaderProps {
 export function PlanHeader({ editor, hasZoomButtons, onToggleZoomButtons }: PlanHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { productionId, plan, canEdit } = editor;
-  const { canUndo, canRedo, undo, redo } = useUndo(productionId, 'groundPlan');
+  const undoControls = useUndo(productionId, 'groundPlan');
   return (
     <ScreenHeader
       title={t('groundPlan.title')}
       subtitle={formatDimensions(plan.stageWidth, plan.stageDepth, plan.unit)}
       right={
         <>
-          {canEdit && (
-            <IconButton
-              icon="arrow-undo-outline"
-              label={t('common.undo')}
-              isDisabled={!canUndo}
-              onPress={undo}
-            />
-          )}
-          {canEdit && (
-            <IconButton
-              icon="arrow-redo-outline"
-              label={t('common.redo')}
-              isDisabled={!canRedo}
-              onPress={redo}
-            />
-          )}
+          {canEdit && <UndoButtons {...undoControls} />}
           <IconButton
             icon="search-outline"
             size={22}

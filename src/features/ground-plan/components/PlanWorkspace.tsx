@@ -66,7 +66,7 @@ export function PlanWorkspace({
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.panels}
-            onLayout={reportPanelHeight}
+            onLayout={isLandscape ? undefined : reportPanelHeight}
           >
             <ImageImportProgress imageImport={imageImport} />
             {backdropFileKey && backdropFile.status === 'refused' && (
