@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
 import { spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import type { LengthInput } from '../hooks/useLengthInput';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -31,17 +32,19 @@ export function LengthField({ input, ...fieldProps }: LengthFieldProps): ReactEl
   );
 }
 
-/** Two fields side by side, such as width and depth. */
+/** Two fields side by side, such as width and depth. Large text stacks them. */
 export function FieldPair({ children }: { children: [ReactNode, ReactNode] }): ReactElement {
+  const isStacked = useIsLargeText();
   return (
-    <View style={styles.pair}>
-      <View style={styles.column}>{children[0]}</View>
-      <View style={styles.column}>{children[1]}</View>
+    <View style={[styles.pair, !isStacked && styles.row]}>
+      <View style={!isStacked && styles.column}>{children[0]}</View>
+      <View style={!isStacked && styles.column}>{children[1]}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: spacing.md },
+  pair: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

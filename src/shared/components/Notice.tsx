@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, TOUCH_TARGET } from '../constants/theme';
 import { TONES, type Tone } from '../constants/tones';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -15,16 +16,29 @@ interface NoticeProps {
 
 /** A tinted inline message, such as a warning or the read-only state. */
 export function Notice({ icon, message, tone = 'neutral', action }: NoticeProps): ReactElement {
+  const isActionBelow = useIsLargeText();
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: TONES[tone].tintColor }]}
     >
       <Icon name={icon} size={18} color={TONES[tone].iconColor} />
-      <AppText variant="secondary" color={colors.text} style={styles.message}>
-        {message}
-      </AppText>
-      {action && <Button variant="plain" {...action} style={styles.action} />}
+      <View style={[styles.body, !isActionBelow && styles.inlineBody]}>
+        <AppText
+          variant="secondary"
+          color={colors.text}
+          style={[styles.message, !isActionBelow && styles.inlineMessage]}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            variant="plain"
+            {...action}
+            style={isActionBelow ? styles.actionBelow : styles.inlineAction}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -38,6 +52,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
   },
-  message: { flex: 1, paddingVertical: spacing.sm },
-  action: { maxWidth: '45%', paddingRight: 0 },
+  body: { flex: 1 },
+  inlineBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  message: { paddingVertical: spacing.sm },
+  inlineMessage: { flex: 1 },
+  inlineAction: { maxWidth: '45%', paddingRight: 0 },
+  actionBelow: { alignSelf: 'flex-start', marginTop: -spacing.sm, paddingLeft: 0 },
 });

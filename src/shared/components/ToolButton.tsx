@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing, TOUCH_TARGET } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -24,6 +25,7 @@ export function ToolButton({
   isDisabled,
   iconColor,
 }: ToolButtonProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const color = isSelected ? colors.accentText : colors.textSecondary;
   return (
     <Touchable
@@ -32,7 +34,7 @@ export function ToolButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isSelected && styles.selected]}
+      style={[styles.button, isLargeText && styles.labelSized, isSelected && styles.selected]}
     >
       <Icon name={icon} size={22} color={iconColor ?? color} />
       <AppText variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
@@ -54,5 +56,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.md,
   },
+  labelSized: { flexBasis: 'auto', flexShrink: 1 },
   selected: { backgroundColor: colors.accentTint },
 });
