@@ -19,29 +19,31 @@ export function HeaderBar({ title, subtitle, left, right }: HeaderBarProps): Rea
       <View style={styles.side} onLayout={(event) => setLeftWidth(event.nativeEvent.layout.width)}>
         {left}
       </View>
-      <View style={[styles.spacer, { flexBasis: Math.max(0, rightWidth - leftWidth) }]} />
-      <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="header"
-          numberOfLines={subtitle ? 1 : 2}
-          isCentered
-          maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-        >
-          {title}
-        </AppText>
-        {subtitle ? (
+      <View style={styles.middle}>
+        <View style={[styles.spacer, { flexBasis: Math.max(0, rightWidth - leftWidth) }]} />
+        <View style={styles.titles}>
           <AppText
-            variant="secondary"
-            numberOfLines={1}
+            role="heading"
+            variant="header"
+            numberOfLines={subtitle ? 1 : 2}
             isCentered
             maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
           >
-            {subtitle}
+            {title}
           </AppText>
-        ) : null}
+          {subtitle ? (
+            <AppText
+              variant="secondary"
+              numberOfLines={1}
+              isCentered
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={[styles.spacer, { flexBasis: Math.max(0, leftWidth - rightWidth) }]} />
       </View>
-      <View style={[styles.spacer, { flexBasis: Math.max(0, leftWidth - rightWidth) }]} />
       <View style={styles.side} onLayout={(event) => setRightWidth(event.nativeEvent.layout.width)}>
         {right}
       </View>
@@ -52,6 +54,8 @@ export function HeaderBar({ title, subtitle, left, right }: HeaderBarProps): Rea
 const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   side: { flexDirection: 'row', alignItems: 'center' },
-  spacer: { flexGrow: 1, flexShrink: 1000 },
-  titles: { flexShrink: 1, paddingHorizontal: spacing.xs },
+  middle: { flex: 1, flexDirection: 'row' },
+  spacer: { flexGrow: 1, flexShrink: 1 },
+  // Only the spacers shrink, because a title that loses even a fraction of a point gets an ellipsis.
+  titles: { maxWidth: '100%', paddingHorizontal: spacing.xs },
 });
