@@ -52,6 +52,17 @@ test('the title and counts show in the header once saved', async ({ production }
   await expect(device.page.getByText('Chart 1 of 1 · counts 9–16')).toBeVisible();
 });
 
+test('the index shows a title that was saved in the editor', async ({ production }) => {
+  await seedTitles(production, ['']);
+  const device = await openChart(production);
+  await device.tapButton('Title');
+  await device.fillField('Title', 'Finale');
+  await device.tapButton('Save');
+  await device.goBack();
+
+  await expect(device.page.getByRole('button', { name: '1 · Finale', exact: true })).toBeVisible();
+});
+
 test('Production home continues from the chart that was last open', async ({ production }) => {
   await seedTitles(production, ['Opening', 'Storm']);
   const device = await openChart(production, '1 · Opening');

@@ -33,12 +33,13 @@ export async function listScoreLinks(
   productionId: string,
   filter: { chartId?: string; sectionId?: string } = {},
 ): Promise<ScoreLink[]> {
+  // The unary plus stops SQLite from choosing the primary key, which reads every link, for its order.
   const records = await reader.query<{ id: string; chartId: string; cellRange: string }>(
     `SELECT id, chart_id AS chartId, score_cell_range AS cellRange FROM visible_chart_links
      WHERE production_id = ? AND score_cell_range IS NOT NULL
      ${filter.chartId ? 'AND chart_id = ?' : ''}
      ${filter.sectionId ? "AND score_cell_range ->> 'sectionId' = ?" : ''}
-     ORDER BY chart_id, id`,
+     ORDER BY +id`,
     [productionId, ...[filter.chartId, filter.sectionId].filter((value) => value !== undefined)],
   );
   if (records.length === 0) return [];

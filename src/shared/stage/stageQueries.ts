@@ -5,6 +5,7 @@ import { listRows, type RowFilter } from '../../database/visibleRows';
 import type { Row } from '../../domain/entities';
 import type { NumberedChart } from '../../domain/stage/chartSearch';
 import type { StageData } from '../../domain/stage/stageData';
+import { useFocusedQuery } from '../hooks/useFocusedQuery';
 import { useLocalQuery, type LocalQuery } from '../hooks/useLocalQuery';
 
 /** Enough neighbours for the chart strip of a tablet. */
@@ -20,7 +21,7 @@ export function useStageData(productionId: string): StageData | null | undefined
 }
 
 export function useNumberedCharts(productionId: string): NumberedChart[] | undefined {
-  return useLocalQuery({
+  return useFocusedQuery({
     key: ['numberedCharts'],
     productionId,
     topics: getEntityTopics('chart'),
