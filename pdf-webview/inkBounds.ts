@@ -16,6 +16,13 @@ interface Pixels {
   data: Uint8ClampedArray;
 }
 
+interface InkImage {
+  luminances: Uint8Array;
+  width: number;
+  height: number;
+  inkLimit: number;
+}
+
 /** `end` is exclusive. */
 interface Span {
   start: number;
@@ -23,15 +30,23 @@ interface Span {
 }
 
 function getLuminances({ width, height, data }: Pixels): Uint8Array {
-  return new Uint8Array(width * height).map(
-    (_value, index) => (data[index * 4]! + 2 * data[index * 4 + 1]! + data[index * 4 + 2]!) / 4,
-  );
+  const luminances = new Uint8Array(width * height);
+  for (let index = 0; index < luminances.length; index++)
+    luminances[index] = (data[index * 4]! + 2 * data[index * 4 + 1]! + data[index * 4 + 2]!) >> 2;
+  return luminances;
 }
 
-/** Counts the ink pixels of each column and row, within the given spans. */
+/** Most of a page is paper, whatever its colour, so this is the luminance at the third quartile. */
+function getPaperLuminance(luminances: Uint8Array): number {
+  const histogram = new Uint32Array(256);
+  for (let index = 0; index < luminances.length; index++) histogram[luminances[index]!]!++;
+  let darkerCount = 0;
+  return histogram.findIndex((count) => (darkerCount += count) > luminances.length * 0.75);
+}
+
+/** Counts the pixels darker than `inkLimit` in each column and row, within the given spans. */
 function countInk(
-  isInk: Uint8Array,
-  { width, height }: Pixels,
+  { luminances, width, height, inkLimit }: InkImage,
   columns: Span,
   rows: Span,
 ): { columnCounts: number[]; rowCounts: number[] } {
@@ -39,8 +54,9 @@ function countInk(
   const rowCounts = new Array<number>(height).fill(0);
   for (let y = rows.start; y < rows.end; y++) {
     for (let x = columns.start; x < columns.end; x++) {
-      columnCounts[x]! += isInk[y * width + x]!;
-      rowCounts[y]! += isInk[y * width + x]!;
+      if (luminances[y * width + x]! >= inkLimit) continue;
+      columnCounts[x]!++;
+      rowCounts[y]!++;
     }
   }
   return { columnCounts, rowCounts };
@@ -69,14 +85,11 @@ function findInkSpan(inkCounts: number[]): Span {
 export function findInkBounds(pixels: Pixels): PageRect {
   const { width, height } = pixels;
   const luminances = getLuminances(pixels);
-  // Most of a page is paper, whatever its colour.
-  const paperLuminance = luminances.slice().sort()[Math.floor(luminances.length * 0.75)]!;
-  const isInk = luminances.map((luminance) => Number(luminance < paperLuminance - MIN_INK_CONTRAST));
+  const image = { luminances, width, height, inkLimit: getPaperLuminance(luminances) - MIN_INK_CONTRAST };
 
-  const wholePage = countInk(isInk, pixels, { start: 0, end: width }, { start: 0, end: height });
+  const wholePage = countInk(image, { start: 0, end: width }, { start: 0, end: height });
   const { columnCounts, rowCounts } = countInk(
-    isInk,
-    pixels,
+    image,
     excludeShadows(wholePage.columnCounts, height),
     excludeShadows(wholePage.rowCounts, width),
   );

@@ -1,3 +1,4 @@
+import { typesetScript } from '../../dev/demo/typesetScript';
 import { waitForMailedCode } from '../../dev/stack/mailbox';
 import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
 import { updateCue } from '../../src/database/repositories/cues';
@@ -37,6 +38,18 @@ test('the list follows the page, and a row leads to its cue', async ({ demo }) =
   await device.tapButton(/Windows, one by one/);
 
   await expect(getFlag(page, 'LQ 11')).toBeInViewport();
+});
+
+test('the list follows the page through a long script', async ({ production }) => {
+  const pages = Array.from({ length: 60 }, (_, index) => `PIM: Here page ${index + 1} begins.`);
+  const script = await seedScript(production, null, await typesetScript(pages.join('\n---\n')));
+  for (let page = 1; page <= pages.length; page++) await script.addCue(page, 'begins.', `LQ ${page}`);
+  const device = await production.open('Calling script');
+  const list = device.page.getByTestId('calling-list');
+
+  await goToPage(device, 40);
+
+  await expect(list.getByText('LQ 40', { exact: true })).toBeInViewport();
 });
 
 test('Next calls cues on one word together and passes over an auto-follow', async ({ production }) => {

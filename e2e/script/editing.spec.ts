@@ -99,6 +99,7 @@ test('unplaced cues are placed one tap each, with skip and undo', async ({ produ
   const device = await production.open('Script');
   const { page } = device;
   await device.tapButton('Place');
+  await expect(page.getByText(/1 of 3/)).toBeVisible();
 
   await tapPhrase(page, script, 1, 'shelter');
   await expect(page.getByText(/2 of 3/)).toBeVisible();
@@ -124,7 +125,7 @@ test('a chart is unlinked from the menu', async ({ production }) => {
   const device = await production.open('Script');
 
   await device.tapButton('More');
-  await device.tapButton('Charts on this page');
+  await device.tapButton(/^Marks on this page/);
   await device.tapButton(/^1 · Preset/);
   await device.tapButton(/^Unlink/);
 

@@ -43,6 +43,9 @@ test('the script viewer and its sheets', async ({ demo }) => {
 
   await device.tapButton('More');
   await checkScreen(page, 'script-menu');
+
+  await device.tapButton(/^Marks on this page/);
+  await checkScreen(page, 'script-page-marks');
 });
 
 test('the calling script and show mode, for a viewer', async ({ demo }) => {
@@ -59,6 +62,10 @@ test('the calling script and show mode, for a viewer', async ({ demo }) => {
   await device.tapButton(/^Next cue/);
   await device.tapButton(/^Next cue/);
   await checkScreen(page, 'show-mode');
+
+  await device.tapButton('Text size');
+  await device.tapButton('Larger text');
+  await checkScreen(page, 'show-mode-fitted');
 
   await device.tapButton('Jump to cue');
   await device.fillField('Cue number', '2');
@@ -77,6 +84,12 @@ test('a crowded page with cues to check and to place', async ({ production }) =>
   const device = await production.open('Script');
   await goToPage(device, 2);
   await checkScreen(device.page, 'script-crowded');
+
+  await device.tapButton('Text size');
+  await device.tapButton('Larger text');
+  await checkScreen(device.page, 'script-fitted');
+  await device.tapButton('Smaller text');
+  await device.tapButton('Keep this text size');
 
   await device.tapButton('Place');
   await checkScreen(device.page, 'script-place-cues');

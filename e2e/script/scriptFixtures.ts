@@ -23,12 +23,13 @@ export interface SeededScript extends TypesetScript {
   readAnnotations(): Promise<ScriptAnnotations>;
 }
 
-/** Makes the demo's PDF the production's current draft, with no cues. */
+/** Makes the demo's PDF, or `otherScript`, the production's current draft, with no cues. */
 export async function seedScript(
   { id, owner, store }: TestProduction,
   pageLabels: string[] | null = null,
+  otherScript?: TypesetScript,
 ): Promise<SeededScript> {
-  const script = await typesetDemoScript();
+  const script = otherScript ?? (await typesetDemoScript());
   const fileKey = await importFileBytes(owner.session, id, script.bytes);
   const scriptFileId = await addScriptFile(store, id, {
     fileKey,

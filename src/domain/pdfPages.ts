@@ -21,3 +21,10 @@ export interface PdfInfo {
   pageLabels: string[] | null;
   pageSizes: PageSize[];
 }
+
+/** 1-based and inclusive. */
+export type PageRange = [first: number, last: number];
+
+export function isPageInRange(page: number, [first, last]: PageRange): boolean {
+  return page >= first && page <= last;
+}

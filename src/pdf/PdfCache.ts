@@ -19,7 +19,8 @@ function stringifyAsAscii(value: unknown): string {
 export class PdfCache {
   private readonly directory: string;
   /** Sizes in bytes by path, least recently used first. */
-  private imageSizes: Promise<Map<string, number>> | null = null;
+  private readonly imageSizes = new Map<string, number>();
+  private hasListedImages = false;
 
   constructor(
     private readonly fileStorage: FileStorageAdapter,
@@ -50,15 +51,15 @@ export class PdfCache {
     const path = `${this.directory}/images/${name}`;
     const size = await this.fileStorage.getSize(path);
     if (size === null) return null;
-    const imageSizes = await this.getImageSizes();
-    imageSizes.delete(path);
-    imageSizes.set(path, size);
+    this.imageSizes.delete(path);
+    this.imageSizes.set(path, size);
     return path;
   }
 
   /** Stores the file that `writeImage` writes, once it is complete, and evicts the least recently used. */
   async addImage(name: string, writeImage: (outputPath: string) => Promise<unknown>): Promise<string> {
-    const imageSizes = await this.getImageSizes();
+    const { imageSizes } = this;
+    if (!this.hasListedImages) await this.listStoredImages();
     const partialPath = `${this.directory}/partial-image`;
     const path = `${this.directory}/images/${name}`;
     await writeImage(partialPath);
@@ -76,21 +77,20 @@ export class PdfCache {
   }
 
   clear(): Promise<void> {
-    this.imageSizes = null;
+    this.imageSizes.clear();
     return this.fileStorage.deleteDirectory(this.directory);
   }
 
-  private getImageSizes(): Promise<Map<string, number>> {
-    this.imageSizes ??= this.readImageSizes();
-    return this.imageSizes;
-  }
-
-  private async readImageSizes(): Promise<Map<string, number>> {
-    const imageSizes = new Map<string, number>();
+  /** Adds the images of earlier sessions as the least recently used. Only eviction needs them. */
+  private async listStoredImages(): Promise<void> {
+    const storedSizes: [string, number][] = [];
     for (const name of await this.fileStorage.listDirectory(`${this.directory}/images`)) {
       const path = `${this.directory}/images/${name}`;
-      imageSizes.set(path, (await this.fileStorage.getSize(path)) ?? 0);
+      storedSizes.push([path, (await this.fileStorage.getSize(path)) ?? 0]);
     }
-    return imageSizes;
+    const sizes = [...storedSizes.filter(([path]) => !this.imageSizes.has(path)), ...this.imageSizes];
+    this.imageSizes.clear();
+    for (const [path, size] of sizes) this.imageSizes.set(path, size);
+    this.hasListedImages = true;
   }
 }

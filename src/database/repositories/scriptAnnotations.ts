@@ -1,8 +1,4 @@
-import {
-  buildScriptAnnotations,
-  type ScriptAnnotations,
-  type ScriptRows,
-} from '../../domain/cues/scriptAnnotations';
+import { buildScriptAnnotations, type ScriptAnnotations } from '../../domain/cues/scriptAnnotations';
 import type { SqlReader } from '../LocalStore';
 import { getEntityTopics } from '../topics';
 import { listRows } from '../visibleRows';
@@ -12,7 +8,7 @@ export const SCRIPT_ANNOTATION_TOPICS = (
   ['anchorPosition', 'cue', 'note', 'chartLink', 'chart'] as const
 ).flatMap((entity) => getEntityTopics(entity));
 
-/** With a null `scriptFileId`, no anchor has a position. */
+/** Reads the whole draft; `readPageAnnotations` reads a few pages. With a null `scriptFileId`, no anchor has a position. */
 export async function readScriptAnnotations(
   reader: SqlReader,
   productionId: string,
@@ -23,10 +19,11 @@ export async function readScriptAnnotations(
     listRows(reader, 'cue', productionId),
     listRows(reader, 'note', productionId),
     listRows(reader, 'chartLink', productionId),
-    reader.query<ScriptRows['charts'][number]>(
+    reader.query<{ id: string; title: string }>(
       'SELECT id, title FROM visible_charts WHERE production_id = ? ORDER BY order_key, id',
       [productionId],
     ),
   ]);
-  return buildScriptAnnotations({ positions, cues, notes, chartLinks, charts });
+  const numberedCharts = charts.map((chart, index) => ({ ...chart, number: index + 1 }));
+  return buildScriptAnnotations({ positions, cues, notes, chartLinks, charts: numberedCharts });
 }

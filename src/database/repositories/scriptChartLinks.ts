@@ -1,6 +1,14 @@
 import { createId } from '../../domain/ids';
-import type { LocalStore } from '../LocalStore';
+import type { LocalStore, SqlReader } from '../LocalStore';
 import { buildAnchorChanges, commitScriptAction, reanchorRow, type AnchorTarget } from './anchors';
+
+export async function hasScriptChartLinks(reader: SqlReader, productionId: string): Promise<boolean> {
+  const links = await reader.query(
+    'SELECT id FROM visible_chart_links WHERE production_id = ? AND anchor_id IS NOT NULL LIMIT 1',
+    [productionId],
+  );
+  return links.length > 0;
+}
 
 export async function linkChartToScript(
   store: LocalStore,

@@ -3,11 +3,14 @@ import type { AnchorPosition } from '../entities';
 /** Fractions of the displayed page, from its top left corner. */
 export type PageRect = [left: number, top: number, width: number, height: number];
 
-/** A region of a page and the words in it. `quoteText` is empty where the page has no text. */
-export interface ScriptSelection {
+export interface ScriptRegion {
   /** 1-based. */
   page: number;
   rect: PageRect;
+}
+
+/** A region of a page and the words in it. `quoteText` is empty where the page has no text. */
+export interface ScriptSelection extends ScriptRegion {
   quoteText: string;
 }
 
@@ -28,7 +31,7 @@ export function indexLocations(positions: readonly AnchorPosition[]): Map<string
 }
 
 /** Reading order: page, top, left. */
-export function compareSelections(first: ScriptSelection, second: ScriptSelection): number {
+export function compareSelections(first: ScriptRegion, second: ScriptRegion): number {
   return first.page - second.page || first.rect[1] - second.rect[1] || first.rect[0] - second.rect[0];
 }
 

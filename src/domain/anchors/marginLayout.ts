@@ -21,6 +21,10 @@ export interface MarginMetrics {
   chartHeight: number;
   /** Stacks notes and charts together, instead of in a column each. */
   hasOneRightColumn?: boolean;
+  /** Stacks notes and charts among the flags, in the left margin. */
+  hasSingleMargin?: boolean;
+  /** Spaces the boxes further apart than their contents need, as for a finger. */
+  minBoxHeight?: number;
   /** Gives each standby the height of one flag, however many cues it has. */
   areStandbysCollapsed?: boolean;
 }
@@ -40,6 +44,8 @@ export interface MarginLayout {
   /** The right margin. */
   notes: MarginBox<PlacedNote>[];
   chartLinks: MarginBox<PlacedChartLink>[];
+  /** The same boxes by column, from top to bottom. */
+  columns: MarginBox<unknown>[][];
   /** Greater than `metrics.bottom` if the boxes do not fit, so that the caller can grow or shrink. */
   bottom: number;
 }
@@ -86,10 +92,6 @@ function stackBoxes(boxes: MarginBox<unknown>[], { top, bottom, gap }: MarginMet
   }
 }
 
-function createBox<Item>(item: Item, targetY: number, height: number): MarginBox<Item> {
-  return { item, targetY, height, top: targetY - height / 2 };
-}
-
 /** Places the flags, note numbers and chart thumbnails of one page beside their words, without overlap. */
 export function layOutMargins(page: PageAnnotations, metrics: MarginMetrics): MarginLayout {
   const getY = (pageFraction: number): number => metrics.pageTop + pageFraction * metrics.pageHeight;
@@ -101,6 +103,11 @@ export function layOutMargins(page: PageAnnotations, metrics: MarginMetrics): Ma
       (height, cue) => height + getFlagHeight(cue) + metrics.gap,
       metrics.standbyCaptionHeight,
     );
+
+  function createBox<Item>(item: Item, targetY: number, contentHeight: number): MarginBox<Item> {
+    const height = Math.max(contentHeight, metrics.minBoxHeight ?? 0);
+    return { item, targetY, height, top: targetY - height / 2 };
+  }
 
   const cues = page.cues.map((cue) => createBox(cue, getBottomY(cue.location), getFlagHeight(cue)));
   const standbys = page.standbys.map((standby) =>
@@ -115,10 +122,13 @@ export function layOutMargins(page: PageAnnotations, metrics: MarginMetrics): Ma
     createBox(link, getMiddleY(link.location), metrics.chartHeight),
   );
 
-  // The sort is stable, so cues stay in calling order and follow a standby on the same line.
+  // The sorts are stable, so cues stay in calling order and follow a standby on the same line.
   const flags = [
     ...standbys.map((box) => ({ box, pageFraction: box.item.top })),
-    ...cues.map((box) => ({ box, pageFraction: box.item.location.rect[1] })),
+    ...[...cues, ...(metrics.hasSingleMargin ? [...notes, ...chartLinks] : [])].map((box) => ({
+      box,
+      pageFraction: box.item.location.rect[1],
+    })),
   ]
     .sort((first, second) => first.pageFraction - second.pageFraction)
     .map(({ box }) => box);
@@ -126,12 +136,13 @@ export function layOutMargins(page: PageAnnotations, metrics: MarginMetrics): Ma
   const rightColumns = metrics.hasOneRightColumn
     ? [[...notes, ...chartLinks].sort((first, second) => first.targetY - second.targetY)]
     : [notes, chartLinks];
+  const columns = metrics.hasSingleMargin ? [flags] : [flags, ...rightColumns];
 
   let { bottom } = metrics;
-  for (const column of [flags, ...rightColumns]) {
+  for (const column of columns) {
     stackBoxes(column, metrics);
     const lastBox = column.at(-1);
     if (lastBox) bottom = Math.max(bottom, lastBox.top + lastBox.height);
   }
-  return { cues, standbys, notes, chartLinks, bottom };
+  return { cues, standbys, notes, chartLinks, columns, bottom };
 }

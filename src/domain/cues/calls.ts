@@ -24,6 +24,12 @@ export function buildCalls(cues: readonly PlacedCue[]): Call[] {
   return calls;
 }
 
+/** The auto-follows that come before any call, which `buildCalls` has no call to list under. */
+export function listOpeningAutoFollows(cues: readonly PlacedCue[]): PlacedCue[] {
+  const calledIndex = cues.findIndex((cue) => !cue.isAutoFollow);
+  return cues.slice(0, calledIndex === -1 ? cues.length : calledIndex);
+}
+
 export function getShowPosition(calls: readonly Call[], callIndex: number): ShowPosition {
   const call = calls[callIndex];
   return call ? { cueId: call.cues[0].id, location: call.location } : 'end';

@@ -1,4 +1,3 @@
-import { groupBy } from '../collections';
 import type { Cue, CueType } from '../entities';
 
 export type NumberedCue = Pick<Cue, 'type' | 'number'>;
@@ -39,10 +38,12 @@ export function getCueKey({ type, number }: NumberedCue): string {
   return `${type}:${normalizeCueNumber(type, number)}`;
 }
 
-/** Returns the ids of all cues that share their number with another. */
-export function findDuplicateCueIds(cues: readonly Cue[]): Set<string> {
-  const groups = [...groupBy(cues, getCueKey).values()];
-  return new Set(groups.filter((group) => group.length > 1).flatMap((group) => group.map((cue) => cue.id)));
+/** Returns each `getCueKey` that more than one of `cues` has. */
+export function findDuplicateCueKeys(cues: readonly NumberedCue[]): string[] {
+  const seenKeys = new Set<string>();
+  const duplicateKeys = new Set<string>();
+  for (const key of cues.map(getCueKey)) (seenKeys.has(key) ? duplicateKeys : seenKeys).add(key);
+  return [...duplicateKeys];
 }
 
 function parseLetteredNumber(number: string): ParsedCueNumber | null {

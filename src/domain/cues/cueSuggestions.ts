@@ -1,8 +1,8 @@
-import { compareSelections, type ScriptSelection } from '../anchors/anchorLocations';
+import { compareSelections, type ScriptRegion, type ScriptSelection } from '../anchors/anchorLocations';
 import type { CueType } from '../entities';
 import { formatCueNumber, parseCueNumber, type NumberedCue, type ParsedCueNumber } from './cueNumbers';
 
-type ExistingCue = NumberedCue & { location: ScriptSelection | null };
+export type ExistingCue = NumberedCue & { id: string; location: ScriptRegion | null };
 
 export interface PointCueSuggestion {
   number: string;

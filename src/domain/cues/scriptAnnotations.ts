@@ -1,7 +1,8 @@
 import { compareSelections, indexLocations, type AnchorLocation } from '../anchors/anchorLocations';
+import { indexById } from '../collections';
 import type { AnchorPosition, Chart, ChartLink, Cue, CueType, Note } from '../entities';
 import { compareCallingOrder, compareOrderKeys, type PlacedCue, type ScriptCue } from './callingOrder';
-import { findDuplicateCueIds } from './cueNumbers';
+import { findDuplicateCueKeys, getCueKey } from './cueNumbers';
 import { buildStandbys, type Standby } from './standbys';
 
 export interface ScriptRows {
@@ -10,8 +11,8 @@ export interface ScriptRows {
   cues: Cue[];
   notes: Note[];
   chartLinks: ChartLink[];
-  /** All charts of the production, in order. */
-  charts: Pick<Chart, 'id' | 'title'>[];
+  /** At least the linked charts. `number` is the 1-based position in the production. */
+  charts: (Pick<Chart, 'id' | 'title'> & { number: number })[];
 }
 
 export interface PlacedNote extends Note {
@@ -37,9 +38,11 @@ export interface PageAnnotations {
   chartLinks: PlacedChartLink[];
 }
 
+/** A plain object, so that react-query keeps the identity of unchanged pages. */
+export type AnnotationsByPage = Record<number, PageAnnotations>;
+
 export interface ScriptAnnotations {
-  /** By page number. A plain object, so that react-query keeps the identity of unchanged pages. */
-  pages: Record<number, PageAnnotations>;
+  pages: AnnotationsByPage;
   /** The placed cues in calling order, auto-follows included. */
   cues: PlacedCue[];
   /** Cues with no anchor, by `orderKey`. */
@@ -70,6 +73,35 @@ export function listAllCues({ cues, orphanedCues, unplacedCues }: ScriptAnnotati
   return [...cues, ...orphanedCues, ...unplacedCues];
 }
 
+/** Sets `isDuplicate` on a cue that was read without the rest of its draft. */
+export function markDuplicateCue<Item extends ScriptCue>(cue: Item, duplicateKeys: readonly string[]): Item {
+  return !cue.isDuplicate && duplicateKeys.includes(getCueKey(cue)) ? { ...cue, isDuplicate: true } : cue;
+}
+
+function mapPages(
+  pages: AnnotationsByPage,
+  convertPage: (annotations: PageAnnotations) => PageAnnotations,
+): AnnotationsByPage {
+  return Object.fromEntries(
+    Object.entries(pages).map(([page, annotations]) => [page, convertPage(annotations)]),
+  );
+}
+
+export function markDuplicatePages(
+  pages: AnnotationsByPage,
+  duplicateKeys: readonly string[],
+): AnnotationsByPage {
+  if (duplicateKeys.length === 0) return pages;
+  return mapPages(pages, (page) => ({
+    ...page,
+    cues: page.cues.map((cue) => markDuplicateCue(cue, duplicateKeys)),
+  }));
+}
+
+export function filterPages(pages: AnnotationsByPage, isKept: (page: number) => boolean): AnnotationsByPage {
+  return Object.fromEntries(Object.entries(pages).filter(([page]) => isKept(Number(page))));
+}
+
 /** Leaves out the cues and standbys of other types. */
 export function filterPageAnnotations(page: PageAnnotations, cueTypes: readonly CueType[]): PageAnnotations {
   const filterCues = (cues: PlacedCue[]): PlacedCue[] => cues.filter((cue) => cueTypes.includes(cue.type));
@@ -77,6 +109,11 @@ export function filterPageAnnotations(page: PageAnnotations, cueTypes: readonly 
     .map((standby) => ({ ...standby, cues: filterCues(standby.cues) }))
     .filter((standby) => standby.cues.length > 0);
   return { ...page, cues: filterCues(page.cues), standbys };
+}
+
+/** An empty `cueTypes` keeps every type. */
+export function filterCueTypes(pages: AnnotationsByPage, cueTypes: readonly CueType[]): AnnotationsByPage {
+  return cueTypes.length === 0 ? pages : mapPages(pages, (page) => filterPageAnnotations(page, cueTypes));
 }
 
 /** Returns the `rows` that have a location, with it, in reading order. */
@@ -96,14 +133,11 @@ function locateRows<Item extends { id: string; anchorId: string | null }>(
 }
 
 function locateChartLinks(rows: ScriptRows, locations: Map<string, AnchorLocation>): PlacedChartLink[] {
-  const chartIndexes = new Map(rows.charts.map((chart, index) => [chart.id, index]));
+  const charts = indexById(rows.charts);
   return locateRows(rows.chartLinks, locations)
     .flatMap(({ id, chartId, location }) => {
-      const chartIndex = chartIndexes.get(chartId);
-      if (chartIndex === undefined) return [];
-      return [
-        { id, chartId, chartNumber: chartIndex + 1, chartTitle: rows.charts[chartIndex]!.title, location },
-      ];
+      const chart = charts.get(chartId);
+      return chart ? [{ id, chartId, chartNumber: chart.number, chartTitle: chart.title, location }] : [];
     })
     .sort(
       (first, second) =>
@@ -121,16 +155,16 @@ function listUsedAnchorIds({ cues, notes, chartLinks }: ScriptRows): string[] {
 
 export function buildScriptAnnotations(rows: ScriptRows): ScriptAnnotations {
   const locations = indexLocations(rows.positions);
-  const duplicateIds = findDuplicateCueIds(rows.cues);
+  const duplicateKeys = new Set(findDuplicateCueKeys(rows.cues));
   const allCues: ScriptCue[] = rows.cues.map((cue) => ({
     ...cue,
     location: locations.get(cue.anchorId ?? '') ?? null,
-    isDuplicate: duplicateIds.has(cue.id),
+    isDuplicate: duplicateKeys.size > 0 && duplicateKeys.has(getCueKey(cue)),
   }));
   const cues = allCues.filter((cue): cue is PlacedCue => cue.location !== null).sort(compareCallingOrder);
   const cuesWithoutLocation = allCues.filter((cue) => cue.location === null).sort(compareOrderKeys);
 
-  const pages: Record<number, PageAnnotations> = {};
+  const pages: AnnotationsByPage = {};
   const getPage = (page: number): PageAnnotations => (pages[page] ??= createPageAnnotations());
   for (const cue of cues) getPage(cue.location.page).cues.push(cue);
   for (const standby of buildStandbys(cues, locations)) getPage(standby.page).standbys.push(standby);

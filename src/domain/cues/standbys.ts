@@ -1,4 +1,5 @@
 import { getScriptOffset, type AnchorLocation } from '../anchors/anchorLocations';
+import { isPageInRange } from '../pdfPages';
 import type { PlacedCue } from './callingOrder';
 
 /** One standby call, for one or more cues. */
@@ -54,6 +55,27 @@ export function buildStandbys(cues: readonly PlacedCue[], locations: Map<string,
   }
   return [...generatedStandbys, ...anchoredStandbys.values()].sort(
     (first, second) => first.page - second.page || first.top - second.top,
+  );
+}
+
+/**
+ * Each shared standby starts where the one before it ends, back to the last long gap between cues.
+ * Returns whether `cues`, which are all those from `firstReadPage` on, have such a gap before `page`.
+ */
+export function hasStandbyGapBefore(
+  cues: readonly PlacedCue[],
+  firstReadPage: number,
+  page: number,
+): boolean {
+  const cueOffsets = cues
+    .filter(
+      ({ isAutoFollow, location }) =>
+        !isAutoFollow && isPageInRange(location.page, [firstReadPage, page - 1]),
+    )
+    .map((cue) => getScriptOffset(cue.location));
+  const previousOffsets = [firstReadPage, ...cueOffsets];
+  return [...cueOffsets, page].some(
+    (offset, index) => offset - previousOffsets[index]! > SHARED_STANDBY_SPAN_PAGES,
   );
 }
 

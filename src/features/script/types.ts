@@ -7,7 +7,7 @@ import type { MarginItem } from '../../shared/script/openScript';
 export type ScriptSheet =
   | { kind: 'search' }
   | { kind: 'menu' }
-  | { kind: 'pageCharts' }
+  | { kind: 'pageItems' }
   | { kind: 'addMenu' | 'newNote' | 'newChartLink'; selection: ScriptSelection }
   | { kind: 'newCue'; selection: ScriptSelection; type: CueType }
   | { kind: 'unplacedCue'; cue: ScriptCue }

@@ -24,6 +24,7 @@ export const callingScript = {
     then: 'Then',
     later: 'Later',
     follows: 'Auto',
+    opening: 'Auto, before the first call',
     standbyText: 'S/B: {{text}}',
     lastCue: 'Last cue of the show',
     endTitle: 'End of show',

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { applyUndoStep } from '../../database/commitAction';
 import type { LocalStore } from '../../database/LocalStore';
 import type { UndoScope } from '../../database/UndoHistory';
 import { showUndoToast } from '../utils/toasts';
 import { useSave } from './useSave';
 import { useStore } from './useSession';
-import { useUndo } from './useUndo';
 
 /** Saves, and confirms with `message` and an Undo button. Resolves to whether it saved. */
 export type SaveWithUndo = (
@@ -18,7 +18,8 @@ export function useSaveWithUndo(productionId: string, scope: UndoScope): SaveWit
   const { t } = useTranslation();
   const save = useSave();
   const { undoHistory } = useStore();
-  const { undo } = useUndo(productionId, scope);
+  // `useUndo` would render the caller again whenever the history changes.
+  const undo = (): void => void save((store) => applyUndoStep(store, productionId, scope, 'undo'));
   return async (message, write, tone) => {
     const isSaved = await save(write);
     if (isSaved)

@@ -1,8 +1,14 @@
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { PageRect } from '../../domain/anchors/anchorLocations';
 import type { PageWord, PdfInfo } from '../../domain/pdfPages';
-import type { PageImage } from '../../pdf/PdfClient';
+import type { PageImage, PdfClient } from '../../pdf/PdfClient';
 import type { PageImageRequest } from '../../pdf/protocol';
 import { usePdfClient } from './usePdfClient';
 
@@ -70,12 +76,27 @@ export function useContentBounds(path: string | null, page: number): UseQueryRes
   });
 }
 
-export function usePageWords(path: string | null, page: number): UseQueryResult<PageWord[]> {
-  const pdf = usePdfClient();
-  return useQuery({
+export function getPageWordsOptions(
+  pdf: PdfClient,
+  path: string | null,
+  page: number,
+): UseQueryOptions<PageWord[]> {
+  return {
     queryKey: ['pdf', path, 'words', page],
-    queryFn: path === null ? skipToken : ({ signal }) => pdf.getPageWords(path, page, { signal }),
-  });
+    queryFn: path === null ? skipToken : () => pdf.getPageWords(path, page),
+  };
+}
+
+export function usePageWords(path: string | null, page: number): UseQueryResult<PageWord[]> {
+  return useQuery(getPageWordsOptions(usePdfClient(), path, page));
+}
+
+export function usePageWordsPrefetch(path: string | null, page: number): void {
+  const pdf = usePdfClient();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (path !== null) void queryClient.prefetchQuery(getPageWordsOptions(pdf, path, page));
+  }, [pdf, queryClient, path, page]);
 }
 
 export function useAllWords(path: string | null, pageCount: number): UseQueryResult<PageWord[][]> {

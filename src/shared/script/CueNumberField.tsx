@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPageLabel } from '../../domain/anchors/pageLabels';
-import type { ScriptCue } from '../../domain/cues/callingOrder';
-import type { PointCueSuggestion } from '../../domain/cues/cueSuggestions';
+import type { ExistingCue, PointCueSuggestion } from '../../domain/cues/cueSuggestions';
 import type { ScriptFile } from '../../domain/entities';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { AppText } from '../components/AppText';
@@ -15,7 +14,7 @@ interface CueNumberFieldProps {
   scriptFile: ScriptFile | null;
   value: string;
   onChange: (number: string) => void;
-  duplicate: ScriptCue | null;
+  duplicate: ExistingCue | null;
   suggestion: PointCueSuggestion | null;
 }
 

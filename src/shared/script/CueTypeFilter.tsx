@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CueType } from '../../domain/entities';
 import { Chip } from '../components/Chip';
@@ -13,7 +13,11 @@ interface CueTypeFilterProps {
   children?: ReactNode;
 }
 
-export function CueTypeFilter({ selectedTypes, onChange, children }: CueTypeFilterProps): ReactElement {
+export const CueTypeFilter = memo(function CueTypeFilter({
+  selectedTypes,
+  onChange,
+  children,
+}: CueTypeFilterProps): ReactElement {
   const { t } = useTranslation();
 
   function toggleType(toggledType: CueType): void {
@@ -41,4 +45,4 @@ export function CueTypeFilter({ selectedTypes, onChange, children }: CueTypeFilt
       {children}
     </ChipRow>
   );
-}
+});

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Standby } from '../../domain/cues/standbys';
 import { CueFlag } from './CueFlag';
 import { MarginButton } from './MarginButton';
 import type { MarginItem } from './openScript';
 import type { RowMargins } from './pageRows';
 import type { ScriptColumns } from './scriptColumns';
-import { listCueWarnings } from './scriptText';
+import { getCueName, listCueWarnings } from './scriptText';
 import { StandbyFlags } from './StandbyFlags';
 
 interface FlagMarginProps {
@@ -17,12 +17,17 @@ interface FlagMarginProps {
   onDropStandby?: (standby: Standby, rowY: number) => void;
 }
 
-/** The left margin of one page. */
-export function FlagMargin({ margins, columns, onPressItem, onDropStandby }: FlagMarginProps): ReactElement {
+/** The standbys and cues of one page, placed in its left margin. */
+export const FlagMargin = memo(function FlagMargin({
+  margins,
+  columns,
+  onPressItem,
+  onDropStandby,
+}: FlagMarginProps): ReactElement {
   const { t } = useTranslation();
   const { flagWidth, gutterWidth, flagSize } = columns;
   return (
-    <View style={{ width: flagWidth, marginRight: gutterWidth }}>
+    <>
       {margins.standbys.map((box) => (
         <StandbyFlags
           key={box.item.id}
@@ -33,29 +38,25 @@ export function FlagMargin({ margins, columns, onPressItem, onDropStandby }: Fla
           onDrop={onDropStandby}
         />
       ))}
-      {margins.cues.map(({ item: cue, top }) => {
+      {margins.cues.map(({ item: cue, top, height }) => {
         const warnings = listCueWarnings(t, cue);
-        const name = t('script.margin.cueLabel', {
-          type: t(`common.cueTypes.${cue.type}`),
-          number: cue.number,
-        });
         return (
           <MarginButton
             key={cue.id}
             item={{ kind: 'cue', cue }}
-            label={[name, ...warnings].join(', ')}
+            label={[getCueName(t, cue), ...warnings].join(', ')}
             hasWarning={warnings.length > 0}
             onPressItem={onPressItem}
-            style={[styles.flag, { top }]}
+            style={[styles.flag, { top, height, paddingRight: gutterWidth }]}
           >
             <CueFlag cue={cue} size={flagSize} maxWidth={flagWidth - 1} />
           </MarginButton>
         );
       })}
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  flag: { position: 'absolute', left: 0, right: 0, alignItems: 'flex-end' },
+  flag: { position: 'absolute', left: 0, right: 0, alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -10,7 +10,7 @@ import { CueFlag } from './CueFlag';
 import { CUE_ROW_FLAG_WIDTH } from './CueRow';
 import type { MarginItem, OpenScript } from './openScript';
 import { QuoteCard } from './QuoteCard';
-import { describeCueTiming } from './scriptText';
+import { describeCueTiming, getCueName } from './scriptText';
 
 export type DetailedItem = Exclude<MarginItem, { kind: 'chartLink' }>;
 
@@ -67,10 +67,7 @@ export function ItemDetailsSheet({ script, item, onClose }: ItemDetailsSheetProp
 
   const { cue } = item;
   return (
-    <Sheet
-      title={t('script.margin.cueLabel', { type: t(`common.cueTypes.${cue.type}`), number: cue.number })}
-      onClose={onClose}
-    >
+    <Sheet title={getCueName(t, cue)} onClose={onClose}>
       <QuoteCard script={script} selection={cue.location} color={CUE_COLORS[cue.type]} />
       {cue.location.needsReview && reviewNotice}
       {cue.isDuplicate && (

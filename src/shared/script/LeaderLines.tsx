@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 import type { MarginBox } from '../../domain/anchors/marginLayout';
 import { toFrameBox, type PageFrame } from '../../domain/anchors/pageCrop';
 import type { PlacedCue } from '../../domain/cues/callingOrder';
 import { CUE_COLORS } from '../constants/cueTypes';
 import type { ScriptColumns } from './scriptColumns';
+
+// A leader line joins a flag to its words in two parts: across the gutter, and then along the paper.
 
 const LINE_WIDTH = 1;
 /** Between the lines of cues on one line of text. */
@@ -15,53 +16,49 @@ const MAX_LINE_OFFSET = 3 * LINE_SPACING;
 interface LeaderLinesProps {
   boxes: MarginBox<PlacedCue>[];
   columns: ScriptColumns;
-  frame: PageFrame;
-  height: number;
 }
 
-/** Joins each flag to its words. Only the gutter is an SVG, because Android rasterises an SVG's whole area. */
-export function LeaderLines({
+function getPaperY(boxes: MarginBox<PlacedCue>[], index: number): number {
+  const { targetY } = boxes[index]!;
+  const indexOnLine = index - boxes.findIndex((other) => other.targetY === targetY);
+  return targetY + Math.min(indexOnLine * LINE_SPACING, MAX_LINE_OFFSET);
+}
+
+export const GutterLines = memo(function GutterLines({
   boxes,
   columns: { flagWidth, gutterWidth },
-  frame,
-  height,
-}: LeaderLinesProps): ReactElement {
-  const lines = boxes.map((box, index) => {
-    const indexOnLine = index - boxes.findIndex((other) => other.targetY === box.targetY);
-    return {
-      id: box.item.id,
-      color: CUE_COLORS[box.item.type],
-      flagY: box.top + box.height / 2,
-      textY: box.targetY + Math.min(indexOnLine * LINE_SPACING, MAX_LINE_OFFSET),
-      length: Math.max(0, toFrameBox(frame, box.item.location.rect).left),
+}: LeaderLinesProps): ReactElement[] {
+  return boxes.map(({ item: cue, top, height }, index) => {
+    const flagY = top + (height - LINE_WIDTH) / 2;
+    const rise = getPaperY(boxes, index) - flagY;
+    const length = Math.hypot(gutterWidth, rise);
+    const style = {
+      left: flagWidth + (gutterWidth - length) / 2,
+      top: flagY + rise / 2,
+      width: length,
+      backgroundColor: CUE_COLORS[cue.type],
+      transform: [{ rotate: `${Math.atan2(rise, gutterWidth)}rad` }],
     };
+    return <View key={cue.id} style={[styles.line, style]} />;
   });
-  return (
-    <View aria-hidden style={[styles.layer, { left: flagWidth }]}>
-      <Svg width={gutterWidth} height={height}>
-        {lines.map(({ id, color, flagY, textY }) => (
-          <Line
-            key={id}
-            x1={0}
-            y1={flagY}
-            x2={gutterWidth}
-            y2={textY + LINE_WIDTH / 2}
-            stroke={color}
-            strokeWidth={LINE_WIDTH}
-          />
-        ))}
-      </Svg>
-      {lines.map(({ id, color, textY, length }) => (
-        <View
-          key={id}
-          style={[styles.line, { left: gutterWidth, top: textY, width: length, backgroundColor: color }]}
-        />
-      ))}
-    </View>
-  );
+});
+
+export function PaperLines({
+  boxes,
+  columns,
+  frame,
+}: LeaderLinesProps & { frame: PageFrame }): ReactElement[] {
+  return boxes.map(({ item: cue }, index) => {
+    const style = {
+      left: columns.flagWidth + columns.gutterWidth,
+      top: getPaperY(boxes, index),
+      width: Math.max(0, toFrameBox(frame, cue.location.rect).left),
+      backgroundColor: CUE_COLORS[cue.type],
+    };
+    return <View key={cue.id} style={[styles.line, style]} />;
+  });
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', top: 0, pointerEvents: 'none' },
-  line: { position: 'absolute', height: LINE_WIDTH },
+  line: { position: 'absolute', height: LINE_WIDTH, pointerEvents: 'none' },
 });

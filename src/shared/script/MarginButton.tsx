@@ -6,8 +6,6 @@ import { colors } from '../constants/theme';
 import type { MarginItem } from './openScript';
 
 const WARNING_SIZE = 13;
-/** A flag is shorter than a finger. Where neighbours' areas overlap, the lists give full-size rows. */
-const HIT_SLOP = { top: 2, bottom: 10 };
 
 interface MarginButtonProps {
   item: MarginItem;
@@ -15,6 +13,7 @@ interface MarginButtonProps {
   hasWarning?: boolean;
   onPressItem?: (item: MarginItem) => void;
   onLongPressItem?: (item: MarginItem) => void;
+  /** The area that can be pressed, which may be larger than `children`. */
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -29,15 +28,15 @@ export function MarginButton({
   style,
   children,
 }: MarginButtonProps): ReactElement {
-  const content = (
-    <>
+  const content = hasWarning ? (
+    <View>
       {children}
-      {hasWarning && (
-        <View style={styles.warning}>
-          <Icon name="alert" size={WARNING_SIZE - 3} color={colors.textOnAccent} />
-        </View>
-      )}
-    </>
+      <View style={styles.warning}>
+        <Icon name="alert" size={WARNING_SIZE - 3} color={colors.textOnAccent} />
+      </View>
+    </View>
+  ) : (
+    children
   );
   if (!onPressItem) {
     return (
@@ -49,7 +48,6 @@ export function MarginButton({
   return (
     <Touchable
       aria-label={label}
-      hitSlop={HIT_SLOP}
       onPress={() => onPressItem(item)}
       onLongPress={onLongPressItem && (() => onLongPressItem(item))}
       style={style}

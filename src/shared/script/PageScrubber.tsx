@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -20,7 +20,11 @@ interface PageScrubberProps {
 }
 
 /** A slider through the pages, between Previous and Next. The script moves when the finger lifts. */
-export function PageScrubber({ scriptFile, currentPage, onChangePage }: PageScrubberProps): ReactElement {
+export const PageScrubber = memo(function PageScrubber({
+  scriptFile,
+  currentPage,
+  onChangePage,
+}: PageScrubberProps): ReactElement {
   const { t } = useTranslation();
   const [trackWidth, setTrackWidth] = useState(0);
   const [draggedPage, setDraggedPage] = useState<number | null>(null);
@@ -95,7 +99,7 @@ export function PageScrubber({ scriptFile, currentPage, onChangePage }: PageScru
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scrubber: { flex: 1, flexDirection: 'row', alignItems: 'center' },

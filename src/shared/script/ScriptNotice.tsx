@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ScriptAnnotations } from '../../domain/cues/scriptAnnotations';
+import type { DraftStatus } from '../../database/repositories/draftSummaries';
 import { Notice } from '../components/Notice';
 import { CONTENT_MAX_WIDTH, spacing } from '../constants/theme';
 import { useCanEdit } from '../hooks/useCanEdit';
@@ -11,19 +11,19 @@ import type { OpenScript } from './openScript';
 
 interface ScriptNoticeProps {
   script: OpenScript;
-  annotations: ScriptAnnotations;
+  /** Undefined while it loads. */
+  status: DraftStatus | undefined;
   onPlaceCues: (cueIds: string[]) => void;
 }
 
 /** The most urgent reason, if there is one, why the pages below do not show the whole book. */
-export function ScriptNotice({ script, annotations, onPlaceCues }: ScriptNoticeProps): ReactElement | null {
+export function ScriptNotice({ script, status, onPlaceCues }: ScriptNoticeProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { productionId } = script;
   const canEdit = useCanEdit(productionId);
   const { refusal } = useStoredFile(productionId, script.scriptFile.fileKey);
-  const reviewCount = annotations.reviewLocations.length + annotations.orphanedAnchorIds.length;
-  const unplacedCueIds = annotations.unplacedCues.map((cue) => cue.id);
+  const { reviewCount = 0, unplacedCueIds = [] } = status ?? {};
 
   function getNotice(): ComponentProps<typeof Notice> | null {
     if (script.isPreviousDraft)

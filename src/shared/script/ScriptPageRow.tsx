@@ -1,5 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import type { AnchorLocation } from '../../domain/anchors/anchorLocations';
 import { fitCropToContent, getPageFrame } from '../../domain/anchors/pageCrop';
 import { getPageLabel } from '../../domain/anchors/pageLabels';
@@ -10,11 +11,12 @@ import { CUE_COLORS } from '../constants/cueTypes';
 import { colors } from '../constants/theme';
 import { useContentBounds } from '../pdf/usePdfQueries';
 import { FlagMargin } from './FlagMargin';
-import { LeaderLines } from './LeaderLines';
+import { GutterLines, PaperLines } from './LeaderLines';
 import type { MarginItem, OpenScript } from './openScript';
 import type { Highlight } from './PageHighlight';
 import { layOutRowMargins } from './pageRows';
-import type { ScriptColumns } from './scriptColumns';
+import { PinnedMargin } from './PinnedMargin';
+import { getRowWidth, type ScriptColumns } from './scriptColumns';
 import { ScriptPageView } from './ScriptPageView';
 import type { SelectionListener } from './selectionGestures';
 import { SideMargin } from './SideMargin';
@@ -27,7 +29,8 @@ interface ScriptPageRowProps {
   columns: ScriptColumns;
   annotations: PageAnnotations;
   isDark: boolean;
-  isScrollingSideways: boolean;
+  /** Set while the paper scrolls sideways. */
+  scrollX: SharedValue<number> | null;
   emphasizedCueId?: string;
   selection: PageSelection | null;
   onSelect?: SelectionListener;
@@ -60,6 +63,7 @@ export const ScriptPageRow = memo(function ScriptPageRow({
   height,
   columns,
   annotations,
+  scrollX,
   emphasizedCueId,
   onPressItem,
   onLongPressItem,
@@ -69,15 +73,41 @@ export const ScriptPageRow = memo(function ScriptPageRow({
   const contentBounds = useContentBounds(script.path, page).data;
   const crop = contentBounds ? fitCropToContent(script.crop, contentBounds) : script.crop;
   const frame = getPageFrame(columns.paperWidth, script.pageSizes[page - 1]!, crop);
-  const margins = layOutRowMargins(annotations, columns, frame.pageHeight, height);
+  const { pageHeight } = frame;
+  const margins = useMemo(
+    () => layOutRowMargins(annotations, columns, pageHeight, height),
+    [annotations, columns, pageHeight, height],
+  );
+  const sideMargin = (
+    <SideMargin
+      productionId={script.productionId}
+      margins={margins}
+      columns={columns}
+      onPressItem={onPressItem}
+      onLongPressItem={onLongPressItem}
+    />
+  );
   return (
-    <View style={[styles.row, { top, left: columns.inset, height }]}>
-      <FlagMargin
-        margins={margins}
-        columns={columns}
-        onPressItem={onPressItem}
-        onDropStandby={onDropStandby}
-      />
+    <View
+      style={[
+        styles.row,
+        { top, left: columns.inset, width: getRowWidth(columns) - 2 * columns.inset, height },
+      ]}
+    >
+      <PinnedMargin
+        width={columns.flagWidth + columns.gutterWidth}
+        scrollX={scrollX}
+        isDark={pageViewProps.isDark}
+      >
+        <GutterLines boxes={margins.cues} columns={columns} />
+        <FlagMargin
+          margins={margins}
+          columns={columns}
+          onPressItem={onPressItem}
+          onDropStandby={onDropStandby}
+        />
+        {columns.hasSingleMargin && sideMargin}
+      </PinnedMargin>
       <ScriptPageView
         {...pageViewProps}
         path={script.path}
@@ -86,17 +116,10 @@ export const ScriptPageRow = memo(function ScriptPageRow({
         frame={frame}
         height={height}
         highlights={listHighlights(annotations, emphasizedCueId)}
+        isScrollingSideways={scrollX !== null}
       />
-      <SideMargin
-        productionId={script.productionId}
-        margins={margins}
-        columns={columns}
-        onPressItem={onPressItem}
-        onLongPressItem={onLongPressItem}
-      />
-      {margins.cues.length > 0 && (
-        <LeaderLines boxes={margins.cues} columns={columns} frame={frame} height={height} />
-      )}
+      <PaperLines boxes={margins.cues} columns={columns} frame={frame} />
+      {!columns.hasSingleMargin && sideMargin}
     </View>
   );
 });

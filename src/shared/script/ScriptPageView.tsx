@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,13 +10,13 @@ import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { colors, spacing } from '../constants/theme';
 import { usePdfClient } from '../pdf/usePdfClient';
-import { usePageImage, usePageWords } from '../pdf/usePdfQueries';
+import { getPageWordsOptions, usePageImage } from '../pdf/usePdfQueries';
 import { PageHighlight, type Highlight } from './PageHighlight';
 import { createPageGesture, type SelectionListener } from './selectionGestures';
 import { SelectionHandle } from './SelectionHandle';
 
 /** The colour of a page rendered with the `dark` variant. */
-const DARK_PAGE_COLOR = '#000000';
+export const DARK_PAGE_COLOR = '#000000';
 
 interface ScriptPageViewProps {
   path: string;
@@ -55,13 +56,13 @@ export function ScriptPageView({
 }: ScriptPageViewProps): ReactElement {
   const { t } = useTranslation();
   const pdf = usePdfClient();
+  const queryClient = useQueryClient();
   const image = usePageImage({
     path,
     page,
     widthPixels: getPageWidthPixels(frame),
     variant: isDark ? 'dark' : 'paper',
   });
-  const words = usePageWords(onSelect ? path : null, page).data;
 
   const { viewWidth, pageLeft, pageWidth, pageHeight } = frame;
   const [touchStart] = useState({ x: 0, y: 0 });
@@ -71,13 +72,14 @@ export function ScriptPageView({
         page,
         frame: { viewWidth, pageLeft, pageWidth, pageHeight },
         touchStart,
-        loadWords: () => pdf.getPageWords(path, page),
+        loadWords: () => queryClient.fetchQuery(getPageWordsOptions(pdf, path, page)),
         canDragSideways: !isScrollingSideways,
         onSelect,
         onDoubleTap,
       }),
     [
       pdf,
+      queryClient,
       path,
       page,
       viewWidth,
@@ -135,7 +137,7 @@ export function ScriptPageView({
                 key={edge}
                 edge={edge}
                 selection={selection}
-                words={words ?? []}
+                path={path}
                 frame={frame}
                 onSelect={onSelect}
               />

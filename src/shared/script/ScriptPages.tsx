@@ -1,8 +1,9 @@
 import { memo, useImperativeHandle, useMemo, useRef, type ReactElement, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { getPageFrame, getTypicalPage } from '../../domain/anchors/pageCrop';
 import type { PageSelection } from '../../domain/anchors/wordSelection';
-import { getPageAnnotations, type PageAnnotations } from '../../domain/cues/scriptAnnotations';
+import { getPageAnnotations, type AnnotationsByPage } from '../../domain/cues/scriptAnnotations';
 import type { Standby } from '../../domain/cues/standbys';
 import type { Point, Size } from '../../domain/stage/geometry';
 import { useIsTablet } from '../hooks/useIsTablet';
@@ -12,12 +13,19 @@ import { MeasuredArea } from '../stage/MeasuredArea';
 import type { MarginItem, OpenScript } from './openScript';
 import { buildPageRows, toScriptOffset } from './pageRows';
 import { PinchPreview } from './PinchPreview';
-import { getLargestChartStyle, getRowWidth, getScriptColumns, type ScriptColumns } from './scriptColumns';
+import {
+  getLargestChartStyle,
+  getRowWidth,
+  getScriptColumns,
+  MAX_ZOOM,
+  type TextZoom,
+} from './scriptColumns';
 import { ScriptPageRow } from './ScriptPageRow';
 import { getPageWidthPixels } from './ScriptPageView';
 import type { SelectionListener } from './selectionGestures';
-import { useScriptScroll, type ScrollPosition } from './useScriptScroll';
-import { MAX_ZOOM, useScriptZoom } from './useScriptZoom';
+import { READING_VIEW_FRACTION, useScriptScroll, type ScrollPosition } from './useScriptScroll';
+import { useScriptZoom } from './useScriptZoom';
+import { ZoomControls } from './ZoomControls';
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
 
@@ -30,7 +38,7 @@ export interface ScriptPagesHandle {
 interface ScriptPagesProps {
   ref: Ref<ScriptPagesHandle>;
   script: OpenScript;
-  pages: Record<number, PageAnnotations>;
+  pages: AnnotationsByPage;
   initialPosition: ScrollPosition;
   onPositionChange: (position: ScrollPosition) => void;
   /** A dark page, with charts by number only. */
@@ -71,20 +79,18 @@ function MeasuredScriptPages({
   onDropStandby,
 }: ScriptPagesProps & { size: Size }): ReactElement {
   const verticalRef = useRef<ScrollView>(null);
-  const horizontalRef = useRef<ScrollView>(null);
+  const horizontalRef = useRef<Animated.ScrollView>(null);
   const typicalPageSize = script.pageSizes[getTypicalPage(script.pageSizes.length) - 1]!;
   const textWidth = typicalPageSize.width * script.crop.width;
-  const { typeSize } = script;
-  const hasCharts = useMemo(() => Object.values(pages).some((page) => page.chartLinks.length > 0), [pages]);
+  const { productionId, typeSize, hasCharts, storedZooms } = script;
   const largestChartStyle = getLargestChartStyle({ isShowMode, isTablet: useIsTablet(), hasCharts });
 
-  const getColumns = (zoom: number): ScriptColumns =>
-    getScriptColumns({ viewWidth: size.width, textWidth, typeSize, largestChartStyle }, zoom);
-  const { zoom, ...horizontal } = useScriptZoom(horizontalRef, size.width, getColumns);
-  const columns = useMemo(
-    () => getScriptColumns({ viewWidth: size.width, textWidth, typeSize, largestChartStyle }, zoom),
-    [size.width, textWidth, typeSize, largestChartStyle, zoom],
+  const constraints = useMemo(
+    () => ({ viewWidth: size.width, textWidth, typeSize, largestChartStyle, hasTouchTargets: !isShowMode }),
+    [size.width, textWidth, typeSize, largestChartStyle, isShowMode],
   );
+  const { zoom, ...horizontal } = useScriptZoom(horizontalRef, { productionId, constraints, storedZooms });
+  const columns = useMemo(() => getScriptColumns(constraints, zoom), [constraints, zoom]);
   const rows = useMemo(() => buildPageRows(script, pages, columns), [script, pages, columns]);
   const vertical = useScriptScroll(verticalRef, {
     rows,
@@ -108,6 +114,10 @@ function MeasuredScriptPages({
     horizontal.zoomBy(factor, focus.x);
   }
 
+  const zoomAtReadingLine = useStableCallback((factor: number) => {
+    vertical.pinViewY(size.height * READING_VIEW_FRACTION);
+    horizontal.zoomBy(factor);
+  });
   const toggleTextFit = useStableCallback((scriptOffset: number) => {
     vertical.pinViewY(vertical.toViewY(scriptOffset));
     horizontal.toggleTextFit();
@@ -118,61 +128,70 @@ function MeasuredScriptPages({
 
   useImperativeHandle(ref, () => ({
     scrollToPosition: vertical.scrollToPosition,
-    zoomBy: (factor) => zoomAround(factor, { x: size.width / 2, y: size.height / 2 }),
+    zoomBy: zoomAtReadingLine,
   }));
 
+  const getScale = (other: TextZoom): number =>
+    getScriptColumns(constraints, other).paperWidth / columns.paperWidth;
   const rowWidth = getRowWidth(columns);
   const isScrollingSideways = rowWidth > size.width + 1;
   return (
-    <PinchPreview size={size} minScale={1 / zoom} maxScale={MAX_ZOOM / zoom} onPinchEnd={zoomAround}>
-      <ScrollView
-        ref={horizontalRef}
-        horizontal
-        bounces={false}
-        scrollEnabled={isScrollingSideways}
-        scrollsToTop={false}
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-        onScroll={horizontal.handleScroll}
-        onContentSizeChange={horizontal.handleContentSizeChange}
+    <>
+      <PinchPreview
+        size={size}
+        minScale={getScale('margins')}
+        maxScale={getScale(MAX_ZOOM)}
+        onPinchEnd={zoomAround}
       >
-        <ScrollView
-          ref={verticalRef}
-          testID="script-pages"
-          nestedScrollEnabled
+        <Animated.ScrollView
+          ref={horizontalRef}
+          horizontal
+          bounces={false}
+          scrollEnabled={isScrollingSideways}
           scrollsToTop={false}
-          showsVerticalScrollIndicator={false}
-          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-          onScroll={vertical.handleScroll}
-          onContentSizeChange={vertical.restorePosition}
-          style={{ width: rowWidth, height: size.height }}
+          onScroll={horizontal.handleScroll}
+          onContentSizeChange={horizontal.handleContentSizeChange}
         >
-          <View style={{ height: vertical.contentHeight }}>
-            {vertical.pages.map((page) => {
-              const annotations = getPageAnnotations({ pages }, page);
-              return (
-                <ScriptPageRow
-                  key={page}
-                  script={script}
-                  page={page}
-                  top={rows[page - 1]!.top}
-                  height={rows[page - 1]!.height}
-                  columns={columns}
-                  annotations={annotations}
-                  isDark={isShowMode}
-                  isScrollingSideways={isScrollingSideways}
-                  emphasizedCueId={annotations.cues.find((cue) => cue.id === emphasizedCueId)?.id}
-                  selection={selection?.page === page ? selection : null}
-                  onSelect={onSelect}
-                  onDoubleTap={isDoubleTapDisabled ? undefined : toggleTextFit}
-                  onPressItem={onPressItem}
-                  onLongPressItem={onLongPressItem}
-                  onDropStandby={onDropStandby && dropStandby}
-                />
-              );
-            })}
-          </View>
-        </ScrollView>
-      </ScrollView>
-    </PinchPreview>
+          <ScrollView
+            ref={verticalRef}
+            testID="script-pages"
+            nestedScrollEnabled
+            scrollsToTop={false}
+            showsVerticalScrollIndicator={false}
+            scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+            onScroll={vertical.handleScroll}
+            onContentSizeChange={vertical.restorePosition}
+            style={{ width: rowWidth, height: size.height }}
+          >
+            <View style={{ height: vertical.contentHeight }}>
+              {vertical.pages.map((page) => {
+                const annotations = getPageAnnotations({ pages }, page);
+                return (
+                  <ScriptPageRow
+                    key={page}
+                    script={script}
+                    page={page}
+                    top={rows[page - 1]!.top}
+                    height={rows[page - 1]!.height}
+                    columns={columns}
+                    annotations={annotations}
+                    isDark={isShowMode}
+                    scrollX={isScrollingSideways ? horizontal.scrollX : null}
+                    emphasizedCueId={annotations.cues.find((cue) => cue.id === emphasizedCueId)?.id}
+                    selection={selection?.page === page ? selection : null}
+                    onSelect={onSelect}
+                    onDoubleTap={isDoubleTapDisabled ? undefined : toggleTextFit}
+                    onPressItem={onPressItem}
+                    onLongPressItem={onLongPressItem}
+                    onDropStandby={onDropStandby && dropStandby}
+                  />
+                );
+              })}
+            </View>
+          </ScrollView>
+        </Animated.ScrollView>
+      </PinchPreview>
+      <ZoomControls zoom={zoom} onZoomBy={zoomAtReadingLine} />
+    </>
   );
 }

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getPageLabel } from '../../domain/anchors/pageLabels';
 import type { PageSelection } from '../../domain/anchors/wordSelection';
-import type { ScriptAnnotations } from '../../domain/cues/scriptAnnotations';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { ListRow } from '../components/ListRow';
@@ -20,8 +19,7 @@ import type { ScriptNavigation } from './useScriptNavigation';
 import { MAX_PHRASE_MATCH_COUNT, useScriptSearch, type SearchResult } from './useScriptSearch';
 
 interface ScriptSearchSheetProps {
-  script: Pick<OpenScript, 'path' | 'scriptFile'>;
-  annotations: ScriptAnnotations;
+  script: Pick<OpenScript, 'productionId' | 'path' | 'scriptFile'>;
   navigation: Pick<ScriptNavigation, 'goToPage' | 'goToSelection'>;
   /** Called when the chosen result is words of the script, so that they can be marked. */
   onFindPhrase: (selection: PageSelection) => void;
@@ -30,7 +28,6 @@ interface ScriptSearchSheetProps {
 
 export function ScriptSearchSheet({
   script,
-  annotations,
   navigation,
   onFindPhrase,
   onClose,
@@ -38,7 +35,7 @@ export function ScriptSearchSheet({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [query, setQuery] = useState('');
-  const { results, textStatus } = useScriptSearch(script, annotations, query);
+  const { results, textStatus } = useScriptSearch(script, query);
   const getName = (page: number): string => getPageName(t, script.scriptFile, page);
 
   function openResult(result: SearchResult): void {

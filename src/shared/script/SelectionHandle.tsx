@@ -8,8 +8,8 @@ import {
   type PageSelection,
   type SelectionEdge,
 } from '../../domain/anchors/wordSelection';
-import type { PageWord } from '../../domain/pdfPages';
 import { colors } from '../constants/theme';
+import { usePageWords } from '../pdf/usePdfQueries';
 import type { SelectionListener } from './selectionGestures';
 
 const KNOB_SIZE = 12;
@@ -20,7 +20,7 @@ const HOLD_MS = 250;
 interface SelectionHandleProps {
   edge: SelectionEdge;
   selection: PageSelection;
-  words: PageWord[];
+  path: string;
   frame: PageFrame;
   onSelect: SelectionListener;
 }
@@ -29,10 +29,11 @@ interface SelectionHandleProps {
 export function SelectionHandle({
   edge,
   selection,
-  words,
+  path,
   frame,
   onSelect,
 }: SelectionHandleProps): ReactElement {
+  const words = usePageWords(path, selection.page).data ?? [];
   const [dragStart, setDragStart] = useState<{ selection: PageSelection; x: number; y: number } | null>(null);
 
   // Window coordinates, because the handle itself moves under the finger.

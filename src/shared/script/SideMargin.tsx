@@ -1,21 +1,16 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { PlacedChartLink } from '../../domain/cues/scriptAnnotations';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import type { PlacedNote } from '../../domain/cues/scriptAnnotations';
 import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
-import { colors, fonts, radii, spacing } from '../constants/theme';
-import { ChartThumbnail } from '../stage/ChartThumbnail';
-import { StaticChart } from '../stage/StaticChart';
+import { colors, fonts, radii, spacing, TOUCH_TARGET } from '../constants/theme';
+import { LinkedChart } from './LinkedChart';
 import { MarginButton } from './MarginButton';
 import type { MarginItem } from './openScript';
 import type { RowMargins } from './pageRows';
-import { CHART_CAPTION_HEIGHT, SIDE_PADDING, type ScriptColumns } from './scriptColumns';
-import { getLinkCaption } from './scriptText';
+import { SIDE_PADDING, type ScriptColumns } from './scriptColumns';
 
 const NOTE_BADGE_SIZE = 20;
-/** A narrower thumbnail is captioned by its number alone. */
-const MIN_TITLED_WIDTH = 100;
 
 interface SideMarginProps {
   productionId: string;
@@ -25,67 +20,56 @@ interface SideMarginProps {
   onLongPressItem?: (item: MarginItem) => void;
 }
 
-function LinkedChart({
-  productionId,
-  link,
-  columns,
-}: {
-  productionId: string;
-  link: PlacedChartLink;
-  columns: ScriptColumns;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { chartStyle, sideWidth, chartHeight } = columns;
-  const width = sideWidth - 2 * SIDE_PADDING;
-  const caption = width < MIN_TITLED_WIDTH ? link.chartNumber : getLinkCaption(t, link);
-  if (chartStyle === 'tab') {
-    return (
-      <View style={styles.tab}>
-        <Icon name="apps" size={10} color={colors.accentText} />
-        <AppText
-          variant="caption"
-          color={colors.text}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1}
-          style={styles.tabNumber}
-        >
-          {link.chartNumber}
-        </AppText>
-      </View>
-    );
-  }
-  if (chartStyle === 'thumbnail') {
-    return (
-      <>
-        <ChartThumbnail productionId={productionId} chartId={link.chartId} width={width} />
-        <AppText variant="caption" isCentered numberOfLines={1} maxFontSizeMultiplier={1}>
-          {caption}
-        </AppText>
-      </>
-    );
-  }
-  return (
-    <>
+/** A note's number, with its text where the margin has room. */
+function NoteMark({ note, columns }: { note: PlacedNote; columns: ScriptColumns }): ReactElement {
+  const badge = (
+    <View style={styles.noteBadge}>
       <AppText
-        variant="secondaryStrong"
-        numberOfLines={1}
+        variant="caption"
+        color={colors.textOnAccent}
         maxFontSizeMultiplier={1}
-        style={styles.chartTitle}
+        style={styles.noteNumber}
       >
-        {caption}
+        {note.number}
       </AppText>
-      <StaticChart
-        productionId={productionId}
-        chartId={link.chartId}
-        width={width}
-        height={chartHeight - CHART_CAPTION_HEIGHT}
-      />
-    </>
+    </View>
+  );
+  if (columns.chartStyle !== 'full') return badge;
+  return (
+    <View
+      style={[styles.noteCard, { width: columns.sideWidth - 2 * spacing.md, height: columns.noteHeight }]}
+    >
+      {badge}
+      <AppText
+        variant="secondary"
+        color={colors.text}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.2}
+        style={styles.noteText}
+      >
+        {note.text}
+      </AppText>
+    </View>
   );
 }
 
-/** The right margin of one page: numbered notes and linked charts. */
-export function SideMargin({
+/** Places a button in the left margin if it is the only one, and otherwise at the right edge of the row. */
+function getButtonStyle(columns: ScriptColumns, padding: number): ViewStyle {
+  const { hasSingleMargin, flagWidth, gutterWidth, paperWidth, sideWidth } = columns;
+  if (hasSingleMargin) return { left: 0, right: 0, paddingRight: gutterWidth, alignItems: 'flex-end' };
+  // The button of a narrow margin reaches over the edge of the paper.
+  const overlap = Math.max(0, TOUCH_TARGET - sideWidth);
+  return {
+    left: flagWidth + gutterWidth + paperWidth - overlap,
+    width: sideWidth + overlap,
+    paddingLeft: overlap + padding,
+    paddingRight: padding,
+    alignItems: 'flex-start',
+  };
+}
+
+/** The numbered notes and linked charts of one page. */
+export const SideMargin = memo(function SideMargin({
   productionId,
   margins,
   columns,
@@ -93,9 +77,10 @@ export function SideMargin({
   onLongPressItem,
 }: SideMarginProps): ReactElement {
   const { t } = useTranslation();
-  const hasNoteText = columns.chartStyle === 'full';
+  const noteStyle = getButtonStyle(columns, columns.chartStyle === 'full' ? spacing.md : SIDE_PADDING);
+  const chartStyle = getButtonStyle(columns, columns.chartStyle === 'tab' ? 0 : SIDE_PADDING);
   return (
-    <View style={{ width: columns.sideWidth }}>
+    <>
       {margins.notes.map(({ item: note, top, height }) => (
         <MarginButton
           key={note.id}
@@ -103,29 +88,9 @@ export function SideMargin({
           label={t('script.margin.noteLabel', { number: note.number, text: note.text })}
           hasWarning={note.location.needsReview}
           onPressItem={onPressItem}
-          style={[styles.item, styles.note, hasNoteText && styles.noteCard, { top, height }]}
+          style={[styles.button, noteStyle, { top, height }]}
         >
-          <View style={styles.noteBadge}>
-            <AppText
-              variant="caption"
-              color={colors.textOnAccent}
-              maxFontSizeMultiplier={1}
-              style={styles.noteNumber}
-            >
-              {note.number}
-            </AppText>
-          </View>
-          {hasNoteText && (
-            <AppText
-              variant="secondary"
-              color={colors.text}
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.2}
-              style={styles.noteText}
-            >
-              {note.text}
-            </AppText>
-          )}
+          <NoteMark note={note} columns={columns} />
         </MarginButton>
       ))}
       {margins.chartLinks.map(({ item: link, top, height }) => (
@@ -136,21 +101,21 @@ export function SideMargin({
           hasWarning={link.location.needsReview}
           onPressItem={onPressItem}
           onLongPressItem={onLongPressItem}
-          style={[styles.item, columns.chartStyle === 'tab' && styles.tabItem, { top, height }]}
+          style={[styles.button, chartStyle, { top, height }]}
         >
           <LinkedChart productionId={productionId} link={link} columns={columns} />
         </MarginButton>
       ))}
-    </View>
+    </>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  item: { position: 'absolute', left: SIDE_PADDING, right: SIDE_PADDING },
-  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: { position: 'absolute', justifyContent: 'center' },
   noteCard: {
-    left: spacing.md,
-    right: spacing.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
     backgroundColor: colors.surface,
@@ -165,19 +130,4 @@ const styles = StyleSheet.create({
   },
   noteNumber: { fontFamily: fonts.bold },
   noteText: { flex: 1 },
-  tabItem: { left: 0, right: 2 },
-  tab: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderTopRightRadius: 6,
-    borderBottomRightRadius: 6,
-    backgroundColor: colors.raised,
-  },
-  tabNumber: { fontFamily: fonts.bold, fontSize: 10, lineHeight: 12 },
-  chartTitle: {
-    height: CHART_CAPTION_HEIGHT,
-    lineHeight: CHART_CAPTION_HEIGHT,
-    paddingHorizontal: spacing.md,
-  },
 });

@@ -73,29 +73,33 @@ export function StandbyFlags({
 }: StandbyFlagsProps): ReactElement {
   const { t } = useTranslation();
   const { item: standby, top, height } = box;
-  const { flagSize, flagWidth, flagHeight } = columns;
+  const { flagSize, flagWidth, flagHeight, gutterWidth } = columns;
   const flags = (
     <MarginButton
       item={{ kind: 'standby', standby }}
       label={describeStandby(t, standby)}
       hasWarning={standby.location?.needsReview}
       onPressItem={onPressItem}
-      style={styles.flags}
+      style={[styles.button, { height, paddingRight: gutterWidth }]}
     >
-      <AppText variant="caption" maxFontSizeMultiplier={1} style={styles.caption}>
-        {t(flagSize === 'small' ? 'script.margin.standbyShort' : 'script.margin.standby')}
-      </AppText>
-      {isCollapsed && standby.cues.length > 1 ? (
-        <View style={[styles.summary, { height: flagHeight }]}>
-          <AppText variant="caption" color={colors.text} maxFontSizeMultiplier={1}>
-            {t('script.margin.cueCount', { count: standby.cues.length })}
-          </AppText>
-        </View>
-      ) : (
-        standby.cues.map((cue) => (
-          <CueFlag key={cue.id} cue={cue} isStandby size={flagSize} maxWidth={flagWidth - 1} />
-        ))
-      )}
+      <View style={styles.flags}>
+        <AppText variant="caption" maxFontSizeMultiplier={1} style={styles.caption}>
+          {t(flagSize === 'medium' ? 'script.margin.standby' : 'script.margin.standbyShort')}
+        </AppText>
+        {isCollapsed && standby.cues.length > 1 ? (
+          <View style={[styles.summary, { height: flagHeight }]}>
+            <AppText variant="caption" color={colors.text} maxFontSizeMultiplier={1}>
+              {t(flagSize === 'stacked' ? 'script.margin.cueCountShort' : 'script.margin.cueCount', {
+                count: standby.cues.length,
+              })}
+            </AppText>
+          </View>
+        ) : (
+          standby.cues.map((cue) => (
+            <CueFlag key={cue.id} cue={cue} isStandby size={flagSize} maxWidth={flagWidth - 1} />
+          ))
+        )}
+      </View>{' '}
     </MarginButton>
   );
   return (
@@ -114,6 +118,7 @@ export function StandbyFlags({
 const styles = StyleSheet.create({
   standby: { position: 'absolute', left: 0, right: 0 },
   dragged: { borderRadius: 6 },
+  button: { alignItems: 'flex-end', justifyContent: 'center' },
   flags: { alignItems: 'flex-end', gap: FLAG_GAP },
   caption: { height: STANDBY_CAPTION_HEIGHT, fontFamily: fonts.bold, textTransform: 'uppercase' },
   summary: {

@@ -4,6 +4,13 @@ import type { PlacedChartLink, PlacedNote } from '../../domain/cues/scriptAnnota
 import type { Standby } from '../../domain/cues/standbys';
 import type { ScriptFile } from '../../domain/entities';
 import type { PageSize } from '../../domain/pdfPages';
+import type { TextZoom } from './scriptColumns';
+
+/** The device setting that holds the `StoredZooms` of the script, the calling script and show mode. */
+export const ZOOM_KEY = 'scriptZoom';
+
+/** A phone keeps one zoom upright and another in landscape. */
+export type StoredZooms = Partial<Record<'narrow' | 'wide', TextZoom>>;
 
 /** A draft whose PDF is on this device and has been measured. */
 export interface OpenScript {
@@ -14,6 +21,9 @@ export interface OpenScript {
   crop: PageCrop;
   /** In PDF points. */
   typeSize: number;
+  /** Whether any chart is linked to the script. */
+  hasCharts: boolean;
+  storedZooms: StoredZooms | null;
   /** The current draft has not reached this device yet. */
   isPreviousDraft: boolean;
 }

@@ -1,7 +1,9 @@
-import { layOutMargins, type MarginLayout } from '../../domain/anchors/marginLayout';
+import { layOutMargins, type MarginLayout, type MarginMetrics } from '../../domain/anchors/marginLayout';
 import { getPageFrame } from '../../domain/anchors/pageCrop';
-import type { PageAnnotations } from '../../domain/cues/scriptAnnotations';
+import { layOutTouchTargets } from '../../domain/anchors/touchTargets';
+import type { AnnotationsByPage, PageAnnotations } from '../../domain/cues/scriptAnnotations';
 import { clamp } from '../../domain/numbers';
+import { TOUCH_TARGET } from '../constants/theme';
 import type { OpenScript } from './openScript';
 import type { ScriptColumns } from './scriptColumns';
 
@@ -22,37 +24,48 @@ export const STANDBY_CAPTION_HEIGHT = 14;
 const PAGE_GAP = 8;
 
 /** On a crowded page each standby collapses to one flag, so that the cues stay beside their words. */
-export function layOutRowMargins(
+function getMarginMetrics(
   annotations: PageAnnotations,
-  columns: ScriptColumns,
+  { flagHeight, noteHeight, chartHeight, hasSingleMargin }: ScriptColumns,
   pageHeight: number,
-  rowHeight: number,
-): RowMargins {
-  const { flagHeight, noteHeight, chartHeight } = columns;
+): MarginMetrics & { areStandbysCollapsed: boolean } {
   const flagCount = annotations.standbys.reduce(
     (sum, standby) => sum + standby.cues.length + 1,
     annotations.cues.length,
   );
-  const areStandbysCollapsed = flagCount * (flagHeight + FLAG_GAP) > pageHeight;
-  const layout = layOutMargins(annotations, {
+  return {
     pageTop: 0,
     pageHeight,
     top: 0,
-    bottom: rowHeight,
+    bottom: pageHeight,
     gap: FLAG_GAP,
     flagHeight,
     standbyCaptionHeight: STANDBY_CAPTION_HEIGHT,
     noteHeight,
     chartHeight,
     hasOneRightColumn: true,
-    areStandbysCollapsed,
-  });
-  return { ...layout, areStandbysCollapsed };
+    hasSingleMargin,
+    areStandbysCollapsed: flagCount * (flagHeight + FLAG_GAP) > pageHeight,
+  };
 }
 
+export function layOutRowMargins(
+  annotations: PageAnnotations,
+  columns: ScriptColumns,
+  pageHeight: number,
+  rowHeight: number,
+): RowMargins {
+  const metrics = { ...getMarginMetrics(annotations, columns, pageHeight), bottom: rowHeight };
+  const layout = columns.hasTouchTargets
+    ? layOutTouchTargets(annotations, metrics, TOUCH_TARGET)
+    : layOutMargins(annotations, metrics);
+  return { ...layout, areStandbysCollapsed: metrics.areStandbysCollapsed };
+}
+
+/** A page that `pages` lacks has the height of its paper. */
 export function buildPageRows(
   { pageSizes, crop }: OpenScript,
-  pages: Record<number, PageAnnotations>,
+  pages: AnnotationsByPage,
   columns: ScriptColumns,
 ): PageRow[] {
   let top = 0;
@@ -60,7 +73,9 @@ export function buildPageRows(
     const { pageHeight } = getPageFrame(columns.paperWidth, pageSize, crop);
     const annotations = pages[index + 1];
     const height = Math.ceil(
-      annotations ? layOutRowMargins(annotations, columns, pageHeight, pageHeight).bottom : pageHeight,
+      annotations
+        ? layOutMargins(annotations, getMarginMetrics(annotations, columns, pageHeight)).bottom
+        : pageHeight,
     );
     const row = { top, pageHeight, height };
     top += height + PAGE_GAP;
@@ -68,10 +83,15 @@ export function buildPageRows(
   });
 }
 
-/** Returns the page at `y`, or the nearest one. */
+/** Returns the page at `y`, or the nearest one, by binary search. */
 export function findPageAtY(rows: PageRow[], y: number): number {
-  const nextIndex = rows.findIndex((row) => row.top > y);
-  return nextIndex === -1 ? rows.length : Math.max(1, nextIndex);
+  let [first, last] = [1, rows.length];
+  while (first < last) {
+    const middle = Math.ceil((first + last) / 2);
+    if (rows[middle - 1]!.top <= y) first = middle;
+    else last = middle - 1;
+  }
+  return first;
 }
 
 /** A script offset of 12.5 is halfway down page 12. */

@@ -24,6 +24,11 @@ export function describeSelection(t: TFunction, { quoteText }: ScriptSelection):
   return quoteText ? t('script.quoted', { quote: quoteText }) : t('script.markedArea');
 }
 
+/** "Light cue LQ 24". */
+export function getCueName(t: TFunction, { type, number }: ScriptCue): string {
+  return t('script.margin.cueLabel', { type: t(`common.cueTypes.${type}`), number });
+}
+
 /** When a cue goes: "on “rises”", "on the marked spot" or "Auto-follow". */
 export function describeCueTiming(t: TFunction, { isAutoFollow, location }: ScriptCue): string {
   if (isAutoFollow) return t('script.autoFollow');

@@ -1,9 +1,14 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { CueDetails } from '../../database/repositories/cues';
 import type { ScriptSelection } from '../../domain/anchors/anchorLocations';
 import type { ScriptCue } from '../../domain/cues/callingOrder';
 import { getCueKey } from '../../domain/cues/cueNumbers';
-import { suggestCueNumber, suggestPointCue, type PointCueSuggestion } from '../../domain/cues/cueSuggestions';
+import {
+  suggestCueNumber,
+  suggestPointCue,
+  type ExistingCue,
+  type PointCueSuggestion,
+} from '../../domain/cues/cueSuggestions';
 import type { CueType } from '../../domain/entities';
 import { pickChangedFields } from '../../domain/fields';
 
@@ -17,12 +22,12 @@ export interface CueForm {
   details: CueDetails;
   changedDetails: Partial<CueDetails>;
   hasUnsavedChanges: boolean;
-  duplicate: ScriptCue | null;
+  duplicate: ExistingCue | null;
   suggestion: PointCueSuggestion | null;
   isValid: boolean;
 }
 
-export function useCueForm(subject: CueFormSubject, allCues: ScriptCue[], isSaving: boolean): CueForm {
+export function useCueForm(subject: CueFormSubject, allCues: ExistingCue[], isSaving: boolean): CueForm {
   const existingCue = 'cue' in subject ? subject.cue : null;
   const selection = 'cue' in subject ? subject.cue.location : subject.selection;
 
@@ -37,7 +42,11 @@ export function useCueForm(subject: CueFormSubject, allCues: ScriptCue[], isSavi
 
   const [initialValues, setInitialValues] = useState(getInitialValues);
   const [values, setValues] = useState(initialValues);
-  const otherCues = allCues.filter((cue) => cue.id !== existingCue?.id);
+  const existingCueId = existingCue?.id;
+  const otherCues = useMemo(
+    () => allCues.filter((cue) => cue.id !== existingCueId),
+    [allCues, existingCueId],
+  );
 
   function setType(type: CueType): void {
     if (existingCue || !selection || values.number !== initialValues.number)
@@ -55,8 +64,12 @@ export function useCueForm(subject: CueFormSubject, allCues: ScriptCue[], isSavi
   };
   const changedDetails = pickChangedFields(initialValues, details);
   const key = getCueKey(details);
-  // The list gains a new cue just before its sheet closes, and the cue must not be its own duplicate.
-  const duplicate = isSaving ? null : (otherCues.find((cue) => getCueKey(cue) === key) ?? null);
+  const matchingCue = useMemo(
+    () => otherCues.find((cue) => getCueKey(cue) === key) ?? null,
+    [otherCues, key],
+  );
+  // The list can gain a new cue just before its sheet closes, and the cue must not be its own duplicate.
+  const duplicate = isSaving ? null : matchingCue;
   // A duplicate that came from another device does not block edits to the cue's other fields.
   const isNumberAccepted = duplicate === null || (existingCue !== null && getCueKey(existingCue) === key);
   return {

@@ -1,7 +1,6 @@
 import { useDeferredValue, useState } from 'react';
+import { isPageInRange, type PageRange } from '../../domain/pdfPages';
 import { findPageAtY, type PageRow } from './pageRows';
-
-type PageRange = [first: number, last: number];
 
 /** In view heights, above and below the view. */
 const OVERSCAN = 1;
@@ -19,6 +18,11 @@ function listPages([first, last]: PageRange): number[] {
   return Array.from({ length: last - first + 1 }, (_, index) => first + index);
 }
 
+/** A state update that keeps an equal range, so that nothing renders. */
+function updateRange(next: PageRange): (current: PageRange) => PageRange {
+  return (current) => (current[0] === next[0] && current[1] === next[1] ? current : next);
+}
+
 export function useMountedPages(rows: PageRow[], viewHeight: number, initialScrollY: number): MountedPages {
   const getRange = (scrollY: number, overscan: number): PageRange => [
     findPageAtY(rows, scrollY - viewHeight * overscan),
@@ -29,16 +33,15 @@ export function useMountedPages(rows: PageRow[], viewHeight: number, initialScro
   const deferredRange = useDeferredValue(range, jumpRange);
 
   function mountPagesAround(scrollY: number): void {
-    const [first, last] = getRange(scrollY, OVERSCAN);
-    setRange((current) => (current[0] === first && current[1] === last ? current : [first, last]));
+    setRange(updateRange(getRange(scrollY, OVERSCAN)));
   }
 
-  const jumpPages = listPages(jumpRange).filter((page) => page >= range[0] && page <= range[1]);
+  const jumpPages = listPages(jumpRange).filter((page) => isPageInRange(page, range));
   return {
     pages: [...new Set([...listPages(deferredRange), ...jumpPages])].sort((first, second) => first - second),
     mountPagesAround,
     mountPagesNow: (scrollY) => {
-      setJumpRange(getRange(scrollY, 0));
+      setJumpRange(updateRange(getRange(scrollY, 0)));
       mountPagesAround(scrollY);
     },
   };

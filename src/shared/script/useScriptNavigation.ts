@@ -47,7 +47,8 @@ export function useScriptNavigation(
     if (!pendingSaveRef.current) return;
     clearTimeout(pendingSaveRef.current.timer);
     writePosition(pendingSaveRef.current.position);
-    setSettledPage(getPage(pendingSaveRef.current.position));
+    const page = getPage(pendingSaveRef.current.position);
+    startTransition(() => setSettledPage(page));
     pendingSaveRef.current = null;
   });
   const isFocused = useIsFocused();

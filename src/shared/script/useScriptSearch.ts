@@ -8,9 +8,10 @@ import {
 } from '../../domain/anchors/wordSelection';
 import type { PlacedCue } from '../../domain/cues/callingOrder';
 import { findCuesByNumber } from '../../domain/cues/cueSearch';
-import type { PlacedNote, ScriptAnnotations } from '../../domain/cues/scriptAnnotations';
+import type { PlacedNote } from '../../domain/cues/scriptAnnotations';
 import { useAllWords } from '../pdf/usePdfQueries';
 import type { OpenScript } from './openScript';
+import { useScriptAnnotations } from './useScriptAnnotations';
 
 export const MAX_PHRASE_MATCH_COUNT = 100;
 /** Shorter text would match nearly every line. */
@@ -25,13 +26,13 @@ export type SearchResult =
 
 type TextStatus = 'loading' | 'failed' | 'empty' | 'ready';
 
-/** Pages and cues are found at once. Words follow when the script's text has been read. */
+/** Pages are found at once. Cues, notes and words follow as they are read. */
 export function useScriptSearch(
-  { path, scriptFile }: Pick<OpenScript, 'path' | 'scriptFile'>,
-  annotations: ScriptAnnotations,
+  { productionId, path, scriptFile }: Pick<OpenScript, 'productionId' | 'path' | 'scriptFile'>,
   typedQuery: string,
 ): { results: SearchResult[]; textStatus: TextStatus } {
   const query = useDeferredValue(typedQuery);
+  const annotations = useScriptAnnotations(productionId, scriptFile.id);
   const { data: pageWords, isError } = useAllWords(path, scriptFile.pageCount);
   const index = useMemo(() => buildSearchIndex(pageWords ?? []), [pageWords]);
 
@@ -41,13 +42,9 @@ export function useScriptSearch(
     const hasPhrase = ({ text }: { text: string }): boolean =>
       isPhrase && normalizeSearchText(text).includes(phrase);
     const page = findPageByLabel(scriptFile, query.replace(/^\s*(?:page|p\.?)\s*(?=\d)|^\s*page\s+/i, ''));
-    const cues = new Set([
-      ...findCuesByNumber(annotations.cues, query),
-      ...annotations.cues.filter(hasPhrase),
-    ]);
-    const notes = Object.values(annotations.pages).flatMap((pageAnnotations) =>
-      pageAnnotations.notes.filter(hasPhrase),
-    );
+    const { cues: placedCues = [], pages = {} } = annotations ?? {};
+    const cues = new Set([...findCuesByNumber(placedCues, query), ...placedCues.filter(hasPhrase)]);
+    const notes = Object.values(pages).flatMap((pageAnnotations) => pageAnnotations.notes.filter(hasPhrase));
     const selections = isPhrase ? findPhrase(index, query, MAX_PHRASE_MATCH_COUNT) : [];
     return [
       ...(page === null ? [] : [{ kind: 'page' as const, page }]),
@@ -65,6 +62,6 @@ export function useScriptSearch(
     ];
   }, [query, scriptFile, annotations, index]);
 
-  if (!pageWords) return { results, textStatus: isError ? 'failed' : 'loading' };
+  if (!pageWords || !annotations) return { results, textStatus: isError ? 'failed' : 'loading' };
   return { results, textStatus: pageWords.some((words) => words.length > 0) ? 'ready' : 'empty' };
 }

@@ -1,17 +1,38 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
-import { clamp } from '../../domain/numbers';
-import { getPaperLeft, type ScriptColumns } from './scriptColumns';
+import type { ScrollView } from 'react-native';
+import {
+  useAnimatedScrollHandler,
+  useSharedValue,
+  type ScrollHandlerProcessed,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useSettingWriter } from '../hooks/useSetting';
+import { ZOOM_KEY, type StoredZooms } from './openScript';
+import {
+  FITTED_ZOOM,
+  getDefaultZoom,
+  getPaperLeft,
+  getScriptColumns,
+  isWideView,
+  scaleZoom,
+  type ColumnConstraints,
+  type TextZoom,
+} from './scriptColumns';
 
-export const MAX_ZOOM = 5;
+interface ScriptZoomOptions {
+  productionId: string;
+  constraints: ColumnConstraints;
+  storedZooms: StoredZooms | null;
+}
 
 interface ScriptZoom {
-  zoom: number;
-  /** Keeps the point of the paper at `viewX` there. */
-  zoomBy: (factor: number, viewX: number) => void;
-  /** Switches between the whole row and the text alone filling the view. */
+  zoom: TextZoom;
+  scrollX: SharedValue<number>;
+  /** Keeps the point of the paper at `viewX` there. Without one, the lines start in view. */
+  zoomBy: (factor: number, viewX?: number) => void;
+  /** Switches between both margins and the text fitted to the width. */
   toggleTextFit: () => void;
-  handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+  handleScroll: ScrollHandlerProcessed;
   /** A native scroll view clamps to the size that it knows, so the scroll is repeated once the width changes. */
   handleContentSizeChange: (width: number) => void;
 }
@@ -19,31 +40,31 @@ interface ScriptZoom {
 /** The zoom of the paper, and the sideways scroll that goes with it. */
 export function useScriptZoom(
   scrollRef: RefObject<ScrollView | null>,
-  viewWidth: number,
-  getColumns: (zoom: number) => ScriptColumns,
+  { productionId, constraints, storedZooms }: ScriptZoomOptions,
 ): ScriptZoom {
-  const [zoom, setZoom] = useState(1);
-  const scrollXRef = useRef(0);
+  const [chosenZooms, setChosenZooms] = useState<StoredZooms | null>(null);
+  const writeZooms = useSettingWriter<StoredZooms>(productionId, ZOOM_KEY);
+  const zooms = chosenZooms ?? storedZooms;
+  const viewKind = isWideView(constraints.viewWidth) ? 'wide' : 'narrow';
+  const zoom = zooms?.[viewKind] ?? getDefaultZoom(constraints);
+  const scrollX = useSharedValue(0);
   const targetXRef = useRef(0);
   const contentWidthRef = useRef(0);
 
-  function applyZoom(nextZoom: number, paperFraction: number, viewX: number): void {
-    const nextColumns = getColumns(nextZoom);
-    targetXRef.current =
-      nextZoom === 1
-        ? 0
-        : Math.max(0, getPaperLeft(nextColumns) + paperFraction * nextColumns.paperWidth - viewX);
-    setZoom(nextZoom);
+  function applyZoom(nextZoom: TextZoom, targetX: number): void {
+    targetXRef.current = Math.max(0, targetX);
+    const nextZooms = { ...zooms, [viewKind]: nextZoom };
+    setChosenZooms(nextZooms);
+    writeZooms(nextZooms);
   }
 
-  function zoomBy(factor: number, viewX: number): void {
-    const columns = getColumns(zoom);
-    const paperFraction = (scrollXRef.current + viewX - getPaperLeft(columns)) / columns.paperWidth;
-    applyZoom(clamp(zoom * factor, 1, MAX_ZOOM), paperFraction, viewX);
-  }
-
-  function toggleTextFit(): void {
-    applyZoom(zoom === 1 ? Math.min(MAX_ZOOM, viewWidth / getColumns(1).paperWidth) : 1, 0, 0);
+  function zoomBy(factor: number, viewX?: number): void {
+    const nextZoom = scaleZoom(constraints, zoom, factor);
+    if (viewX === undefined) return applyZoom(nextZoom, 0);
+    const columns = getScriptColumns(constraints, zoom);
+    const nextColumns = getScriptColumns(constraints, nextZoom);
+    const paperFraction = (scrollX.get() + viewX - getPaperLeft(columns)) / columns.paperWidth;
+    applyZoom(nextZoom, getPaperLeft(nextColumns) + paperFraction * nextColumns.paperWidth - viewX);
   }
 
   function restorePosition(): void {
@@ -55,14 +76,13 @@ export function useScriptZoom(
 
   return {
     zoom,
+    scrollX,
     zoomBy,
-    toggleTextFit,
+    toggleTextFit: () => applyZoom(zoom === 'margins' ? FITTED_ZOOM : 'margins', 0),
     handleContentSizeChange: (width) => {
       if (width !== contentWidthRef.current) restorePosition();
       contentWidthRef.current = width;
     },
-    handleScroll: (event) => {
-      scrollXRef.current = event.nativeEvent.contentOffset.x;
-    },
+    handleScroll: useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x)),
   };
 }

@@ -3,7 +3,7 @@ import { buildScriptAnnotations, type ScriptRows } from '../scriptAnnotations';
 import { buildCue, buildPosition, buildRows } from './cueFixtures';
 
 const CHART_ROWS = {
-  charts: [{ id: 'chart', title: '' }],
+  charts: [{ id: 'chart', title: '', number: 1 }],
   chartLinks: [{ id: 'link', chartId: 'chart', anchorId: 'link', scoreCellRange: null }],
 };
 

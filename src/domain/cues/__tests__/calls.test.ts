@@ -1,4 +1,4 @@
-import { buildCalls, findCallIndex, getShowPosition } from '../calls';
+import { buildCalls, findCallIndex, getShowPosition, listOpeningAutoFollows } from '../calls';
 import { buildPlacedCue } from './cueFixtures';
 
 const CUES = [buildPlacedCue('1', 1, 0.5), buildPlacedCue('2', 2, 0.5), buildPlacedCue('3', 3, 0.5)];
@@ -13,6 +13,11 @@ test('calls the cues on one word together', () => {
 test('lists an auto-follow under the call before it', () => {
   const calls = buildCalls([CUES[0]!, buildPlacedCue('1.5', 2, 0.5, { isAutoFollow: true })]);
   expect(calls).toMatchObject([{ cues: [{ number: '1' }], autoFollows: [{ number: '1.5' }] }]);
+});
+
+test('lists an auto-follow that no call precedes as an opening one', () => {
+  const cues = [buildPlacedCue('0', 1, 0.1, { isAutoFollow: true }), ...CUES];
+  expect(listOpeningAutoFollows(cues)).toMatchObject([{ number: '0' }]);
 });
 
 test('stays on its cue when another is added before it', () => {

@@ -38,8 +38,8 @@ test('numbers a linked chart by its position in the production', () => {
     buildRows({
       positions: [buildPosition('anchor', 1, 0.5)],
       charts: [
-        { id: 'first', title: 'Opening' },
-        { id: 'second', title: 'Finale' },
+        { id: 'first', title: 'Opening', number: 1 },
+        { id: 'second', title: 'Finale', number: 2 },
       ],
       chartLinks: [{ id: 'link', chartId: 'second', anchorId: 'anchor', scoreCellRange: null }],
     }),

@@ -6,19 +6,25 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
 import { listCallingEntries, type CallingEntry } from '../../../domain/cues/callingEntries';
-import type { PageAnnotations } from '../../../domain/cues/scriptAnnotations';
+import { filterCueTypes } from '../../../domain/cues/scriptAnnotations';
+import type { CueType } from '../../../domain/entities';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { spacing } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import type { OpenScript } from '../../../shared/script/openScript';
+import { useListedPages, type ListedPages } from '../hooks/useListedPages';
 import { CallingEntryRow } from './CallingEntryRow';
+
+/** In points. The list is often three rows tall, and each row may draw a chart. */
+const DRAW_DISTANCE = 100;
 
 interface CallingListProps {
   script: OpenScript;
-  pages: Record<number, PageAnnotations>;
-  isFiltered: boolean;
+  /** Empty for all types. Give the list a new `key` when they change. */
+  cueTypes: CueType[];
+  duplicateKeys: string[];
   currentPage: number;
   onShowLocation: (location: ScriptSelection) => void;
   onOpenChart: (chartId: string) => void;
@@ -64,21 +70,26 @@ function EmptyList({
 }
 
 /** Cues, notes and charts in order. It follows the page that the script is on. */
-export const CallingList = memo(function CallingList({
+export const CallingList = memo(function CallingList(props: CallingListProps): ReactElement | null {
+  const { script, cueTypes, duplicateKeys, currentPage } = props;
+  const listedPages = useListedPages(script, { currentPage, isFiltered: cueTypes.length > 0, duplicateKeys });
+  return listedPages ? <EntryList key={listedPages.centerPage} {...props} listedPages={listedPages} /> : null;
+});
+
+function EntryList({
   script,
-  pages,
-  isFiltered,
+  listedPages: { pages, listEarlierPages, listLaterPages },
+  cueTypes,
   currentPage,
   onShowLocation,
   onOpenChart,
-}: CallingListProps): ReactElement {
+}: CallingListProps & { listedPages: ListedPages }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<CallingEntry>>(null);
-  const entries = useMemo(() => listCallingEntries(pages), [pages]);
+  const entries = useMemo(() => listCallingEntries(filterCueTypes(pages, cueTypes)), [pages, cueTypes]);
   const pageInViewRef = useRef(currentPage);
   const [initialIndex] = useState(() => findHeadingIndex(entries, currentPage));
 
-  // In React 19.2, useEffectEvent keeps its first closure inside a memo component.
   const followPage = useStableCallback(() => {
     const isInView = currentPage === pageInViewRef.current;
     pageInViewRef.current = currentPage;
@@ -93,13 +104,17 @@ export const CallingList = memo(function CallingList({
     onShowLocation(location);
   });
 
-  if (entries.length === 0) return <EmptyList productionId={script.productionId} isFiltered={isFiltered} />;
+  if (entries.length === 0)
+    return <EmptyList productionId={script.productionId} isFiltered={cueTypes.length > 0} />;
   return (
     <FlashList
       ref={listRef}
       testID="calling-list"
       data={entries}
       initialScrollIndex={initialIndex}
+      onStartReached={listEarlierPages}
+      onEndReached={listLaterPages}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={(entry) => entry.id}
       getItemType={(entry) => entry.kind}
       contentContainerStyle={{ paddingBottom: bottom + spacing.sm }}
@@ -114,6 +129,6 @@ export const CallingList = memo(function CallingList({
       )}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({ empty: { gap: spacing.xs, padding: spacing.lg } });

@@ -7,6 +7,7 @@ import { clamp } from '../../../domain/numbers';
 import { AppText } from '../../../shared/components/AppText';
 import { IconButton } from '../../../shared/components/IconButton';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
+import { useToastClearance } from '../../../shared/hooks/useToastClearance';
 
 /** The list's share of the window's height at each size. */
 const HEIGHT_FRACTIONS = [0, 0.2, 0.55];
@@ -19,6 +20,7 @@ export function CallingListPanel({ children }: { children: ReactNode }): ReactEl
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const [sizeIndex, setSizeIndex] = useState(INITIAL_SIZE_INDEX);
+  const reportHeight = useToastClearance();
   const lastSizeIndex = HEIGHT_FRACTIONS.length - 1;
   const resizePanel = (step: number): void => setSizeIndex(clamp(sizeIndex + step, 0, lastSizeIndex));
 
@@ -28,7 +30,7 @@ export function CallingListPanel({ children }: { children: ReactNode }): ReactEl
     .onEnd((event) => resizePanel(-Math.sign(event.translationY || event.velocityY)));
 
   return (
-    <View style={styles.panel}>
+    <View onLayout={reportHeight} style={styles.panel}>
       <GestureDetector gesture={swipe}>
         <View collapsable={false} style={styles.header}>
           <View style={styles.grabber} />

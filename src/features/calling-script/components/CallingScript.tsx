@@ -3,7 +3,7 @@ import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PageSelection } from '../../../domain/anchors/wordSelection';
-import { filterPageAnnotations, type ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
+import { filterCueTypes } from '../../../domain/cues/scriptAnnotations';
 import type { CueType } from '../../../domain/entities';
 import { BottomBar } from '../../../shared/components/BottomBar';
 import { IconButton } from '../../../shared/components/IconButton';
@@ -13,6 +13,7 @@ import { colors, spacing } from '../../../shared/constants/theme';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import { CueTypeFilter } from '../../../shared/script/CueTypeFilter';
+import { useDraftStatus } from '../../../shared/script/draftQueries';
 import { ItemDetailsSheet, type DetailedItem } from '../../../shared/script/ItemDetailsSheet';
 import type { MarginItem, OpenScript } from '../../../shared/script/openScript';
 import { PageScrubber } from '../../../shared/script/PageScrubber';
@@ -20,6 +21,7 @@ import { ScriptNotice } from '../../../shared/script/ScriptNotice';
 import { ScriptPages, type ScriptPagesHandle } from '../../../shared/script/ScriptPages';
 import { ScriptSearchSheet } from '../../../shared/script/ScriptSearchSheet';
 import { describePagePosition } from '../../../shared/script/scriptText';
+import { useNearbyAnnotations } from '../../../shared/script/useNearbyAnnotations';
 import { useScriptNavigation } from '../../../shared/script/useScriptNavigation';
 import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
 import { useHasSidePane } from '../../../shared/hooks/useHasSidePane';
@@ -28,19 +30,10 @@ import { CallingListPanel } from './CallingListPanel';
 
 interface CallingScriptProps {
   script: OpenScript;
-  annotations: ScriptAnnotations;
   initialPosition: ScrollPosition;
 }
 
-/** An empty `cueTypes` keeps every type. */
-function filterPages(pages: ScriptAnnotations['pages'], cueTypes: CueType[]): ScriptAnnotations['pages'] {
-  if (cueTypes.length === 0) return pages;
-  return Object.fromEntries(
-    Object.entries(pages).map(([page, annotations]) => [page, filterPageAnnotations(annotations, cueTypes)]),
-  );
-}
-
-export function CallingScript({ script, annotations, initialPosition }: CallingScriptProps): ReactElement {
+export function CallingScript({ script, initialPosition }: CallingScriptProps): ReactElement {
   const { t } = useTranslation();
   const { productionId, scriptFile } = script;
   const { navigate } = useNavigation();
@@ -52,7 +45,9 @@ export function CallingScript({ script, annotations, initialPosition }: CallingS
   const [detailedItem, setDetailedItem] = useState<DetailedItem | null>(null);
   const [isSearching, setIsSearching] = useState(false);
   const [foundPhrase, setFoundPhrase] = useState<PageSelection | null>(null);
-  const pages = useMemo(() => filterPages(annotations.pages, cueTypes), [annotations.pages, cueTypes]);
+  const annotations = useNearbyAnnotations(script, navigation.currentPage);
+  const status = useDraftStatus(script, annotations.isLoaded);
+  const pages = useMemo(() => filterCueTypes(annotations.pages, cueTypes), [annotations.pages, cueTypes]);
 
   const openChart = useStableCallback((chartId: string) =>
     navigate('ChartEditor', { productionId, chartId }),
@@ -66,8 +61,8 @@ export function CallingScript({ script, annotations, initialPosition }: CallingS
     <CallingList
       key={String(cueTypes)}
       script={script}
-      pages={pages}
-      isFiltered={cueTypes.length > 0}
+      cueTypes={cueTypes}
+      duplicateKeys={annotations.duplicateKeys}
       currentPage={navigation.settledPage}
       onShowLocation={navigation.goToSelection}
       onOpenChart={openChart}
@@ -100,7 +95,7 @@ export function CallingScript({ script, annotations, initialPosition }: CallingS
           {!hasSidePane && filter}
           <ScriptNotice
             script={script}
-            annotations={annotations}
+            status={status}
             onPlaceCues={(placeCueIds) => navigate('Script', { productionId, placeCueIds })}
           />
           <ScriptPages
@@ -127,7 +122,6 @@ export function CallingScript({ script, annotations, initialPosition }: CallingS
       {isSearching && (
         <ScriptSearchSheet
           script={script}
-          annotations={annotations}
           navigation={navigation}
           onFindPhrase={setFoundPhrase}
           onClose={() => setIsSearching(false)}

@@ -3,26 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PlacedCue } from '../../../domain/cues/callingOrder';
 import { findCuesByNumber } from '../../../domain/cues/cueSearch';
-import { listAllCues, type ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
-import type { ScriptFile } from '../../../domain/entities';
+import { listAllCues } from '../../../domain/cues/scriptAnnotations';
 import { Button } from '../../../shared/components/Button';
 import { Sheet } from '../../../shared/components/Sheet';
 import { TextField } from '../../../shared/components/TextField';
 import { CueFlag } from '../../../shared/script/CueFlag';
 import { CUE_ROW_FLAG_WIDTH, CueRow } from '../../../shared/script/CueRow';
+import type { OpenScript } from '../../../shared/script/openScript';
 import { describeCueTiming, getPageName } from '../../../shared/script/scriptText';
+import { useScriptAnnotations } from '../../../shared/script/useScriptAnnotations';
 
 interface JumpSheetProps {
-  scriptFile: ScriptFile;
-  annotations: ScriptAnnotations;
+  script: OpenScript;
   onJump: (cue: PlacedCue) => void;
   onRestart: () => void;
   onClose: () => void;
 }
 
 export function JumpSheet({
-  scriptFile,
-  annotations,
+  script: { productionId, scriptFile },
   onJump,
   onRestart,
   onClose,
@@ -30,10 +29,11 @@ export function JumpSheet({
   const { t } = useTranslation();
   const [number, setNumber] = useState('');
   const [error, setError] = useState<string | null>(null);
-  const matches = findCuesByNumber(annotations.cues, number);
+  const annotations = useScriptAnnotations(productionId, scriptFile.id);
+  const matches = findCuesByNumber(annotations?.cues ?? [], number);
 
   function submitNumber(): void {
-    if (number.trim() === '') return;
+    if (!annotations || number.trim() === '') return;
     if (matches.length === 1) return onJump(matches[0]!);
     if (matches.length > 1) return setError(t('callingScript.jump.ambiguous'));
     const isUnplaced = findCuesByNumber(listAllCues(annotations), number).length > 0;
@@ -49,7 +49,7 @@ export function JumpSheet({
       footer={
         <Button
           label={t('callingScript.jump.submit')}
-          isDisabled={number.trim() === ''}
+          isDisabled={!annotations || number.trim() === ''}
           onPress={submitNumber}
         />
       }

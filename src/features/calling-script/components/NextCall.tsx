@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PlacedCue } from '../../../domain/cues/callingOrder';
 import type { Call } from '../../../domain/cues/calls';
 import { AppText } from '../../../shared/components/AppText';
 import { Touchable } from '../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../shared/constants/theme';
 import { CueFlag } from '../../../shared/script/CueFlag';
 import { describeCueTiming, listCueWarnings } from '../../../shared/script/scriptText';
+import { FlagLine } from './FlagLine';
 
 const LARGE_FLAG_WIDTH = 160;
-const SMALL_FLAG_WIDTH = 96;
 
 interface NextCallProps {
   call: Call;
@@ -18,27 +17,6 @@ interface NextCallProps {
   /** Set while the script is scrolled to another page. */
   pageHint: string | null;
   onPress: () => void;
-}
-
-function FlagLine({
-  label,
-  cues,
-  isStandby,
-}: {
-  label: string;
-  cues: PlacedCue[];
-  isStandby?: boolean;
-}): ReactElement {
-  return (
-    <>
-      <AppText variant="secondary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-        {label}
-      </AppText>
-      {cues.map((cue) => (
-        <CueFlag key={cue.id} cue={cue} isStandby={isStandby} maxWidth={SMALL_FLAG_WIDTH} />
-      ))}
-    </>
-  );
 }
 
 /** The cues to call next, large, and what comes after them. */

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getScriptOffset, type ScriptSelection } from '../../../domain/anchors/anchorLocations';
 import type { PlacedCue } from '../../../domain/cues/callingOrder';
-import { findCallIndex, type ShowPosition } from '../../../domain/cues/calls';
-import type { ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
+import { buildCalls, findCallIndex } from '../../../domain/cues/calls';
 import { AppText } from '../../../shared/components/AppText';
 import { HeaderBar } from '../../../shared/components/HeaderBar';
 import { Icon } from '../../../shared/components/Icon';
@@ -15,13 +14,16 @@ import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../shared/constants/t
 import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import { useConfirm } from '../../../shared/hooks/useConfirm';
 import { useSettingWriter } from '../../../shared/hooks/useSetting';
+import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { ScriptPages, type ScriptPagesHandle } from '../../../shared/script/ScriptPages';
 import { getPageName } from '../../../shared/script/scriptText';
+import { useNearbyAnnotations } from '../../../shared/script/useNearbyAnnotations';
 import { START_POSITION } from '../../../shared/script/useScriptNavigation';
 import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
 import { useHasSidePane } from '../../../shared/hooks/useHasSidePane';
-import { useShowRun } from '../hooks/useShowRun';
+import { useShowProgress } from '../hooks/useShowProgress';
+import { useShowRun, type ShowState } from '../hooks/useShowRun';
 import { JumpSheet } from './JumpSheet';
 import { SHOW_COLORS } from './showColors';
 import { ShowPanel } from './ShowPanel';
@@ -35,8 +37,7 @@ const PREFETCHED_CALL_COUNT = 4;
 
 interface ShowModeProps {
   script: OpenScript;
-  annotations: ScriptAnnotations;
-  initialPosition: ShowPosition | null;
+  initialState: ShowState;
   initialBrightness: number;
 }
 
@@ -44,26 +45,31 @@ function getCuePosition(location: ScriptSelection): ScrollPosition {
   return { scriptOffset: getScriptOffset(location), viewFraction: CUE_VIEW_FRACTION };
 }
 
-export function ShowMode({
-  script,
-  annotations,
-  initialPosition,
-  initialBrightness,
-}: ShowModeProps): ReactElement {
+function getInitialScrollPosition({ position, nearbyCues }: ShowState): ScrollPosition {
+  const calls = buildCalls(nearbyCues.cues);
+  const call = calls[findCallIndex(calls, position)] ?? calls.at(-1);
+  return call ? getCuePosition(call.location) : START_POSITION;
+}
+
+export function ShowMode({ script, initialState, initialBrightness }: ShowModeProps): ReactElement {
   const { t } = useTranslation();
   const { productionId, scriptFile } = script;
   const navigation = useNavigation();
   const hasSidePane = useHasSidePane();
   const pagesRef = useRef<ScriptPagesHandle>(null);
-  const run = useShowRun(productionId, annotations.cues, initialPosition, (location) =>
-    pagesRef.current?.scrollToPosition(getCuePosition(location)),
-  );
-  const { calls, callIndex } = run;
-  const [initialScrollPosition] = useState(() => {
-    const call = calls[callIndex] ?? calls.at(-1);
-    return call ? getCuePosition(call.location) : START_POSITION;
-  });
+  const [initialScrollPosition] = useState(() => getInitialScrollPosition(initialState));
   const [currentPage, setCurrentPage] = useState(Math.floor(initialScrollPosition.scriptOffset));
+  const handlePositionChange = useStableCallback(({ scriptOffset }: ScrollPosition) =>
+    setCurrentPage(Math.floor(scriptOffset)),
+  );
+  const annotations = useNearbyAnnotations(script, currentPage);
+  const run = useShowRun(script, {
+    initialState,
+    duplicateKeys: annotations.duplicateKeys,
+    showLocation: (location) => pagesRef.current?.scrollToPosition(getCuePosition(location)),
+  });
+  const { calls, callIndex } = run;
+  const progress = useShowProgress(script, run, annotations.isLoaded);
   const [isJumping, setIsJumping] = useState(false);
   const [brightness, setBrightness] = useState(initialBrightness);
   const writeBrightness = useSettingWriter<number>(productionId, SHOW_BRIGHTNESS_KEY);
@@ -85,23 +91,20 @@ export function ShowMode({
     writeBrightness(nextBrightness);
   }
 
-  function jumpToCall(index: number): void {
+  function jumpToCue(cue: PlacedCue | null): void {
     setIsJumping(false);
-    run.goToCall(index);
+    void run.jumpToCue(cue);
   }
 
-  const jumpToCue = (cue: PlacedCue): void =>
-    jumpToCall(findCallIndex(calls, { cueId: cue.id, location: cue.location }));
   const upcomingPages = calls
     .slice(callIndex + 1, callIndex + 1 + PREFETCHED_CALL_COUNT)
     .flatMap(({ location: { page } }) => [page, page - 1, page + 1]);
-  const progress = t('callingScript.show.progress', { position: callIndex + 1, total: calls.length });
   return (
     <View style={styles.fill}>
       <Screen backgroundColor={SHOW_COLORS.background}>
         <HeaderBar
           title={getPageName(t, scriptFile, currentPage)}
-          subtitle={callIndex < calls.length ? progress : undefined}
+          subtitle={progress ? t('callingScript.show.progress', progress) : undefined}
           left={
             <View style={styles.lock}>
               <Icon name="lock-closed" size={14} color={colors.textSecondary} />
@@ -142,7 +145,7 @@ export function ShowMode({
             pages={annotations.pages}
             isShowMode
             initialPosition={initialScrollPosition}
-            onPositionChange={({ scriptOffset }) => setCurrentPage(Math.floor(scriptOffset))}
+            onPositionChange={handlePositionChange}
             upcomingPages={upcomingPages}
             emphasizedCueId={calls[callIndex]?.cues[0].id}
           />
@@ -150,10 +153,9 @@ export function ShowMode({
         </View>
         {isJumping && (
           <JumpSheet
-            scriptFile={scriptFile}
-            annotations={annotations}
+            script={script}
             onJump={jumpToCue}
-            onRestart={() => jumpToCall(0)}
+            onRestart={() => jumpToCue(null)}
             onClose={() => setIsJumping(false)}
           />
         )}

@@ -10,6 +10,7 @@ import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
 import type { ShowRun } from '../hooks/useShowRun';
+import { FlagLine } from './FlagLine';
 import { LaterCalls } from './LaterCalls';
 import { NextCall } from './NextCall';
 import { SHOW_COLORS } from './showColors';
@@ -29,7 +30,7 @@ interface ShowPanelProps {
 /** The next call, above Back and Next. The buttons never move, whatever the call's size. */
 export function ShowPanel({
   scriptFile,
-  run: { calls, callIndex, goToCall },
+  run: { calls, callIndex, openingAutoFollows, goToCall, jumpToCue },
   currentPage,
   isSidePane,
 }: ShowPanelProps): ReactElement {
@@ -66,7 +67,7 @@ export function ShowPanel({
             variant="plain"
             icon="refresh"
             label={t('callingScript.show.restart')}
-            onPress={() => goToCall(0)}
+            onPress={() => jumpToCue(null)}
             style={styles.restartButton}
           />
         )}
@@ -86,6 +87,11 @@ export function ShowPanel({
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.call, isSidePane && styles.sideCall]}
       >
+        {openingAutoFollows.length > 0 && (
+          <View style={styles.opening}>
+            <FlagLine label={t('callingScript.show.opening')} cues={openingAutoFollows} />
+          </View>
+        )}
         {renderCall()}
         {isSidePane && (
           <LaterCalls
@@ -131,6 +137,13 @@ const styles = StyleSheet.create({
   sidePanel: { width: '38%', maxWidth: 380, borderLeftWidth: 1 },
   call: { flexGrow: 1, minHeight: CALL_MIN_HEIGHT, justifyContent: 'flex-end', paddingVertical: spacing.md },
   sideCall: { justifyContent: 'flex-start', gap: spacing.lg },
+  opening: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
+  },
   restartButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: {

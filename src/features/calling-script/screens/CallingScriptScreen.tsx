@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSetting } from '../../../shared/hooks/useSetting';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { ScriptLoader } from '../../../shared/script/ScriptLoader';
+import { ScriptPlaceholder } from '../../../shared/script/ScriptPlaceholder';
+import { useAnnotationPrefetch } from '../../../shared/script/useNearbyAnnotations';
+import { useOpenScript } from '../../../shared/script/useOpenScript';
 import { READING_POSITION_KEY, START_POSITION } from '../../../shared/script/useScriptNavigation';
 import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
 import { CallingScript } from '../components/CallingScript';
@@ -11,19 +13,18 @@ export function CallingScriptScreen({ route }: ScreenProps<'CallingScript'>): Re
   const { t } = useTranslation();
   const { productionId } = route.params;
   const storedPosition = useSetting<ScrollPosition>(productionId, READING_POSITION_KEY);
-  return (
-    <ScriptLoader
-      productionId={productionId}
-      title={t('callingScript.title')}
-      isWaiting={storedPosition === undefined}
-    >
-      {(script, annotations) => (
-        <CallingScript
-          script={script}
-          annotations={annotations}
-          initialPosition={storedPosition ?? START_POSITION}
-        />
-      )}
-    </ScriptLoader>
-  );
+  const { draft, script, retry } = useOpenScript(productionId);
+  const initialPosition = storedPosition === null ? START_POSITION : storedPosition;
+  useAnnotationPrefetch(productionId, draft?.scriptFile, initialPosition?.scriptOffset);
+
+  if (!script || !initialPosition)
+    return (
+      <ScriptPlaceholder
+        productionId={productionId}
+        title={t('callingScript.title')}
+        draft={draft}
+        retry={retry}
+      />
+    );
+  return <CallingScript key={script.scriptFile.id} script={script} initialPosition={initialPosition} />;
 }

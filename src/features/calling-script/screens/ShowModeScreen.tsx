@@ -1,18 +1,19 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ShowPosition } from '../../../domain/cues/calls';
 import { useSetting } from '../../../shared/hooks/useSetting';
 import type { ScreenProps } from '../../../shared/navigation/routes';
-import { ScriptLoader } from '../../../shared/script/ScriptLoader';
+import { ScriptPlaceholder } from '../../../shared/script/ScriptPlaceholder';
+import { useOpenScript } from '../../../shared/script/useOpenScript';
 import { setToastsSuspended } from '../../../shared/utils/toasts';
 import { SHOW_BRIGHTNESS_KEY, ShowMode } from '../components/ShowMode';
-import { SHOW_POSITION_KEY } from '../hooks/useShowRun';
+import { useInitialShowState } from '../hooks/useInitialShowState';
 
 export function ShowModeScreen({ route }: ScreenProps<'ShowMode'>): ReactElement {
   const { t } = useTranslation();
   const { productionId } = route.params;
-  const position = useSetting<ShowPosition>(productionId, SHOW_POSITION_KEY);
+  const { draft, script, retry } = useOpenScript(productionId, { isPinned: true });
+  const initialState = useInitialShowState(productionId, draft?.scriptFile.id);
   const brightness = useSetting<number>(productionId, SHOW_BRIGHTNESS_KEY);
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -21,21 +22,21 @@ export function ShowModeScreen({ route }: ScreenProps<'ShowMode'>): ReactElement
     return () => setToastsSuspended(false);
   }, []);
 
+  if (!script || !initialState || brightness === undefined)
+    return (
+      <ScriptPlaceholder
+        productionId={productionId}
+        title={t('callingScript.show.title')}
+        draft={draft}
+        retry={retry}
+      />
+    );
   return (
-    <ScriptLoader
-      productionId={productionId}
-      title={t('callingScript.show.title')}
-      isPinned
-      isWaiting={position === undefined || brightness === undefined}
-    >
-      {(script, annotations) => (
-        <ShowMode
-          script={script}
-          annotations={annotations}
-          initialPosition={position ?? null}
-          initialBrightness={brightness ?? 1}
-        />
-      )}
-    </ScriptLoader>
+    <ShowMode
+      key={script.scriptFile.id}
+      script={script}
+      initialState={initialState}
+      initialBrightness={brightness ?? 1}
+    />
   );
 }

@@ -18,7 +18,6 @@ import { useStoredFile } from '../../../shared/hooks/useStoredFile';
 import { usePageWords } from '../../../shared/pdf/usePdfQueries';
 import type { Highlight } from '../../../shared/script/PageHighlight';
 import { ScriptSearchSheet } from '../../../shared/script/ScriptSearchSheet';
-import { useScriptAnnotations } from '../../../shared/script/useScriptAnnotations';
 import { getAttachmentText, getOriginalQuote } from '../describeReviewItem';
 import { useSuggestedLocation } from '../hooks/useSuggestedLocation';
 import { styles } from '../styles/anchorReviewStyles';
@@ -73,7 +72,6 @@ export function AnchorComparison({
   const [isSearching, setIsSearching] = useState(false);
   const { path } = useStoredFile(productionId, currentFile.fileKey);
   const words = usePageWords(path, view.page).data ?? [];
-  const annotations = useScriptAnnotations(productionId, currentFile.id);
   const visibleLocation = location?.page === view.page ? location : null;
   const quote = getOriginalQuote(item);
 
@@ -191,10 +189,9 @@ export function AnchorComparison({
           )}
         </BottomBar>
       )}
-      {isSearching && path !== null && annotations && (
+      {isSearching && path !== null && (
         <ScriptSearchSheet
-          script={{ path, scriptFile: currentFile }}
-          annotations={annotations}
+          script={{ productionId, path, scriptFile: currentFile }}
           navigation={{ goToPage: showPage, goToSelection: (target) => showPage(target.page, target) }}
           onFindPhrase={(phrase) => setSelection(canEdit ? phrase : null)}
           onClose={() => setIsSearching(false)}

@@ -48,3 +48,14 @@ test('starts placeCueIds on the page of the first cue', async () => {
   expect(await screen.findByText(/1 of 2/)).toBeOnTheScreen();
   expect(screen.getByText('Page 6 of 9')).toBeOnTheScreen();
 });
+
+test('marks a cue whose number is also used far away', async () => {
+  const { app, productionId, addCue } = await openTestScript(100);
+  await addCue(1, 'LQ 5');
+  await addCue(100, 'LX 5');
+
+  await app.renderScreen('Script', { productionId });
+  await layOutScriptPages();
+
+  expect(await screen.findByLabelText('Light cue LQ 5, Duplicate number')).toBeOnTheScreen();
+});

@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createCue, deleteCue, updateCue } from '../../../database/repositories/cues';
+import { listExistingCues } from '../../../database/repositories/draftSummaries';
 import type { ScriptCue } from '../../../domain/cues/callingOrder';
+import type { ExistingCue } from '../../../domain/cues/cueSuggestions';
 import { Button } from '../../../shared/components/Button';
 import { Sheet } from '../../../shared/components/Sheet';
 import { CUE_COLORS } from '../../../shared/constants/cueTypes';
 import { useSave } from '../../../shared/hooks/useSave';
 import { CueFields } from '../../../shared/script/CueFields';
+import { getDraftQuery } from '../../../shared/script/draftQueries';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { QuoteCard } from '../../../shared/script/QuoteCard';
+import { useBackgroundQuery } from '../../../shared/script/useBackgroundQuery';
 import { useCueForm, type CueFormSubject } from '../../../shared/script/useCueForm';
 import { useScriptEdits } from '../hooks/useScriptEdits';
 import { AnchorActions } from './AnchorActions';
@@ -16,21 +20,25 @@ import { ReviewNotice } from './ReviewNotice';
 
 interface CueSheetProps {
   script: OpenScript;
-  allCues: ScriptCue[];
   subject: CueFormSubject;
   onMove: (cue: ScriptCue) => void;
   onSaved: () => void;
   onClose: () => void;
 }
 
-export function CueSheet({
+export function CueSheet(props: CueSheetProps): ReactElement | null {
+  const allCues = useBackgroundQuery(getDraftQuery(props.script, ['existingCues'], listExistingCues));
+  return allCues ? <CueFormSheet {...props} allCues={allCues} /> : null;
+}
+
+function CueFormSheet({
   script,
   allCues,
   subject,
   onMove,
   onSaved,
   onClose,
-}: CueSheetProps): ReactElement {
+}: CueSheetProps & { allCues: ExistingCue[] }): ReactElement {
   const { t } = useTranslation();
   const { productionId } = script;
   const save = useSave();

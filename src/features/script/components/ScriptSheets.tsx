@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
-import {
-  getPageAnnotations,
-  listAllCues,
-  type ScriptAnnotations,
-} from '../../../domain/cues/scriptAnnotations';
+import { markDuplicateCue, type PageAnnotations } from '../../../domain/cues/scriptAnnotations';
 import { MenuSheet, type MenuItem } from '../../../shared/components/MenuSheet';
 import { ItemDetailsSheet } from '../../../shared/script/ItemDetailsSheet';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { ScriptSearchSheet } from '../../../shared/script/ScriptSearchSheet';
-import { describeSelection, describeStandby, getLinkCaption } from '../../../shared/script/scriptText';
+import {
+  describeSelection,
+  describeStandby,
+  getLinkCaption,
+  getPageName,
+} from '../../../shared/script/scriptText';
 import type { ScriptNavigation } from '../../../shared/script/useScriptNavigation';
 import { ChartPickerSheet } from '../../../shared/stage/ChartPickerSheet';
 import type { ScriptEditor } from '../hooks/useScriptEditor';
@@ -23,7 +24,9 @@ import { NoteSheet } from './NoteSheet';
 interface ScriptSheetsProps {
   sheet: ScriptSheet;
   script: OpenScript;
-  annotations: ScriptAnnotations;
+  /** Of the current page. */
+  pageAnnotations: PageAnnotations;
+  duplicateKeys: string[];
   editor: ScriptEditor;
   navigation: ScriptNavigation;
   zoomBy: (factor: number) => void;
@@ -33,7 +36,8 @@ interface ScriptSheetsProps {
 export function ScriptSheets({
   sheet,
   script,
-  annotations,
+  pageAnnotations,
+  duplicateKeys,
   editor,
   navigation,
   zoomBy,
@@ -41,7 +45,7 @@ export function ScriptSheets({
   const { t } = useTranslation();
   const menus = useScriptMenus(script, editor);
   const { applyPlacement } = useScriptEdits(script);
-  const pageLinks = getPageAnnotations(annotations, navigation.currentPage).chartLinks;
+  const pageItems = menus.listPageItems(pageAnnotations);
   const onClose = (): void => editor.setSheet(null);
 
   function onSaved(): void {
@@ -63,7 +67,6 @@ export function ScriptSheets({
     return (
       <ScriptSearchSheet
         script={script}
-        annotations={annotations}
         navigation={navigation}
         onFindPhrase={editor.setSelection}
         onClose={onClose}
@@ -71,10 +74,13 @@ export function ScriptSheets({
     );
   }
   if (sheet.kind === 'menu')
-    return renderMenu(script.scriptFile.fileName, menus.listMainItems(pageLinks.length > 0, zoomBy));
+    return renderMenu(script.scriptFile.fileName, menus.listMainItems(pageItems.length > 0, zoomBy));
+  if (sheet.kind === 'pageItems')
+    return renderMenu(getPageName(t, script.scriptFile, navigation.currentPage), pageItems);
   if (!editor.canEdit) {
-    const isDetailed = sheet.kind === 'cue' || sheet.kind === 'standby' || sheet.kind === 'note';
-    return isDetailed ? <ItemDetailsSheet script={script} item={sheet} onClose={onClose} /> : null;
+    const item = sheet.kind === 'cue' ? { ...sheet, cue: markDuplicateCue(sheet.cue, duplicateKeys) } : sheet;
+    const isDetailed = item.kind === 'cue' || item.kind === 'standby' || item.kind === 'note';
+    return isDetailed ? <ItemDetailsSheet script={script} item={item} onClose={onClose} /> : null;
   }
 
   const formProps = { script, onSaved, onClose };
@@ -86,7 +92,6 @@ export function ScriptSheets({
       return (
         <CueSheet
           {...formProps}
-          allCues={listAllCues(annotations)}
           subject={sheet}
           onMove={(cue) => editor.startPlacement({ kind: 'cue', cue })}
         />
@@ -108,8 +113,6 @@ export function ScriptSheets({
       return renderMenu(describeSelection(t, sheet.selection), menus.listAddItems(sheet.selection));
     case 'standby':
       return renderMenu(describeStandby(t, sheet.standby), menus.listStandbyItems(sheet.standby));
-    case 'pageCharts':
-      return renderMenu(t('script.menu.pageCharts'), menus.listPageChartItems(pageLinks));
     case 'chartLink':
       return renderMenu(getLinkCaption(t, sheet.link), menus.listChartLinkItems(sheet.link));
   }

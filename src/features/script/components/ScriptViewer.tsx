@@ -1,16 +1,20 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
+import type { ScriptCue } from '../../../domain/cues/callingOrder';
+import { getPageAnnotations } from '../../../domain/cues/scriptAnnotations';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import type { RootStackParams } from '../../../shared/navigation/routes';
+import { usePageWordsPrefetch } from '../../../shared/pdf/usePdfQueries';
+import { useDraftStatus } from '../../../shared/script/draftQueries';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { PageScrubber } from '../../../shared/script/PageScrubber';
 import { ScriptNotice } from '../../../shared/script/ScriptNotice';
 import { ScriptPages, type ScriptPagesHandle } from '../../../shared/script/ScriptPages';
 import { describePagePosition } from '../../../shared/script/scriptText';
+import { useNearbyAnnotations } from '../../../shared/script/useNearbyAnnotations';
 import { useScriptNavigation } from '../../../shared/script/useScriptNavigation';
 import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
 import { useScriptEditor } from '../hooks/useScriptEditor';
@@ -21,23 +25,28 @@ import { SelectionBar } from './SelectionBar';
 
 interface ScriptViewerProps {
   script: OpenScript;
-  annotations: ScriptAnnotations;
   params: RootStackParams['Script'];
+  /** The cue whose form opens at once. */
+  editedCue: ScriptCue | null;
   initialPosition: ScrollPosition;
 }
 
 export function ScriptViewer({
   script,
-  annotations,
   params,
+  editedCue,
   initialPosition,
 }: ScriptViewerProps): ReactElement {
   const { t } = useTranslation();
   const pagesRef = useRef<ScriptPagesHandle>(null);
   const navigation = useScriptNavigation(pagesRef, script, initialPosition);
-  const editor = useScriptEditor(script, annotations, params, navigation);
+  const annotations = useNearbyAnnotations(script, navigation.currentPage);
+  const status = useDraftStatus(script, annotations.isLoaded);
+  const editor = useScriptEditor(script, params, editedCue, navigation);
   const { canEdit, selection, sheet, isPlacing } = editor;
   const canEditItems = canEdit && !isPlacing;
+  // Read while the user reads, so that the first tap on the page selects at once.
+  usePageWordsPrefetch(canEdit && status ? script.path : null, navigation.settledPage);
   useBackHandler(selection !== null, () => editor.setSelection(null));
   useBackHandler(editor.placement !== null, editor.endPlacement);
 
@@ -67,7 +76,7 @@ export function ScriptViewer({
         script={script}
         navigation={navigation}
         canEdit={canEdit}
-        hasHint={annotations.cues.length === 0}
+        hasHint={status?.hasCues === false}
       />
     );
   }
@@ -94,9 +103,7 @@ export function ScriptViewer({
           </>
         }
       />
-      {!isPlacing && (
-        <ScriptNotice script={script} annotations={annotations} onPlaceCues={editor.startQueue} />
-      )}
+      {!isPlacing && <ScriptNotice script={script} status={status} onPlaceCues={editor.startQueue} />}
       <ScriptPages
         ref={pagesRef}
         script={script}
@@ -115,7 +122,8 @@ export function ScriptViewer({
         <ScriptSheets
           sheet={sheet}
           script={script}
-          annotations={annotations}
+          pageAnnotations={getPageAnnotations(annotations, navigation.currentPage)}
+          duplicateKeys={annotations.duplicateKeys}
           editor={editor}
           navigation={navigation}
           zoomBy={(factor) => pagesRef.current?.zoomBy(factor)}

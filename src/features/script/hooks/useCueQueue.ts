@@ -2,11 +2,15 @@ import { useState } from 'react';
 import { applyUndoStep } from '../../../database/commitAction';
 import type { AnchorTarget } from '../../../database/repositories/anchors';
 import { placeCue } from '../../../database/repositories/cues';
+import { listCuesById } from '../../../database/repositories/pageAnnotations';
 import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
 import { indexById } from '../../../domain/collections';
 import type { ScriptCue } from '../../../domain/cues/callingOrder';
 import { SerialQueue } from '../../../domain/SerialQueue';
+import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useSave } from '../../../shared/hooks/useSave';
+import { getDraftQuery } from '../../../shared/script/draftQueries';
+import type { OpenScript } from '../../../shared/script/openScript';
 
 interface QueueStep {
   cueId: string;
@@ -25,34 +29,42 @@ export interface CueQueue {
 }
 
 interface CueQueueOptions {
-  productionId: string;
-  allCues: ScriptCue[];
+  script: OpenScript;
   initialCueIds: string[] | undefined;
   /** Called with the location of a cue that comes up, if it already has one. */
   showLocation: (location: ScriptSelection) => void;
 }
 
 /** The "place next cue" flow. `queue` is null while it is not running. */
-export function useCueQueue({ productionId, allCues, initialCueIds, showLocation }: CueQueueOptions): {
+export function useCueQueue({ script, initialCueIds, showLocation }: CueQueueOptions): {
   queue: CueQueue | null;
   startQueue: (cueIds: string[]) => void;
   stopQueue: () => void;
 } {
+  const { productionId } = script;
   const save = useSave();
   // An undo must wait for the placement before it, and the next placement for the undo.
   const [writeQueue] = useState(() => new SerialQueue());
   const [cueIds, setCueIds] = useState(initialCueIds ?? null);
   const [steps, setSteps] = useState<QueueStep[]>([]);
 
+  const cues = useLocalQuery(
+    getDraftQuery(
+      script,
+      ['cues', cueIds],
+      async (store, draft) => cueIds && listCuesById(store, draft, cueIds),
+    ),
+  );
+
   function startQueue(nextCueIds: string[] | null): void {
     setCueIds(nextCueIds);
     setSteps([]);
   }
   const stopQueue = (): void => startQueue(null);
-  if (!cueIds) return { queue: null, startQueue, stopQueue };
+  if (!cueIds || !cues) return { queue: null, startQueue, stopQueue };
 
   // A collaborator may delete a cue while it waits.
-  const cuesById = indexById(allCues);
+  const cuesById = indexById(cues);
   const finishedIds = new Set(steps.map((step) => step.cueId));
   const waitingCues = cueIds.flatMap((id) => (finishedIds.has(id) ? [] : (cuesById.get(id) ?? [])));
   const [currentCue = null, followingCue] = waitingCues;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { PageSelection } from '../../../domain/anchors/wordSelection';
-import { listAllCues, type ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
+import type { ScriptCue } from '../../../domain/cues/callingOrder';
 import type { Standby } from '../../../domain/cues/standbys';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
@@ -36,29 +36,28 @@ export interface ScriptEditor {
 /** What the user is doing in the script viewer: selecting, filling in a sheet, or placing something. */
 export function useScriptEditor(
   script: OpenScript,
-  annotations: ScriptAnnotations,
   params: RootStackParams['Script'],
+  editedCue: ScriptCue | null,
   { goToSelection }: ScriptNavigation,
 ): ScriptEditor {
   const { productionId } = script;
   const navigation = useNavigation();
   const canEdit = useCanEdit(productionId);
   const edits = useScriptEdits(script);
-  const allCues = useMemo(() => listAllCues(annotations), [annotations]);
 
   const [selection, setSelection] = useState<PageSelection | null>(null);
   const [sheet, setSheet] = useState<ScriptSheet | null>(() => {
-    const placedCue = annotations.cues.find(({ id }) => id === params.editCueId);
-    if (placedCue) return { kind: 'cue', cue: placedCue };
-    const cue = allCues.find(({ id }) => id === params.editCueId);
-    return cue ? { kind: 'unplacedCue', cue } : null;
+    if (!editedCue) return null;
+    const { location } = editedCue;
+    return location
+      ? { kind: 'cue', cue: { ...editedCue, location } }
+      : { kind: 'unplacedCue', cue: editedCue };
   });
   const [requestedPlacement, setPlacement] = useState<PlacementRequest | null>(
     params.linkChartId ? { kind: 'newChartLink', chartId: params.linkChartId } : null,
   );
   const cueQueue = useCueQueue({
-    productionId,
-    allCues,
+    script,
     initialCueIds: params.placeCueIds,
     showLocation: goToSelection,
   });

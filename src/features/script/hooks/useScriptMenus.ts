@@ -3,28 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { resetStandby } from '../../../database/repositories/cues';
 import { deleteScriptChartLink } from '../../../database/repositories/scriptChartLinks';
 import type { ScriptSelection } from '../../../domain/anchors/anchorLocations';
-import type { PlacedChartLink } from '../../../domain/cues/scriptAnnotations';
+import type { PageAnnotations, PlacedChartLink } from '../../../domain/cues/scriptAnnotations';
 import type { Standby } from '../../../domain/cues/standbys';
 import type { MenuItem } from '../../../shared/components/MenuSheet';
 import { CUE_ICONS, CUE_TYPES } from '../../../shared/constants/cueTypes';
 import type { OpenScript } from '../../../shared/script/openScript';
-import { getLinkCaption } from '../../../shared/script/scriptText';
+import { ZOOM_STEP } from '../../../shared/script/scriptColumns';
+import { describeCueTiming, describeStandby, getLinkCaption } from '../../../shared/script/scriptText';
 import type { ScriptEditor } from './useScriptEditor';
 import { useScriptEdits } from './useScriptEdits';
 
-const ZOOM_STEP = 1.3;
-
 interface ScriptMenus {
-  listMainItems: (hasPageCharts: boolean, zoomBy: (factor: number) => void) => MenuItem[];
+  listMainItems: (hasPageItems: boolean, zoomBy: (factor: number) => void) => MenuItem[];
   listAddItems: (selection: ScriptSelection) => MenuItem[];
   listStandbyItems: (standby: Standby) => MenuItem[];
-  listPageChartItems: (links: PlacedChartLink[]) => MenuItem[];
+  /** Full-size rows for a page's margins, whose flags are close together on a crowded page. */
+  listPageItems: (annotations: PageAnnotations) => MenuItem[];
   listChartLinkItems: (link: PlacedChartLink) => MenuItem[];
 }
 
 export function useScriptMenus(
   script: OpenScript,
-  { canEdit, setSheet, startPlacement }: ScriptEditor,
+  { canEdit, setSheet, startPlacement, handlePressItem }: ScriptEditor,
 ): ScriptMenus {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,11 +32,12 @@ export function useScriptMenus(
   const { productionId } = script;
 
   return {
-    listMainItems: (hasPageCharts, zoomBy) => {
-      const pageChartsItem: MenuItem = {
-        icon: 'apps-outline',
-        label: t('script.menu.pageCharts'),
-        onPress: () => setSheet({ kind: 'pageCharts' }),
+    listMainItems: (hasPageItems, zoomBy) => {
+      const pageItem: MenuItem = {
+        icon: 'flag-outline',
+        label: t('script.menu.pageItems'),
+        description: t('script.menu.pageItemsDescription'),
+        onPress: () => setSheet({ kind: 'pageItems' }),
       };
       return [
         {
@@ -49,11 +50,11 @@ export function useScriptMenus(
           label: t('script.cueList'),
           onPress: () => navigation.navigate('CueList', { productionId }),
         },
-        ...(canEdit && hasPageCharts ? [pageChartsItem] : []),
-        { icon: 'add-circle-outline', label: t('script.menu.largerText'), onPress: () => zoomBy(ZOOM_STEP) },
+        ...(hasPageItems ? [pageItem] : []),
+        { icon: 'add-circle-outline', label: t('script.zoom.larger'), onPress: () => zoomBy(ZOOM_STEP) },
         {
           icon: 'remove-circle-outline',
-          label: t('script.menu.smallerText'),
+          label: t('script.zoom.smaller'),
           onPress: () => zoomBy(1 / ZOOM_STEP),
         },
         {
@@ -109,13 +110,31 @@ export function useScriptMenus(
       ];
     },
 
-    listPageChartItems: (links) =>
-      links.map((link) => ({
+    listPageItems: ({ cues, standbys, notes, chartLinks }) => [
+      ...cues.map((cue): MenuItem => ({
+        icon: CUE_ICONS[cue.type],
+        label: cue.number,
+        description: cue.text || describeCueTiming(t, cue),
+        onPress: () => setSheet({ kind: 'cue', cue }),
+      })),
+      ...standbys.map((standby): MenuItem => ({
+        icon: 'hourglass-outline',
+        label: describeStandby(t, standby),
+        onPress: () => setSheet({ kind: 'standby', standby }),
+      })),
+      ...notes.map((note): MenuItem => ({
+        icon: 'create-outline',
+        label: t('script.noteNamed', { number: note.number }),
+        description: note.text,
+        onPress: () => setSheet({ kind: 'note', note }),
+      })),
+      ...chartLinks.map((link): MenuItem => ({
         icon: 'apps-outline',
         label: getLinkCaption(t, link),
         description: link.location.quoteText,
-        onPress: () => setSheet({ kind: 'chartLink', link }),
+        onPress: () => (canEdit ? setSheet : handlePressItem)({ kind: 'chartLink', link }),
       })),
+    ],
 
     listChartLinkItems: ({ id, chartId }) => [
       {

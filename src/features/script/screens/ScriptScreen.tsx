@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AnchorLocation } from '../../../domain/anchors/anchorLocations';
-import type { ScriptAnnotations } from '../../../domain/cues/scriptAnnotations';
 import { useSetting } from '../../../shared/hooks/useSetting';
-import type { RootStackParams, ScreenProps } from '../../../shared/navigation/routes';
-import { ScriptLoader } from '../../../shared/script/ScriptLoader';
+import type { ScreenProps } from '../../../shared/navigation/routes';
+import { ScriptPlaceholder } from '../../../shared/script/ScriptPlaceholder';
+import { useAnnotationPrefetch } from '../../../shared/script/useNearbyAnnotations';
+import { useOpenScript } from '../../../shared/script/useOpenScript';
 import {
   getSelectionPosition,
   READING_POSITION_KEY,
@@ -12,48 +12,29 @@ import {
 } from '../../../shared/script/useScriptNavigation';
 import type { ScrollPosition } from '../../../shared/script/useScriptScroll';
 import { ScriptViewer } from '../components/ScriptViewer';
-
-/** Returns the location that the route's parameters point at, if it is in this draft. */
-function findRequestedLocation(
-  { cues, pages }: ScriptAnnotations,
-  { anchorId, editCueId, placeCueIds }: RootStackParams['Script'],
-): AnchorLocation | null {
-  if (anchorId) {
-    const items = Object.values(pages).flatMap((page) => [
-      ...page.cues,
-      ...page.standbys,
-      ...page.notes,
-      ...page.chartLinks,
-    ]);
-    return items.find(({ location }) => location?.anchorId === anchorId)?.location ?? null;
-  }
-  const cueId = editCueId ?? placeCueIds?.[0];
-  return cues.find((cue) => cue.id === cueId)?.location ?? null;
-}
+import { useScriptRequest } from '../hooks/useScriptRequest';
 
 export function ScriptScreen({ route: { params } }: ScreenProps<'Script'>): ReactElement {
   const { t } = useTranslation();
-  const storedPosition = useSetting<ScrollPosition>(params.productionId, READING_POSITION_KEY);
+  const { productionId } = params;
+  const { draft, script, retry } = useOpenScript(productionId);
+  const request = useScriptRequest(params, draft?.scriptFile.id);
+  const storedPosition = useSetting<ScrollPosition>(productionId, READING_POSITION_KEY);
+  const readingPosition = storedPosition === null ? START_POSITION : storedPosition;
+  const initialPosition = request?.location ? getSelectionPosition(request.location) : readingPosition;
+  useAnnotationPrefetch(productionId, draft?.scriptFile, request && initialPosition?.scriptOffset);
+
+  if (!script || !request || !initialPosition)
+    return (
+      <ScriptPlaceholder productionId={productionId} title={t('script.title')} draft={draft} retry={retry} />
+    );
   return (
-    <ScriptLoader
-      productionId={params.productionId}
-      title={t('script.title')}
-      isWaiting={storedPosition === undefined}
-    >
-      {(script, annotations) => {
-        const location = findRequestedLocation(annotations, params);
-        const initialPosition = location
-          ? getSelectionPosition(location)
-          : (storedPosition ?? START_POSITION);
-        return (
-          <ScriptViewer
-            script={script}
-            annotations={annotations}
-            params={params}
-            initialPosition={initialPosition}
-          />
-        );
-      }}
-    </ScriptLoader>
+    <ScriptViewer
+      key={script.scriptFile.id}
+      script={script}
+      params={params}
+      editedCue={request.editedCue}
+      initialPosition={initialPosition}
+    />
   );
 }
