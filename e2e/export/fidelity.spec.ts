@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import { degrees, PDFDocument } from '@cantoo/pdf-lib';
+import type { Browser } from '@playwright/test';
 import { BookSeeder } from '../../dev/testing/BookSeeder';
 import { importFileBytes } from '../../dev/testing/importFileBytes';
 import { setBackdrop } from '../../src/database/repositories/groundPlan';
@@ -9,7 +10,7 @@ import { createId } from '../../src/domain/ids';
 import { expectMarkerAt, getCenter, getMarker, toPagePoint } from '../charts/chartFixtures';
 import { getMissingInkFraction, getScriptPageBox, readInk } from '../support/comparePages';
 import { exportPdf, receivePdf } from '../support/exportPdf';
-import { expect, test } from '../support/fixtures';
+import { expect, test, type TestProduction } from '../support/fixtures';
 import { listImageHashes } from '../support/listImageHashes';
 import { findSheetNumbers, findText, readGraphics, type PrintedSheet } from '../support/readPdf';
 import { dragFinger } from '../support/stageInput';
@@ -159,13 +160,29 @@ test('text in any script, and markup, prints as typed', async ({ production }) =
   );
 });
 
-test('the backdrop prints under each chart', async ({ production, browser }) => {
-  const fileKey = await importFileBytes(
-    production.owner.session,
-    production.id,
-    (await createPlanPng(browser)).buffer,
-  );
+async function addBackdrop(production: TestProduction, browser: Browser): Promise<void> {
+  const { buffer } = await createPlanPng(browser);
+  const fileKey = await importFileBytes(production.owner.session, production.id, buffer);
   await setBackdrop(production.store, production.id, fileKey, BACKDROP_TRANSFORM);
+}
+
+test('the backdrop prints under a track’s thumbnail', async ({ production, browser }) => {
+  await addBackdrop(production, browser);
+  const book = new BookSeeder(production.store, production.id);
+  await book.addPerformers(['Mara']);
+  await book.addChart({});
+  const device = await production.open();
+  await device.waitUntilSynced();
+  await device.openSection('Tracks');
+  await device.tapButton('Export paperwork');
+
+  const { path } = await receivePdf(device, () => device.tapButton('Export PDF'));
+
+  expect((await readGraphics(path, 1)).imageCount).toBe(1);
+});
+
+test('the backdrop prints under each chart', async ({ production, browser }) => {
+  await addBackdrop(production, browser);
   await addEmptyCharts(production, 2);
   const device = await production.open();
   await device.waitUntilSynced();
