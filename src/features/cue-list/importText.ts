@@ -5,7 +5,7 @@ import type { CueAddition, CueImportChange, CueUpdate } from '../../domain/cueLi
 import type { ImportedCueList } from '../../domain/cueLists/types';
 import type { ScriptFile } from '../../domain/entities';
 import { BYTES_PER_MEGABYTE, LIMITS, TEXT_LIMITS } from '../../domain/limits';
-import { truncateText } from '../../domain/text';
+import { joinParts, truncateText } from '../../domain/text';
 import { getPageName } from '../../shared/script/scriptText';
 
 const MAX_QUOTED_VALUE_LENGTH = 60;
@@ -31,7 +31,7 @@ export function describeList(t: TFunction, { number, label, cues }: ImportedCueL
     label,
     t('cueList.cueCount', { count: cues.length }),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinParts(parts);
 }
 
 export function hasUnknownPage({ page, pageLabel }: CueAddition): boolean {

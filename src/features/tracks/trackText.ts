@@ -3,6 +3,7 @@ import type { ScoreSpan } from '../../domain/counts/spans';
 import { clampToStage, normalizeDegrees } from '../../domain/stage/geometry';
 import { getAngle } from '../../domain/stage/placementEdits';
 import { isOnstage, isPerformer, type StagePlan, type Subject } from '../../domain/stage/stageData';
+import { joinParts } from '../../domain/text';
 import { countActions, type TrackChart, type TrackStep } from '../../domain/tracks/subjectTrack';
 import { describeCounts } from '../../shared/stage/describeCounts';
 import { describePosition } from '../../shared/stage/describePosition';
@@ -18,10 +19,6 @@ const FACINGS = [
   'left',
   'downLeft',
 ] as const;
-
-export function joinParts(parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** "Enters stage right" for a performer, and "On from stage right" for a set item. */
 export function describeAction(

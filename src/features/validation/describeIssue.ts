@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { getPageLabel } from '../../domain/anchors/pageLabels';
 import type { ScriptCue } from '../../domain/cues/callingOrder';
 import type { ScriptFile } from '../../domain/entities';
+import { joinParts } from '../../domain/text';
 import type { ValidationIssue } from '../../domain/validation/types';
 
 const MAX_LISTED_COUNT = 4;
@@ -41,7 +42,7 @@ function describeOrphans(t: TFunction, { cues, otherAnchorCount }: IssueOf<'orph
   if (cues.length === 0) return { title: otherText, subtitle: '' };
   return {
     title: t('validation.issues.orphanedCues', { count: cues.length }),
-    subtitle: [formatCueNumbers(t, cues), otherText].filter(Boolean).join(' · '),
+    subtitle: joinParts([formatCueNumbers(t, cues), otherText]),
   };
 }
 
@@ -52,14 +53,14 @@ function describeSharedPosition(
   const parts = [
     t('charts.untitled', { number: chart.number }),
     chart.title,
-    chartCount > 1 && t('validation.issues.laterCharts', { count: chartCount - 1 }),
+    chartCount > 1 ? t('validation.issues.laterCharts', { count: chartCount - 1 }) : null,
   ];
   return {
     title: formatNames(
       t,
       performers.map(({ name }) => name),
     ),
-    subtitle: parts.filter(Boolean).join(' · '),
+    subtitle: joinParts(parts),
   };
 }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { EMPTY_CUE_FILTER, filterCues } from '../../../domain/cueLists/filterCues';
 import type { ScriptCue } from '../../../domain/cues/callingOrder';
 import { listAllCues } from '../../../domain/cues/scriptAnnotations';
+import { joinParts } from '../../../domain/text';
 import { IconButton } from '../../../shared/components/IconButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
@@ -39,8 +40,8 @@ export function CueListScreen({ route, navigation }: ScreenProps<'CueList'>): Re
   const allCues = useMemo(() => (annotations ? listAllCues(annotations) : []), [annotations]);
   const cues = useMemo(() => filterCues(allCues, filter), [allCues, filter]);
   const subtitleParts = [
-    allCues.length > 0 && describeCueCount(t, cues.length, allCues.length),
-    !canEdit && t('common.viewOnly'),
+    allCues.length > 0 ? describeCueCount(t, cues.length, allCues.length) : null,
+    canEdit ? null : t('common.viewOnly'),
   ];
   const hasBar = canEdit && allCues.length > 0 && !isKeyboardVisible;
 
@@ -83,7 +84,7 @@ export function CueListScreen({ route, navigation }: ScreenProps<'CueList'>): Re
     <Screen>
       <ScreenHeader
         title={t('cueList.title')}
-        subtitle={subtitleParts.filter(Boolean).join(' · ')}
+        subtitle={joinParts(subtitleParts)}
         right={
           <>
             {canEdit && history.canUndo && (

@@ -37,7 +37,11 @@ export function ScoreWorkspace({ links }: { links: ScoreLink[] }): ReactElement 
   const windowSize = useWindowDimensions();
   const [size, setSize] = useState<Size | null>(null);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const layout = getScoreLayout(size ?? windowSize, windowSize.fontScale, { hasSelection, isCounting });
+  const layout = getScoreLayout(size ?? windowSize, windowSize.fontScale, {
+    hasSelection,
+    hasPerformers: performers.length > 0,
+    isCounting,
+  });
 
   const openBarMenu = useCallback((bar: TimelineBar) => setSheet({ name: 'barMenu', bar }), []);
   const openFilter = (): void => setSheet({ name: 'filter' });

@@ -81,11 +81,7 @@ export function useScrollAxis(
   );
 }
 
-/** The items in and next to the viewport. The range keeps its length, so it can pass either end of the items. */
-export function useMountedRange(
-  { position, visibleItemCount }: ScrollAxis,
-  indexName: keyof ScrollPosition = 'firstIndex',
-): IndexRange {
+export function useScrollIndex({ position }: ScrollAxis, indexName: keyof ScrollPosition): number {
   // React state, because an update through `useStore` cannot be a transition.
   const [index, setIndex] = useState(position.getState()[indexName]);
   useEffect(() => {
@@ -93,5 +89,15 @@ export function useMountedRange(
     readIndex();
     return position.subscribe(readIndex);
   }, [position, indexName]);
+  return index;
+}
+
+/** The items in and next to the viewport. The range keeps its length, so it can pass either end of the items. */
+export function useMountedRange(
+  axis: ScrollAxis,
+  indexName: keyof ScrollPosition = 'firstIndex',
+): IndexRange {
+  const index = useScrollIndex(axis, indexName);
+  const { visibleItemCount } = axis;
   return useMemo(() => [index - OVERSCAN, index + visibleItemCount + OVERSCAN], [index, visibleItemCount]);
 }

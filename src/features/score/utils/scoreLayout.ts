@@ -53,18 +53,23 @@ export function getGridMetrics(isTablet: boolean, fontScale: number): GridMetric
 export function getScoreLayout(
   { width, height }: Size,
   fontScale: number,
-  { hasSelection, isCounting }: { hasSelection: boolean; isCounting: boolean },
+  {
+    hasSelection,
+    hasPerformers,
+    isCounting,
+  }: Record<'hasSelection' | 'hasPerformers' | 'isCounting', boolean>,
 ): ScoreLayout {
   const textGrowth = GRID_TEXT_HEIGHT * (clamp(fontScale, 1, MAX_FONT_SCALE) - 1);
   const isWide = width >= WIDE_MIN_WIDTH;
   const idleHeight = isWide ? MIN_HEIGHTS.wideTools : MIN_HEIGHTS.idleNavigation;
+  // The selection's panel and the empty state each need the height of several rows.
+  const hasTallContent = (hasSelection && !isCounting) || !hasPerformers;
   const isStageBelowGrid = isCounting && !isWide;
   return {
     isWide,
     hasScreenHeader: height >= MIN_HEIGHTS.screenHeader,
     hasNavigation:
-      !isStageBelowGrid &&
-      height - textGrowth >= (hasSelection && !isCounting ? MIN_HEIGHTS.navigation : idleHeight),
+      !isStageBelowGrid && height - textGrowth >= (hasTallContent ? MIN_HEIGHTS.navigation : idleHeight),
     hasTools: height >= (isWide ? MIN_HEIGHTS.wideTools : MIN_HEIGHTS.tools),
   };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { StagePlan, Subject } from '../../../domain/stage/stageData';
+import { joinParts } from '../../../domain/text';
 import type { TrackStep } from '../../../domain/tracks/subjectTrack';
 import type { TrackAction } from '../../../domain/tracks/trackEvents';
 import { AppText } from '../../../shared/components/AppText';
@@ -18,7 +19,6 @@ import {
   describePage,
   describeStepPosition,
   formatSpanCounts,
-  joinParts,
 } from '../trackText';
 
 const THUMBNAIL_WIDTHS = { phone: 88, tablet: 132 };

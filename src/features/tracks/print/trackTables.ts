@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { isPerformer, type StagePlan, type Subject } from '../../../domain/stage/stageData';
+import { joinParts } from '../../../domain/text';
 import type { RunSheetScene } from '../../../domain/tracks/runSheet';
 import {
   isActiveStep,
@@ -18,7 +19,6 @@ import {
   describeStepPosition,
   describeTotals,
   formatSpanCounts,
-  joinParts,
 } from '../trackText';
 import type { TrackThumbnails } from './TrackThumbnails';
 

@@ -1,8 +1,9 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { LYRICS_ROW_KEY } from '../../../../domain/counts/spans';
 import { TEXT_LIMITS } from '../../../../domain/limits';
+import { clamp } from '../../../../domain/numbers';
 import { countCodePoints } from '../../../../domain/text';
 import { AppText } from '../../../../shared/components/AppText';
 import { Icon } from '../../../../shared/components/Icon';
@@ -23,12 +24,13 @@ import type { ScoreSelection } from '../../state/selection';
 import type { ScoreLayout } from '../../utils/scoreLayout';
 
 const MAX_LENGTH = TEXT_LIMITS.scoreCell.text;
+const TALL_HEIGHT = 70;
 const COUNTER_MIN_LENGTH = 180;
 
 /** Longer text gets a taller field, except in landscape with the keyboard up, where the grid needs the height. */
 function getOneLineMaxLength({ isWide, hasTools }: ScoreLayout): number {
   if (!isWide) return 22;
-  return hasTools ? 32 : MAX_LENGTH;
+  return hasTools ? 32 : Infinity;
 }
 
 interface MoveFieldProps {
@@ -40,6 +42,7 @@ interface MoveFieldProps {
 export function MoveField({ selection, move, layout }: MoveFieldProps): ReactElement {
   const { t } = useTranslation();
   const { editor } = useOpenScore();
+  const textScale = clamp(useWindowDimensions().fontScale, 1, BAR_MAX_FONT_SCALE);
   const inputRef = useRef<TextInput>(null);
   const draftText = useEditorState((state) => state.draftText);
   const isReplacing = useEditorState((state) => state.mode === 'replace');
@@ -57,6 +60,7 @@ export function MoveField({ selection, move, layout }: MoveFieldProps): ReactEle
 
   const text = draftText ?? (isReplacing ? '' : move.storedText);
   const length = countCodePoints(text);
+  const isTall = length * textScale > getOneLineMaxLength(layout);
   const isLyric = selection.rowKeys.join() === LYRICS_ROW_KEY;
   const prompt = t(isLyric ? 'score.editor.lyricsPlaceholder' : 'score.editor.movePlaceholder');
   return (
@@ -83,11 +87,20 @@ export function MoveField({ selection, move, layout }: MoveFieldProps): ReactEle
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         trailing={
           length >= COUNTER_MIN_LENGTH && (
-            <AppText variant="caption" isTabular style={styles.counter}>{`${length}/${MAX_LENGTH}`}</AppText>
+            <AppText
+              variant="caption"
+              isTabular
+              maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              style={styles.counter}
+            >{`${length}/${MAX_LENGTH}`}</AppText>
           )
         }
         containerStyle={styles.field}
-        style={[styles.input, length > getOneLineMaxLength(layout) && styles.tallInput]}
+        style={[
+          styles.input,
+          isTall && styles.tallInput,
+          { height: (isTall ? TALL_HEIGHT : TOUCH_TARGET) * textScale },
+        ]}
       />
       <Touchable
         aria-label={t(isAtEnd ? 'common.done' : 'score.editor.next')}
@@ -103,8 +116,8 @@ export function MoveField({ selection, move, layout }: MoveFieldProps): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   field: { flex: 1, marginRight: spacing.xs },
-  input: { minHeight: TOUCH_TARGET, height: TOUCH_TARGET, paddingTop: 11 },
-  tallInput: { height: 70, paddingTop: spacing.sm, paddingRight: 0, ...textStyles.secondary },
+  input: { minHeight: TOUCH_TARGET, paddingTop: 11 },
+  tallInput: { paddingTop: spacing.sm, paddingRight: 0, ...textStyles.secondary },
   counter: { marginRight: spacing.sm },
   nextButton: {
     width: 52,

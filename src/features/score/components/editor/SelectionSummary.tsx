@@ -49,7 +49,7 @@ export function SelectionSummary({
       )}
       <AppText
         variant="bodyStrong"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
         style={styles.nameText}
       >

@@ -8,10 +8,18 @@ import { MoveBlock } from './MoveBlock';
 interface LongMovesProps extends CountRange {
   bar: TimelineBar;
   rows: GridRow[];
+  /** The count at the left edge when the scroll last came to rest. */
+  leadingCount: number;
 }
 
 /** Draws the moves of one bar that last more than one count. */
-export const LongMoves = memo(function LongMoves({ bar, rows, start, end }: LongMovesProps): ReactElement[] {
+export const LongMoves = memo(function LongMoves({
+  bar,
+  rows,
+  leadingCount,
+  start,
+  end,
+}: LongMovesProps): ReactElement[] {
   const spansByRowKey = useBarRows(bar) ?? {};
   if (start > end) return [];
   return rows.flatMap((row) =>
@@ -23,6 +31,7 @@ export const LongMoves = memo(function LongMoves({ bar, rows, start, end }: Long
           row={row}
           start={Math.max(span.start, bar.start)}
           end={Math.min(span.end, bar.end)}
+          labelStart={leadingCount > span.start && leadingCount <= span.end ? leadingCount : undefined}
           text={span.text}
           isOpenAtStart={span.start < bar.start}
           isOpenAtEnd={span.end > bar.end}

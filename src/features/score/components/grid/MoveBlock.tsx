@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../../../domain/numbers';
 import { AppText } from '../../../../shared/components/AppText';
 import { colors, radii } from '../../../../shared/constants/theme';
 import { useGridGeometry } from '../../state/gridContext';
@@ -19,6 +20,8 @@ interface MoveBlockProps {
   start: number;
   end: number;
   text: string;
+  /** The first count in view, if the move starts before it. The label wraps within the counts from there. */
+  labelStart?: number;
   /** The move began in an earlier bar. */
   isOpenAtStart?: boolean;
   /** The move goes on in the next bar. */
@@ -31,6 +34,7 @@ export const MoveBlock = memo(function MoveBlock({
   start,
   end,
   text,
+  labelStart = start,
   isOpenAtStart,
   isOpenAtEnd,
 }: MoveBlockProps): ReactElement {
@@ -44,6 +48,8 @@ export const MoveBlock = memo(function MoveBlock({
     height: rowHeight - 2 * BLOCK_INSET,
     backgroundColor: row.color + TINT_ALPHA,
   };
+  const labelWidth =
+    getRangeFrame({ start: clamp(labelStart, start, end), end }, columnWidth).width - 2 * BLOCK_INSET;
   const label = (
     <AppText variant="secondary" color={colors.text} numberOfLines={2} style={styles.text}>
       {isOpenAtStart ? `… ${text}` : text}
@@ -61,7 +67,13 @@ export const MoveBlock = memo(function MoveBlock({
         blockStyle,
       ]}
     >
-      {start === end ? label : <StickyLabel {...frame}>{label}</StickyLabel>}
+      {start === end ? (
+        label
+      ) : (
+        <StickyLabel {...frame} style={{ width: labelWidth }}>
+          {label}
+        </StickyLabel>
+      )}
     </View>
   );
 });

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { listBarsInRange } from '../../../../domain/counts/timeline';
 import type { GridViewport } from '../../hooks/useGridViewport';
-import { useMountedRange } from '../../hooks/useScrollAxis';
+import { useMountedRange, useScrollIndex } from '../../hooks/useScrollAxis';
 import { useEditorState } from '../../state/scoreContext';
 import type { GridColumn } from '../../utils/gridColumns';
 import type { GridRow } from '../../utils/gridRows';
@@ -28,6 +28,7 @@ export function MoveLayer({ viewport, columns, rows }: MoveLayerProps): ReactEle
   const rowRange = useMountedRange(rowAxis);
   const mountedRows = useMemo(() => sliceRange(rows, rowRange), [rows, rowRange]);
   const counts = getColumnCounts(useMountedRange(columnAxis));
+  const leadingCount = useScrollIndex(columnAxis, 'settledIndex') + 1;
   const readCounts = { start: counts.start - PREFETCH_COUNTS, end: counts.end + PREFETCH_COUNTS };
   return (
     <>
@@ -37,7 +38,13 @@ export function MoveLayer({ viewport, columns, rows }: MoveLayerProps): ReactEle
         renderItem={(column) => <CountColumn {...column} rows={rows} rowAxis={rowAxis} />}
       />
       {listBarsInRange(timeline, readCounts).map((bar) => (
-        <LongMoves key={bar.id} bar={bar} rows={mountedRows} {...clipToBar(counts, bar)} />
+        <LongMoves
+          key={bar.id}
+          bar={bar}
+          rows={mountedRows}
+          leadingCount={leadingCount}
+          {...clipToBar(counts, bar)}
+        />
       ))}
       <UnsavedMoves rows={mountedRows} />
     </>
