@@ -5,7 +5,7 @@ export const cueList = {
   filteredCount: '{{shownCount}} of {{count}} cues',
   search: {
     label: 'Search cues',
-    placeholder: 'Number, description or cue line',
+    placeholder: 'Number or words',
     noMatchTitle: 'No matching cues',
     noMatchMessage: 'Try a number such as LQ 24, a word of the description, or fewer filters.',
     reset: 'Show all cues',

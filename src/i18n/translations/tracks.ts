@@ -4,7 +4,7 @@ export const tracks = {
   groups: { performer: 'Cast', scenery: 'Scenery', prop: 'Props' },
   search: {
     label: 'Search tracks',
-    placeholder: 'Performer, piece or prop',
+    placeholder: 'Name or label',
     noMatchTitle: 'No matching tracks',
     noMatchMessage: 'Try part of a name or a label.',
   },

@@ -13,15 +13,25 @@ interface CueRowProps {
   title: ReactNode;
   subtitle?: string;
   warnings?: string[];
+  /** Puts the flag above the texts, where it can be wider than its column. */
+  isStacked?: boolean;
   onPress: () => void;
 }
 
 /** A list row for a cue, note or line of the script. */
-export function CueRow({ flag, title, subtitle, warnings = [], onPress }: CueRowProps): ReactElement {
+export function CueRow({
+  flag,
+  title,
+  subtitle,
+  warnings = [],
+  isStacked,
+  onPress,
+}: CueRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <View style={styles.flag}>{flag}</View>
+      {!isStacked && <View style={styles.flag}>{flag}</View>}
       <View style={styles.texts}>
+        {isStacked && <View style={styles.stackedFlag}>{flag}</View>}
         <AppText numberOfLines={2}>{title}</AppText>
         {subtitle ? (
           <AppText variant="secondary" numberOfLines={1}>
@@ -50,5 +60,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   flag: { width: CUE_ROW_FLAG_WIDTH, flexDirection: 'row' },
+  stackedFlag: { flexDirection: 'row', paddingVertical: spacing.xs },
   texts: { flex: 1 },
 });

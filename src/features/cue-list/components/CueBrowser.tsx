@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EMPTY_CUE_FILTER, type CueFilter } from '../../../domain/cueLists/filterCues';
 import type { ScriptCue } from '../../../domain/cues/callingOrder';
 import type { ScriptFile } from '../../../domain/entities';
@@ -13,6 +14,8 @@ import { CUE_ROW_FLAG_WIDTH, CueRow } from '../../../shared/script/CueRow';
 import { CueTypeFilter } from '../../../shared/script/CueTypeFilter';
 import { buildCueSections } from '../cueSections';
 import { describeTiming, listWarnings } from '../cueText';
+
+const LARGE_FLAG_MIN_FONT_SCALE = 1.6;
 
 interface CueBrowserProps {
   scriptFile: ScriptFile | null;
@@ -28,11 +31,19 @@ interface CueBrowserProps {
 export function CueBrowser(props: CueBrowserProps): ReactElement {
   const { scriptFile, cues, filter, onChangeFilter, onOpenCue, hasBottomInset } = props;
   const { t } = useTranslation();
+  const isLargeText = useWindowDimensions().fontScale >= LARGE_FLAG_MIN_FONT_SCALE;
 
   function renderCue(cue: ScriptCue): ReactElement {
     return (
       <CueRow
-        flag={<CueFlag cue={cue} maxWidth={CUE_ROW_FLAG_WIDTH} />}
+        flag={
+          isLargeText ? (
+            <CueFlag cue={cue} size="large" />
+          ) : (
+            <CueFlag cue={cue} maxWidth={CUE_ROW_FLAG_WIDTH} />
+          )
+        }
+        isStacked={isLargeText}
         title={cue.text || t('script.details.noText')}
         subtitle={describeTiming(t, cue)}
         warnings={listWarnings(t, cue)}

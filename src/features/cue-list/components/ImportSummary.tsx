@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { CueImportPlan } from '../../../domain/cueLists/planCueImport';
 import { AppText } from '../../../shared/components/AppText';
 import { Notice } from '../../../shared/components/Notice';
-import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
+import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { TONES } from '../../../shared/constants/tones';
 import { hasUnknownPage } from '../importText';
 
@@ -17,6 +17,8 @@ interface ImportSummaryProps {
 /** The counts of a plan, and whatever in the file will not arrive. */
 export function ImportSummary({ plan, hasScript, ignoredColumnTitles }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation(undefined, { keyPrefix: 'cueList.import' });
+  // Two rows of two leave room for large text.
+  const flexBasis = useWindowDimensions().fontScale > 1 ? '40%' : 0;
   const tiles = [
     { name: 'added', count: plan.added.length, tone: 'success' },
     { name: 'relabelled', count: plan.relabelled.length, tone: 'accent' },
@@ -36,18 +38,12 @@ export function ImportSummary({ plan, hasScript, ignoredColumnTitles }: ImportSu
               key={name}
               accessible
               testID={`import-${name}`}
-              style={[styles.tile, { backgroundColor: tintColor }]}
+              style={[styles.tile, { flexBasis, backgroundColor: tintColor }]}
             >
-              <AppText variant="title" color={textColor} isTabular maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
+              <AppText variant="title" color={textColor} isTabular>
                 {count}
               </AppText>
-              <AppText
-                variant="caption"
-                color={colors.text}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-              >
+              <AppText variant="caption" color={colors.text} numberOfLines={1} adjustsFontSizeToFit>
                 {t(`summary.${name}`)}
               </AppText>
             </View>
@@ -73,6 +69,6 @@ export function ImportSummary({ plan, hasScript, ignoredColumnTitles }: ImportSu
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', gap: spacing.sm },
-  tile: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.md },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm, borderRadius: radii.md },
 });

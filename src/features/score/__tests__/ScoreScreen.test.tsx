@@ -1,11 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Dimensions, type AppStateStatus } from 'react-native';
 import { openTestApp } from '../../../../dev/testing/renderScreen';
 import { createTestScore, TEST_SECTION_TITLE } from '../../../../dev/testing/scoreFixtures';
 import { createProduction } from '../../../database/repositories/productions';
 import { writePhrase } from '../../../database/repositories/scoreCells';
 import { CountCell } from '../components/grid/CountCell';
+import { CountColumn } from '../components/grid/CountColumn';
 import { MoveBlock } from '../components/grid/MoveBlock';
+import { getGridMetrics } from '../utils/scoreLayout';
 
 /** A 390 × 500 pt grid shows 5 counts of 11 rows, and mounts two more on each side. */
 const GRID_LAYOUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 500 } } };
@@ -66,6 +68,25 @@ describe('200 bars for 50 performers', () => {
     });
     await screen.findAllByLabelText(/^Dancer 3\d, Bar 1\d\d, count 1: Kick/);
     expect(screen.getAllByTestId('countCell').length).toBeLessThanOrEqual(MAX_MOUNTED_CELL_COUNT);
+  });
+
+  test('reuse the columns that scroll out for those that scroll in', async () => {
+    await renderLargeScore();
+    const scrollToBar = async (barNumber: number) => {
+      const contentOffset = {
+        x: (barNumber - 1) * 8 * getGridMetrics(false, Dimensions.get('window').fontScale).columnWidth,
+        y: 0,
+      };
+      fireEvent.scroll(screen.getByTestId('countScroller'), { nativeEvent: { contentOffset } });
+      await screen.findByLabelText(`Dancer 1, Bar ${barNumber}, count 1: Kick`);
+    };
+    await scrollToBar(2);
+    const previousColumns = screen.UNSAFE_getAllByType(CountColumn.type);
+
+    await scrollToBar(3);
+
+    const columns = screen.UNSAFE_getAllByType(CountColumn.type);
+    expect(columns.filter((column) => !previousColumns.includes(column))).toHaveLength(0);
   });
 
   test('re-render one cell for a typed character', async () => {

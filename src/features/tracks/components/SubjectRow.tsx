@@ -38,9 +38,7 @@ export function SubjectRow({
     >
       <SubjectIcon subject={subject} size={38} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {subject.name}
-        </AppText>
+        <AppText variant="bodyStrong">{subject.name}</AppText>
         <AppText variant="secondary" color={isSelected ? colors.text : undefined}>
           {summary}
         </AppText>

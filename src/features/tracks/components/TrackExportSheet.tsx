@@ -55,7 +55,12 @@ export function TrackExportSheet({
       footer={
         <>
           {layoutFraction !== undefined && (
-            <ProgressBar label={t('tracks.export.layoutProgress')} fraction={layoutFraction} />
+            <>
+              <AppText variant="secondary" aria-hidden>
+                {t('tracks.export.layoutProgress')}
+              </AppText>
+              <ProgressBar label={t('tracks.export.layoutProgress')} fraction={layoutFraction} />
+            </>
           )}
           <Button
             icon="share-outline"

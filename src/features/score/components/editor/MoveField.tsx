@@ -96,11 +96,7 @@ export function MoveField({ selection, move, layout }: MoveFieldProps): ReactEle
           )
         }
         containerStyle={styles.field}
-        style={[
-          styles.input,
-          isTall && styles.tallInput,
-          { height: (isTall ? TALL_HEIGHT : TOUCH_TARGET) * textScale },
-        ]}
+        style={[styles.input, isTall && [styles.tallInput, { height: TALL_HEIGHT * textScale }]]}
       />
       <Touchable
         aria-label={t(isAtEnd ? 'common.done' : 'score.editor.next')}
@@ -116,7 +112,7 @@ export function MoveField({ selection, move, layout }: MoveFieldProps): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   field: { flex: 1, marginRight: spacing.xs },
-  input: { minHeight: TOUCH_TARGET, paddingTop: 11 },
+  input: { minHeight: TOUCH_TARGET, height: TOUCH_TARGET, paddingTop: 11 },
   tallInput: { paddingTop: spacing.sm, paddingRight: 0, ...textStyles.secondary },
   counter: { marginRight: spacing.sm },
   nextButton: {
