@@ -93,6 +93,6 @@ test('a viewer whose backdrop is not uploaded yet', async ({ production }) => {
   });
   const { page } = await production.open('Ground plan', { account: await production.addMember('viewer') });
 
-  await expect(page.getByText('Waiting for upload').last()).toBeVisible();
+  await expect(page.getByText('Waiting for upload')).toBeVisible();
   await checkScreen(page, 'ground-plan-read-only');
 });

@@ -1,29 +1,22 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getChartCounts } from '../../../database/repositories/scoreLinks';
-import { clamp } from '../../../domain/numbers';
 import { groupByScene } from '../../../domain/stage/chartDetails';
 import type { NumberedChart } from '../../../domain/stage/chartSearch';
 import { AppText } from '../../../shared/components/AppText';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { useScoreLinks } from '../../../shared/score/useScoreLinks';
 import { describeCounts } from '../../../shared/stage/describeCounts';
 import { CARD_GAP, chartsScreenStyles as styles, GRID_MARGIN } from '../styles/chartsScreenStyles';
 import { ChartCard } from './ChartCard';
 
-const PREFERRED_CARD_WIDTH = 200;
-/** From this text size, half a phone's width holds only a word of a title. */
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
-
-function getColumnCount(width: number, fontScale: number): number {
-  const minCount = fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
-  return Math.max(
-    minCount,
-    Math.floor(width / (PREFERRED_CARD_WIDTH * clamp(fontScale, 1, SINGLE_COLUMN_FONT_SCALE))),
-  );
-}
+const COLUMNS = {
+  regularText: { minCount: 2, preferredWidth: 200 },
+  largeText: { minCount: 1, preferredWidth: 280 },
+};
 
 type GridItem = { key: string } & (
   { type: 'heading'; sceneTitle: string; chartCount: number } | { type: 'row'; charts: NumberedChart[] }
@@ -53,18 +46,18 @@ interface ChartGridProps {
   onOpenMenu: (chart: NumberedChart) => void;
 }
 
-export function ChartGrid({
+function ChartRows({
   productionId,
   charts,
   width,
   currentChartId,
   onOpen,
   onOpenMenu,
-}: ChartGridProps): ReactElement {
+  columnCount,
+}: ChartGridProps & { columnCount: number }): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const scoreLinks = useScoreLinks(productionId);
-  const columnCount = getColumnCount(width, useWindowDimensions().fontScale);
   const cardWidth = Math.floor((width - 2 * GRID_MARGIN - (columnCount - 1) * CARD_GAP) / columnCount);
   const items = useMemo(() => buildGridItems(charts, columnCount), [charts, columnCount]);
   const [initialIndex] = useState(() =>
@@ -117,4 +110,11 @@ export function ChartGrid({
       contentContainerStyle={{ ...styles.grid, paddingBottom: bottom }}
     />
   );
+}
+
+export function ChartGrid(props: ChartGridProps): ReactElement {
+  const { minCount, preferredWidth } = COLUMNS[useIsLargeText() ? 'largeText' : 'regularText'];
+  const columnCount = Math.max(minCount, Math.floor(props.width / preferredWidth));
+  // A new list for each column count: FlashList throws if a row that was just dropped reports a new size.
+  return <ChartRows key={columnCount} {...props} columnCount={columnCount} />;
 }

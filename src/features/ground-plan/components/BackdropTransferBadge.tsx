@@ -6,10 +6,13 @@ import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/cons
 import type { StoredFile } from '../../../shared/hooks/useStoredFile';
 import { describeImageStatus } from '../../../shared/images/imageStatus';
 
-/** Floats over the canvas, so that a transfer that ends during a drag does not resize it. A refusal gets a notice instead. */
+/**
+ * Floats over the canvas, so that a transfer that ends during a drag does not resize it. A refusal
+ * gets a notice instead, and a wait for another device's upload shows on the floor.
+ */
 export function BackdropTransferBadge({ file }: { file: StoredFile }): ReactElement | null {
   const status = describeImageStatus(file);
-  if (!status || file.status === 'refused') return null;
+  if (!status || file.status === 'refused' || file.status === 'waitingForUpload') return null;
   return (
     <View style={styles.badge}>
       <Icon name={status.icon} size={13} color={colors.text} />
