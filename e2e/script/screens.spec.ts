@@ -65,7 +65,7 @@ test('the calling script and show mode, for a viewer', async ({ demo }) => {
 
   await device.tapButton('Text size');
   await device.tapButton('Larger text');
-  await checkScreen(page, 'show-mode-fitted');
+  await checkScreen(page, 'show-mode-enlarged');
 
   await device.tapButton('Jump to cue');
   await device.fillField('Cue number', '2');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PlacedChartLink } from '../../domain/cues/scriptAnnotations';
@@ -25,6 +25,9 @@ interface LinkedChartProps {
 export function LinkedChart({ productionId, link, columns }: LinkedChartProps): ReactElement {
   const { t } = useTranslation();
   const { chartStyle, sideWidth, chartHeight } = columns;
+  // The drawing follows the page and its flags, so that no single render takes a whole frame.
+  const isDrawn = useDeferredValue(true, false);
+  const drawingHeight = chartHeight - CHART_CAPTION_HEIGHT;
   const width = sideWidth - 2 * SIDE_PADDING;
   const caption = width < MIN_TITLED_WIDTH ? link.chartNumber : getLinkCaption(t, link);
   if (chartStyle === 'tab') {
@@ -46,7 +49,9 @@ export function LinkedChart({ productionId, link, columns }: LinkedChartProps): 
   if (chartStyle === 'thumbnail') {
     return (
       <View style={{ width }}>
-        <ChartThumbnail productionId={productionId} chartId={link.chartId} width={width} />
+        <View style={{ height: drawingHeight }}>
+          {isDrawn && <ChartThumbnail productionId={productionId} chartId={link.chartId} width={width} />}
+        </View>
         <AppText variant="caption" isCentered numberOfLines={1} maxFontSizeMultiplier={1}>
           {caption}
         </AppText>
@@ -63,12 +68,16 @@ export function LinkedChart({ productionId, link, columns }: LinkedChartProps): 
       >
         {caption}
       </AppText>
-      <StaticChart
-        productionId={productionId}
-        chartId={link.chartId}
-        width={width}
-        height={chartHeight - CHART_CAPTION_HEIGHT}
-      />
+      <View style={{ height: drawingHeight }}>
+        {isDrawn && (
+          <StaticChart
+            productionId={productionId}
+            chartId={link.chartId}
+            width={width}
+            height={drawingHeight}
+          />
+        )}
+      </View>
     </View>
   );
 }

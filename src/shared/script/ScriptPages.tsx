@@ -86,7 +86,7 @@ function MeasuredScriptPages({
   const largestChartStyle = getLargestChartStyle({ isShowMode, isTablet: useIsTablet(), hasCharts });
 
   const constraints = useMemo(
-    () => ({ viewWidth: size.width, textWidth, typeSize, largestChartStyle, hasTouchTargets: !isShowMode }),
+    () => ({ viewWidth: size.width, textWidth, typeSize, largestChartStyle, isShowMode }),
     [size.width, textWidth, typeSize, largestChartStyle, isShowMode],
   );
   const { zoom, ...horizontal } = useScriptZoom(horizontalRef, { productionId, constraints, storedZooms });

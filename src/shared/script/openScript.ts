@@ -9,8 +9,7 @@ import type { TextZoom } from './scriptColumns';
 /** The device setting that holds the `StoredZooms` of the script, the calling script and show mode. */
 export const ZOOM_KEY = 'scriptZoom';
 
-/** A phone keeps one zoom upright and another in landscape. */
-export type StoredZooms = Partial<Record<'narrow' | 'wide', TextZoom>>;
+export type StoredZooms = Partial<Record<'portrait' | 'landscape', TextZoom>>;
 
 /** A draft whose PDF is on this device and has been measured. */
 export interface OpenScript {

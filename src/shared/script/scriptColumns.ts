@@ -78,16 +78,16 @@ export interface ColumnConstraints {
   textWidth: number;
   typeSize: number;
   largestChartStyle: ChartStyle;
-  hasTouchTargets: boolean;
+  isShowMode: boolean;
 }
 
-export function isWideView(viewWidth: number): boolean {
+function isWideView(viewWidth: number): boolean {
   return viewWidth >= WIDE_VIEW_WIDTH;
 }
 
 /** Gives the right margin the largest style that leaves the text readable. */
 function getTwoMarginColumns(constraints: ColumnConstraints): ScriptColumns {
-  const { viewWidth, textWidth, typeSize, largestChartStyle, hasTouchTargets } = constraints;
+  const { viewWidth, textWidth, typeSize, largestChartStyle, isShowMode } = constraints;
   const isWide = isWideView(viewWidth);
   const flags = isWide ? WIDE_FLAGS : NARROW_FLAGS;
   const freeWidth = viewWidth - flags.flagWidth - flags.gutterWidth;
@@ -109,7 +109,7 @@ function getTwoMarginColumns(constraints: ColumnConstraints): ScriptColumns {
     chartHeight: getChartHeight(chartStyle, sideWidth),
     noteHeight: chartStyle === 'full' ? NOTE_CARD_HEIGHT : NOTE_BADGE_HEIGHT,
     hasSingleMargin: false,
-    hasTouchTargets,
+    hasTouchTargets: !isShowMode,
   };
 }
 
@@ -129,12 +129,13 @@ export function getScriptColumns(constraints: ColumnConstraints, zoom: TextZoom)
     chartHeight: TAB_HEIGHT,
     noteHeight: NOTE_BADGE_HEIGHT,
     hasSingleMargin: true,
-    hasTouchTargets: constraints.hasTouchTargets,
+    hasTouchTargets: !constraints.isShowMode,
   };
 }
 
-/** The zoom of a script on which the user has chosen none. */
+/** The zoom of a script on which the user has chosen none. A show is called from the largest text that fits. */
 export function getDefaultZoom(constraints: ColumnConstraints): TextZoom {
+  if (constraints.isShowMode && !isWideView(constraints.viewWidth)) return FITTED_ZOOM;
   const scale = getTwoMarginColumns(constraints).paperWidth / constraints.textWidth;
   return constraints.typeSize * scale < MIN_UNFITTED_TYPE_SIZE ? FITTED_ZOOM : 'margins';
 }

@@ -1,5 +1,5 @@
 import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import type { ScrollView } from 'react-native';
+import { useWindowDimensions, type ScrollView } from 'react-native';
 import {
   useAnimatedScrollHandler,
   useSharedValue,
@@ -13,7 +13,6 @@ import {
   getDefaultZoom,
   getPaperLeft,
   getScriptColumns,
-  isWideView,
   scaleZoom,
   type ColumnConstraints,
   type TextZoom,
@@ -45,15 +44,16 @@ export function useScriptZoom(
   const [chosenZooms, setChosenZooms] = useState<StoredZooms | null>(null);
   const writeZooms = useSettingWriter<StoredZooms>(productionId, ZOOM_KEY);
   const zooms = chosenZooms ?? storedZooms;
-  const viewKind = isWideView(constraints.viewWidth) ? 'wide' : 'narrow';
-  const zoom = zooms?.[viewKind] ?? getDefaultZoom(constraints);
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const orientation = windowWidth > windowHeight ? 'landscape' : 'portrait';
+  const zoom = zooms?.[orientation] ?? getDefaultZoom(constraints);
   const scrollX = useSharedValue(0);
   const targetXRef = useRef(0);
   const contentWidthRef = useRef(0);
 
   function applyZoom(nextZoom: TextZoom, targetX: number): void {
     targetXRef.current = Math.max(0, targetX);
-    const nextZooms = { ...zooms, [viewKind]: nextZoom };
+    const nextZooms = { ...zooms, [orientation]: nextZoom };
     setChosenZooms(nextZooms);
     writeZooms(nextZooms);
   }

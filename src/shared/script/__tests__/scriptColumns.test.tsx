@@ -6,7 +6,7 @@ const LETTER_SCRIPT: ColumnConstraints = {
   textWidth: 450,
   typeSize: 12,
   largestChartStyle: 'thumbnail',
-  hasTouchTargets: true,
+  isShowMode: false,
 };
 
 test('opens a script fitted to the width if both margins would leave its type too small', () => {
