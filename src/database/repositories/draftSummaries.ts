@@ -19,6 +19,19 @@ export interface DraftStatus {
 const CUE_POSITION_SQL = `visible_anchor_positions position ON position.production_id = cue.production_id
   AND position.script_file_id = ? AND position.anchor_id = cue.anchor_id`;
 
+/** Each part compares two indexes, and reads only the rows that need review. */
+const REVIEW_COUNT_SQL = `
+  WITH checked AS MATERIALIZED (
+    SELECT anchor_id FROM visible_anchor_positions WHERE production_id = ? AND script_file_id = ? AND NOT needs_review)
+  SELECT EXISTS (SELECT 1 FROM visible_cues WHERE production_id = ?) AS hasCues, count(DISTINCT anchor_id) AS reviewCount
+  FROM (
+    SELECT anchor_id FROM visible_cues WHERE production_id = ? AND anchor_id IS NOT NULL AND anchor_id NOT IN checked
+    UNION ALL SELECT standby_anchor_id FROM visible_cues
+      WHERE production_id = ? AND standby_anchor_id IS NOT NULL AND standby_anchor_id NOT IN checked AND NOT is_auto_follow
+    UNION ALL SELECT anchor_id FROM visible_notes WHERE production_id = ? AND anchor_id NOT IN checked
+    UNION ALL SELECT anchor_id FROM visible_chart_links
+      WHERE production_id = ? AND anchor_id IS NOT NULL AND anchor_id NOT IN checked)`;
+
 /** `sql` selects one JSON array, which reaches JavaScript much faster than a row for each of its items. */
 async function queryJsonArray<Item>(reader: SqlReader, sql: string, parameters: SqlValue[]): Promise<Item[]> {
   const [result] = await reader.query<{ json: string }>(`SELECT (${sql}) AS json`, parameters);
@@ -30,19 +43,15 @@ export async function readDraftStatus(
   { productionId, scriptFileId }: DraftKey,
 ): Promise<DraftStatus> {
   const [[counts], unplacedCues] = await Promise.all([
-    reader.query<{ hasCues: number; reviewCount: number }>(
-      `SELECT EXISTS (SELECT 1 FROM visible_cues WHERE production_id = ?) AS hasCues,
-         count(DISTINCT anchor_id) AS reviewCount
-       FROM (SELECT production_id, anchor_id FROM visible_cues
-         UNION ALL SELECT production_id, standby_anchor_id FROM visible_cues
-           WHERE standby_anchor_id IS NOT NULL AND NOT is_auto_follow
-         UNION ALL SELECT production_id, anchor_id FROM visible_notes
-         UNION ALL SELECT production_id, anchor_id FROM visible_chart_links) used
-       WHERE production_id = ? AND anchor_id NOT IN (
-         SELECT anchor_id FROM visible_anchor_positions
-         WHERE production_id = ? AND script_file_id = ? AND NOT needs_review)`,
-      [productionId, productionId, productionId, scriptFileId],
-    ),
+    reader.query<{ hasCues: number; reviewCount: number }>(REVIEW_COUNT_SQL, [
+      productionId,
+      scriptFileId,
+      productionId,
+      productionId,
+      productionId,
+      productionId,
+      productionId,
+    ]),
     // The plus sign keeps SQLite on the index of anchors, instead of that of order keys.
     reader.query<{ id: string }>(
       'SELECT id FROM visible_cues WHERE production_id = ? AND anchor_id IS NULL ORDER BY +order_key, id',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/Touchable';
 import { colors, spacing } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 
 /** The width of the column of flags and badges. */
 export const CUE_ROW_FLAG_WIDTH = 84;
@@ -27,12 +28,13 @@ export function CueRow({
   isStacked,
   onPress,
 }: CueRowProps): ReactElement {
+  const titleLineCount = useIsLargeText() ? 4 : 2;
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       {!isStacked && <View style={styles.flag}>{flag}</View>}
       <View style={styles.texts}>
         {isStacked && <View style={styles.stackedFlag}>{flag}</View>}
-        <AppText numberOfLines={2}>{title}</AppText>
+        <AppText numberOfLines={titleLineCount}>{title}</AppText>
         {subtitle ? (
           <AppText variant="secondary" numberOfLines={1}>
             {subtitle}

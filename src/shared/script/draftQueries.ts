@@ -9,7 +9,7 @@ import { SCRIPT_ANNOTATION_TOPICS } from '../../database/repositories/scriptAnno
 import { getEntityTopics } from '../../database/topics';
 import type { LocalQuery } from '../hooks/useLocalQuery';
 import type { OpenScript } from './openScript';
-import { useBackgroundQuery } from './useBackgroundQuery';
+import { useBackgroundQuery } from '../hooks/useBackgroundQuery';
 
 export type ProductionDraft = Pick<OpenScript, 'productionId' | 'scriptFile'>;
 

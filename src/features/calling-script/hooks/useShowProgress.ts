@@ -1,7 +1,7 @@
 import { listCallCounts } from '../../../database/repositories/draftSummaries';
 import { getDraftQuery } from '../../../shared/script/draftQueries';
 import type { OpenScript } from '../../../shared/script/openScript';
-import { useBackgroundQuery } from '../../../shared/script/useBackgroundQuery';
+import { useBackgroundQuery } from '../../../shared/hooks/useBackgroundQuery';
 import type { ShowRun } from './useShowRun';
 
 /** The next call's 1-based position among all calls. Null while they are counted, and at the end of the show. */

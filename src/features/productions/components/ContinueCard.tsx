@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
@@ -14,7 +14,7 @@ import type { ProductionOverview } from '../hooks/useProductionOverview';
 import { cardStyles as styles } from '../styles/cardStyles';
 
 /** Leads to the chart that was last open or, before there is one, to the next step towards it. */
-export function ContinueCard({
+export const ContinueCard = memo(function ContinueCard({
   productionId,
   overview,
 }: {
@@ -64,4 +64,4 @@ export function ContinueCard({
       </Card>
     </Touchable>
   );
-}
+});

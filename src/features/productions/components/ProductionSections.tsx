@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Production } from '../../../domain/entities';
@@ -10,7 +10,7 @@ import { spacing } from '../../../shared/constants/theme';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import type { ProductionOverview } from '../hooks/useProductionOverview';
 
-export function ProductionSections({
+export const ProductionSections = memo(function ProductionSections({
   production,
   overview,
 }: {
@@ -94,7 +94,7 @@ export function ProductionSections({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },

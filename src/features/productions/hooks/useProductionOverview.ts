@@ -1,5 +1,9 @@
+import { useMemo } from 'react';
 import type { ChartSummary } from '../../../database/repositories/chartSummaries';
+import { getEntityTopics } from '../../../database/topics';
+import { countRows } from '../../../database/visibleRows';
 import type { Production, ScriptFile } from '../../../domain/entities';
+import { useBackgroundQuery } from '../../../shared/hooks/useBackgroundQuery';
 import { useMembers } from '../../../shared/hooks/useRole';
 import { useRowCount, useRows } from '../../../shared/hooks/useRows';
 import { useCurrentChart } from './useCurrentChart';
@@ -22,16 +26,41 @@ export function useProductionOverview({
 }: Production): ProductionOverview | undefined {
   const members = useMembers(id);
   const scriptFiles = useRows('scriptFile', id);
-  const overview = {
-    currentChart: useCurrentChart(id),
-    scriptFile: scriptFiles && (scriptFiles.find((file) => file.id === currentScriptFileId) ?? null),
-    cueCount: useRowCount('cue', id),
-    chartCount: useRowCount('chart', id),
-    sectionCount: useRowCount('scoreSection', id),
-    performerCount: useRowCount('performer', id),
-    setItemCount: useRowCount('setItem', id),
-    // A production that has not reached the server has only its creator.
-    memberCount: members && Math.max(members.length, 1),
-  };
-  return Object.values(overview).includes(undefined) ? undefined : (overview as ProductionOverview);
+  const scriptFile = scriptFiles && (scriptFiles.find((file) => file.id === currentScriptFileId) ?? null);
+  const currentChart = useCurrentChart(id);
+  // This screen stays mounted under the script, where each saved cue changes the count.
+  const cueCount = useBackgroundQuery({
+    key: ['cueCount'],
+    productionId: id,
+    topics: getEntityTopics('cue'),
+    read: (store) => countRows(store, 'cue', id),
+  });
+  const chartCount = useRowCount('chart', id);
+  const sectionCount = useRowCount('scoreSection', id);
+  const performerCount = useRowCount('performer', id);
+  const setItemCount = useRowCount('setItem', id);
+  // A production that has not reached the server has only its creator.
+  const memberCount = members && Math.max(members.length, 1);
+  return useMemo(() => {
+    const overview = {
+      currentChart,
+      scriptFile,
+      cueCount,
+      chartCount,
+      sectionCount,
+      performerCount,
+      setItemCount,
+      memberCount,
+    };
+    return Object.values(overview).includes(undefined) ? undefined : (overview as ProductionOverview);
+  }, [
+    currentChart,
+    scriptFile,
+    cueCount,
+    chartCount,
+    sectionCount,
+    performerCount,
+    setItemCount,
+    memberCount,
+  ]);
 }

@@ -11,7 +11,7 @@ import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { IconButton } from '../../../shared/components/IconButton';
 import { Notice } from '../../../shared/components/Notice';
-import { colors } from '../../../shared/constants/theme';
+import { BAR_MAX_FONT_SCALE, colors } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useStoredFile } from '../../../shared/hooks/useStoredFile';
@@ -98,7 +98,7 @@ export function AnchorComparison({
     <>
       <View style={styles.subject}>
         <AnchorAttachments anchor={item} />
-        <AppText numberOfLines={1} style={styles.subjectQuote}>
+        <AppText numberOfLines={2} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE} style={styles.subjectQuote}>
           {quote === '' ? getAttachmentText(item) : t('scriptDrafts.review.quote', { quote })}
         </AppText>
       </View>

@@ -35,9 +35,7 @@ export function DraftHeading({ path, fileName, details, trailing }: DraftHeading
         )}
       </View>
       <View style={styles.texts}>
-        <AppText variant="header" numberOfLines={2}>
-          {fileName}
-        </AppText>
+        <AppText variant="header">{fileName}</AppText>
         <AppText variant="secondary">{details}</AppText>
       </View>
       {trailing}

@@ -12,7 +12,7 @@ import { CueFields } from '../../../shared/script/CueFields';
 import { getDraftQuery } from '../../../shared/script/draftQueries';
 import type { OpenScript } from '../../../shared/script/openScript';
 import { QuoteCard } from '../../../shared/script/QuoteCard';
-import { useBackgroundQuery } from '../../../shared/script/useBackgroundQuery';
+import { useBackgroundQuery } from '../../../shared/hooks/useBackgroundQuery';
 import { useCueForm, type CueFormSubject } from '../../../shared/script/useCueForm';
 import { useScriptEdits } from '../hooks/useScriptEdits';
 import { AnchorActions } from './AnchorActions';

@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { getLocalQueryOptions, type LocalQuery } from '../hooks/useLocalQuery';
-import { useStore } from '../hooks/useSession';
+import { getLocalQueryOptions, type LocalQuery } from './useLocalQuery';
+import { useStore } from './useSession';
 
-/** Long enough for the pages in view to show an edit first. */
+/** Long enough for the screen in view to show an edit first. */
 const REFRESH_DELAY_MS = 400;
 
 /**
- * `useLocalQuery` for a read that passes over the whole draft. The store runs one read at a time, so
- * this one waits for `isEnabled`, and after an edit it waits for the reads of the pages in view.
+ * `useLocalQuery` for a read that passes over a whole table. The store runs one read at a time, so
+ * this one waits for `isEnabled`, and after an edit it lets the reads of what is in view go first.
  */
 export function useBackgroundQuery<Data>(query: LocalQuery<Data>, isEnabled = true): Data | undefined {
   const store = useStore();
