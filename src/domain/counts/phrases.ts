@@ -8,7 +8,7 @@ export interface Phrase {
 }
 
 /** Returns the parts of `spans` that lie inside `range`. */
-export function clipSpans<Span extends CountRange>(spans: readonly Span[], range: CountRange): Span[] {
+function clipSpans<Span extends CountRange>(spans: readonly Span[], range: CountRange): Span[] {
   return spans
     .filter((span) => areRangesOverlapping(span, range))
     .map((span) => ({
