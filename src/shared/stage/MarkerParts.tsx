@@ -19,20 +19,21 @@ function PartView({
   const frame: ViewStyle = { left: -width / 2, top: -height / 2, width, height };
   if (rotation !== 0) frame.transform = [{ rotate: `${rotation}deg` }];
   const scale = Math.max(1, width / MAX_SVG_SIDE, height / MAX_SVG_SIDE);
+  const drawing = (
+    <Svg
+      width={width / scale}
+      height={height / scale}
+      viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
+    >
+      <SvgPrimitives primitives={primitives} />
+    </Svg>
+  );
   return (
     <View aria-hidden style={[styles.part, frame]}>
       {image && (
         <SceneImageView productionId={productionId} image={{ ...image, x: width / 2, y: height / 2 }} />
       )}
-      <View style={scale > 1 && { transform: [{ scale }] }}>
-        <Svg
-          width={width / scale}
-          height={height / scale}
-          viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
-        >
-          <SvgPrimitives primitives={primitives} />
-        </Svg>
-      </View>
+      {scale > 1 ? <View style={{ transform: [{ scale }] }}>{drawing}</View> : drawing}
     </View>
   );
 }
