@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -112,9 +112,9 @@ function ChartRows({
   );
 }
 
-export function ChartGrid(props: ChartGridProps): ReactElement {
+export const ChartGrid = memo(function ChartGrid(props: ChartGridProps): ReactElement {
   const { minCount, preferredWidth } = COLUMNS[useIsLargeText() ? 'largeText' : 'regularText'];
   const columnCount = Math.max(minCount, Math.floor(props.width / preferredWidth));
   // A new list for each column count: FlashList throws if a row that was just dropped reports a new size.
   return <ChartRows key={columnCount} {...props} columnCount={columnCount} />;
-}
+});
