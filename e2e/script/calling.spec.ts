@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { typesetScript } from '../../dev/demo/typesetScript';
 import { waitForMailedCode } from '../../dev/stack/mailbox';
 import type { PreviewDevice } from '../../dev/stack/PreviewDevice';
@@ -15,6 +16,18 @@ async function jumpToCue(device: PreviewDevice, number: string): Promise<void> {
   await device.tapButton('Jump to cue');
   await device.fillField('Cue number', number);
   await device.tapButton('Jump');
+}
+
+/** Sixty pages with a cue each: more than the list reads at once. */
+async function openLongScript(production: TestProduction): Promise<PreviewDevice> {
+  const pages = Array.from({ length: 60 }, (_, index) => `PIM: Here page ${index + 1} begins.`);
+  const script = await seedScript(production, null, await typesetScript(pages.join('\n---\n')));
+  for (let page = 1; page <= pages.length; page++) await script.addCue(page, 'begins.', `LQ ${page}`);
+  return production.open('Calling script');
+}
+
+function getListedCue({ page }: PreviewDevice, number: string): Locator {
+  return page.getByTestId('calling-list').getByText(number, { exact: true });
 }
 
 test('the filter hides other cue types in the margin and the list', async ({ demo }) => {
@@ -41,15 +54,22 @@ test('the list follows the page, and a row leads to its cue', async ({ demo }) =
 });
 
 test('the list follows the page through a long script', async ({ production }) => {
-  const pages = Array.from({ length: 60 }, (_, index) => `PIM: Here page ${index + 1} begins.`);
-  const script = await seedScript(production, null, await typesetScript(pages.join('\n---\n')));
-  for (let page = 1; page <= pages.length; page++) await script.addCue(page, 'begins.', `LQ ${page}`);
-  const device = await production.open('Calling script');
-  const list = device.page.getByTestId('calling-list');
+  const device = await openLongScript(production);
 
   await goToPage(device, 40);
 
-  await expect(list.getByText('LQ 40', { exact: true })).toBeInViewport();
+  await expect(getListedCue(device, 'LQ 40')).toBeInViewport();
+});
+
+test('the list of a long script scrolls back to the first cue', async ({ production }) => {
+  const device = await openLongScript(production);
+  await goToPage(device, 40);
+  await getListedCue(device, 'LQ 40').hover();
+
+  await expect(async () => {
+    await device.page.mouse.wheel(0, -2000);
+    expect(await getListedCue(device, 'LQ 1').count()).toBe(1);
+  }).toPass({ intervals: [100] });
 });
 
 test('Next calls cues on one word together and passes over an auto-follow', async ({ production }) => {

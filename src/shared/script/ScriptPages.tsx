@@ -23,7 +23,7 @@ import {
 import { ScriptPageRow } from './ScriptPageRow';
 import { getPageWidthPixels } from './ScriptPageView';
 import type { SelectionListener } from './selectionGestures';
-import { READING_VIEW_FRACTION, useScriptScroll, type ScrollPosition } from './useScriptScroll';
+import { useScriptScroll, type ScrollPosition } from './useScriptScroll';
 import { useScriptZoom } from './useScriptZoom';
 import { ZoomControls } from './ZoomControls';
 
@@ -114,10 +114,8 @@ function MeasuredScriptPages({
     horizontal.zoomBy(factor, focus.x);
   }
 
-  const zoomAtReadingLine = useStableCallback((factor: number) => {
-    vertical.pinViewY(size.height * READING_VIEW_FRACTION);
-    horizontal.zoomBy(factor);
-  });
+  // The text stays still at the reading line, or at the cue or page that was last jumped to.
+  const stepZoom = useStableCallback((factor: number) => horizontal.zoomBy(factor));
   const toggleTextFit = useStableCallback((scriptOffset: number) => {
     vertical.pinViewY(vertical.toViewY(scriptOffset));
     horizontal.toggleTextFit();
@@ -128,7 +126,7 @@ function MeasuredScriptPages({
 
   useImperativeHandle(ref, () => ({
     scrollToPosition: vertical.scrollToPosition,
-    zoomBy: zoomAtReadingLine,
+    zoomBy: stepZoom,
   }));
 
   const getScale = (other: TextZoom): number =>
@@ -191,7 +189,7 @@ function MeasuredScriptPages({
           </ScrollView>
         </Animated.ScrollView>
       </PinchPreview>
-      <ZoomControls zoom={zoom} onZoomBy={zoomAtReadingLine} />
+      <ZoomControls zoom={zoom} onZoomBy={stepZoom} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import type { RootStackParams } from '../../../shared/navigation/routes';
 
 /** What the route's parameters point at in one draft. */
-export interface ScriptRequest {
+interface ScriptRequest {
   location: AnchorLocation | null;
   editedCue: ScriptCue | null;
 }
