@@ -24,9 +24,12 @@ function updateRange(next: PageRange): (current: PageRange) => PageRange {
 }
 
 export function useMountedPages(rows: PageRow[], viewHeight: number, initialScrollY: number): MountedPages {
+  // A selection's bar makes the view shorter, which must not unmount a page and then mount it again.
+  const [initialHeight] = useState(viewHeight);
+  const height = Math.max(viewHeight, initialHeight);
   const getRange = (scrollY: number, overscan: number): PageRange => [
-    findPageAtY(rows, scrollY - viewHeight * overscan),
-    findPageAtY(rows, scrollY + viewHeight * (1 + overscan)),
+    findPageAtY(rows, scrollY - height * overscan),
+    findPageAtY(rows, scrollY + height * (1 + overscan)),
   ];
   const [jumpRange, setJumpRange] = useState(() => getRange(initialScrollY, 0));
   const [range, setRange] = useState(() => getRange(initialScrollY, OVERSCAN));
