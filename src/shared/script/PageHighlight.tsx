@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toFrameBox, type PageFrame } from '../../domain/anchors/pageCrop';
 import type { PageRect } from '../../domain/anchors/anchorLocations';
@@ -14,19 +14,20 @@ export interface Highlight {
 
 const FILL_ALPHA = '38';
 
-export function PageHighlight({
-  highlight,
-  frame,
-}: {
-  highlight: Highlight;
-  frame: PageFrame;
-}): ReactElement {
-  const { color, isDashed, isEmphasized } = highlight;
-  const box = toFrameBox(frame, highlight.rect);
+/** Its props are flat, so that a page's other highlights do not render when one changes. */
+export const PageHighlight = memo(function PageHighlight({
+  id,
+  rect,
+  color,
+  isDashed,
+  isEmphasized,
+  ...frame
+}: Highlight & PageFrame): ReactElement {
+  const box = toFrameBox(frame, rect);
   const borderWidth = isEmphasized ? 2 : 1;
   return (
     <View
-      testID={`highlight-${highlight.id}`}
+      testID={`highlight-${id}`}
       style={[
         styles.highlight,
         {
@@ -42,7 +43,7 @@ export function PageHighlight({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   highlight: { position: 'absolute', borderRadius: 3, pointerEvents: 'none' },

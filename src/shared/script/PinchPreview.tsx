@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp } from '../../domain/numbers';
 import type { Point, Size } from '../../domain/stage/geometry';
+import { useStableCallback } from '../hooks/useStableCallback';
 
 interface PinchPreviewProps {
   size: Size;
@@ -26,19 +27,23 @@ export function PinchPreview({
   const scale = useSharedValue(1);
   const focus = useSharedValue<Point>({ x: 0, y: 0 });
 
-  function finishPinch(finalScale: number, finalFocus: Point): void {
+  const finishPinch = useStableCallback((finalScale: number, finalFocus: Point) => {
     onPinchEnd(finalScale, finalFocus);
     // The next frame has the new layout.
     requestAnimationFrame(() => scale.set(1));
-  }
+  });
 
-  const pinch = Gesture.Pinch()
-    .onTouchesDown(({ allTouches: [first, second] }) => {
-      if (first && second && scale.get() === 1)
-        focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
-    })
-    .onUpdate((event) => scale.set(clamp(event.scale, minScale, maxScale)))
-    .onEnd(() => scheduleOnRN(finishPinch, scale.get(), focus.get()));
+  const pinch = useMemo(
+    () =>
+      Gesture.Pinch()
+        .onTouchesDown(({ allTouches: [first, second] }) => {
+          if (first && second && scale.get() === 1)
+            focus.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+        })
+        .onUpdate((event) => scale.set(clamp(event.scale, minScale, maxScale)))
+        .onEnd(() => scheduleOnRN(finishPinch, scale.get(), focus.get())),
+    [scale, focus, minScale, maxScale, finishPinch],
+  );
 
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [

@@ -120,13 +120,10 @@ export function ScriptPageView({
               />
             )}
             {highlights.map((highlight) => (
-              <PageHighlight key={highlight.id} highlight={highlight} frame={frame} />
+              <PageHighlight key={highlight.id} {...highlight} {...frame} />
             ))}
             {selection && (
-              <PageHighlight
-                highlight={{ id: 'selection', rect: selection.rect, color: colors.accentFill }}
-                frame={frame}
-              />
+              <PageHighlight id="selection" rect={selection.rect} color={colors.accentFill} {...frame} />
             )}
           </View>
           {/* Inside the detector, so that a tap on a handle reaches the word under it. */}

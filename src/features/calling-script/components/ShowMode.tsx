@@ -5,12 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { getScriptOffset, type ScriptSelection } from '../../../domain/anchors/anchorLocations';
 import type { PlacedCue } from '../../../domain/cues/callingOrder';
 import { buildCalls, findCallIndex } from '../../../domain/cues/calls';
-import { AppText } from '../../../shared/components/AppText';
 import { HeaderBar } from '../../../shared/components/HeaderBar';
-import { Icon } from '../../../shared/components/Icon';
-import { IconButton } from '../../../shared/components/IconButton';
 import { Screen } from '../../../shared/components/Screen';
-import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../shared/constants/theme';
 import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import { useConfirm } from '../../../shared/hooks/useConfirm';
 import { useSettingWriter } from '../../../shared/hooks/useSetting';
@@ -26,6 +22,7 @@ import { useShowProgress } from '../hooks/useShowProgress';
 import { useShowRun, type ShowState } from '../hooks/useShowRun';
 import { JumpSheet } from './JumpSheet';
 import { SHOW_COLORS } from './showColors';
+import { LockLabel, ShowControls } from './ShowControls';
 import { ShowPanel } from './ShowPanel';
 
 export const SHOW_BRIGHTNESS_KEY = 'showBrightness';
@@ -85,11 +82,12 @@ export function ShowMode({ script, initialState, initialBrightness }: ShowModePr
     if (isConfirmed) navigation.goBack();
   });
 
-  function cycleBrightness(): void {
+  const cycleBrightness = useStableCallback(() => {
     const nextBrightness = BRIGHTNESS_LEVELS.find((level) => level < brightness) ?? 1;
     setBrightness(nextBrightness);
     writeBrightness(nextBrightness);
-  }
+  });
+  const openJumpSheet = useStableCallback(() => setIsJumping(true));
 
   function jumpToCue(cue: PlacedCue | null): void {
     setIsJumping(false);
@@ -105,38 +103,8 @@ export function ShowMode({ script, initialState, initialBrightness }: ShowModePr
         <HeaderBar
           title={getPageName(t, scriptFile, currentPage)}
           subtitle={progress ? t('callingScript.show.progress', progress) : undefined}
-          left={
-            <View style={styles.lock}>
-              <Icon name="lock-closed" size={14} color={colors.textSecondary} />
-              <AppText variant="secondary" maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-                {t('callingScript.show.locked')}
-              </AppText>
-            </View>
-          }
-          right={
-            <>
-              <IconButton
-                icon={brightness === 1 ? 'sunny' : 'sunny-outline'}
-                size={21}
-                color={colors.textSecondary}
-                label={t('callingScript.show.dim', { percentage: brightness * 100 })}
-                onPress={cycleBrightness}
-              />
-              <IconButton
-                icon="search"
-                size={21}
-                color={colors.textSecondary}
-                label={t('callingScript.jump.open')}
-                onPress={() => setIsJumping(true)}
-              />
-              <IconButton
-                icon="close"
-                color={colors.textSecondary}
-                label={t('callingScript.show.exit')}
-                onPress={navigation.goBack}
-              />
-            </>
-          }
+          left={<LockLabel />}
+          right={<ShowControls brightness={brightness} onDim={cycleBrightness} onJump={openJumpSheet} />}
         />
         <View style={[styles.fill, hasSidePane && styles.row]}>
           <ScriptPages
@@ -168,6 +136,5 @@ export function ShowMode({ script, initialState, initialBrightness }: ShowModePr
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  lock: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: spacing.sm },
   dimmer: { position: 'absolute', inset: 0, pointerEvents: 'none', backgroundColor: SHOW_COLORS.background },
 });

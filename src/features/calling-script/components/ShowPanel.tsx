@@ -6,17 +6,16 @@ import { getPageLabel } from '../../../domain/anchors/pageLabels';
 import type { ScriptFile } from '../../../domain/entities';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
-import { Icon } from '../../../shared/components/Icon';
-import { Touchable } from '../../../shared/components/Touchable';
-import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
+import { colors, spacing } from '../../../shared/constants/theme';
+import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import type { ShowRun } from '../hooks/useShowRun';
 import { FlagLine } from './FlagLine';
 import { LaterCalls } from './LaterCalls';
 import { NextCall } from './NextCall';
 import { SHOW_COLORS } from './showColors';
+import { StepButtons } from './StepButtons';
 
 const LATER_CALL_COUNT = 8;
-const BUTTON_HEIGHT = 60;
 /** The panel keeps this height for most calls, so that the page above it stays still. */
 const CALL_MIN_HEIGHT = 112;
 
@@ -37,6 +36,7 @@ export function ShowPanel({
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const call = calls[callIndex];
+  const stepCall = useStableCallback((step: number) => goToCall(callIndex + step));
 
   function renderCall(): ReactElement {
     if (call) {
@@ -100,33 +100,7 @@ export function ShowPanel({
           />
         )}
       </ScrollView>
-      <View style={styles.buttons}>
-        <Touchable
-          aria-label={t('callingScript.show.back')}
-          disabled={callIndex === 0}
-          onPress={() => goToCall(callIndex - 1)}
-          style={[styles.button, styles.backButton]}
-        >
-          <Icon name="chevron-up" size={20} color={colors.textSecondary} />
-          <AppText
-            variant="secondaryStrong"
-            color={colors.textSecondary}
-            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-          >
-            {t('common.back')}
-          </AppText>
-        </Touchable>
-        <Touchable
-          disabled={!call}
-          onPress={() => goToCall(callIndex + 1)}
-          style={[styles.button, styles.nextButton]}
-        >
-          <AppText variant="header" color={SHOW_COLORS.nextLabel} maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}>
-            {t('callingScript.show.next')}
-          </AppText>
-          <Icon name="chevron-down" size={22} color={SHOW_COLORS.nextLabel} />
-        </Touchable>
-      </View>
+      <StepButtons canGoBack={callIndex > 0} canGoNext={call !== undefined} onStep={stepCall} />
     </View>
   );
 }
@@ -145,15 +119,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   restartButton: { alignSelf: 'flex-start', paddingHorizontal: 0 },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: {
-    height: BUTTON_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    borderRadius: radii.md,
-  },
-  backButton: { width: 88, backgroundColor: colors.surface },
-  nextButton: { flex: 1, backgroundColor: SHOW_COLORS.nextButton },
 });
