@@ -60,6 +60,7 @@ async function openDenseChart() {
   fireEvent(await screen.findByTestId('measuredArea', {}, { timeout: 30_000 }), 'layout', {
     nativeEvent: { layout: CANVAS },
   });
+  await screen.findByTestId('strokeLayer', { includeHiddenElements: true }, { timeout: 30_000 });
   return { store, productionId, draggedId: performerIds[0]! };
 }
 

@@ -2,15 +2,13 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useDerivedValue } from 'react-native-reanimated';
 import type { ChartTool, GestureContext } from '../../../domain/stage/chartGesture';
-import { buildPreviousOutlines, createSceneStyle } from '../../../domain/stage/chartScene';
+import { createSceneStyle } from '../../../domain/stage/chartScene';
 import type { Size } from '../../../domain/stage/geometry';
 import { buildHitTargets, toErasableStroke } from '../../../domain/stage/hitTesting';
 import { getStrokeColor } from '../../../domain/stage/palettes';
 import { listOnstage, type Subject } from '../../../domain/stage/stageData';
 import { PlanLayer } from '../../../shared/stage/PlanLayer';
 import { SettledLayer, StageViewportView } from '../../../shared/stage/StageViewportView';
-import { SvgLayer } from '../../../shared/stage/SvgLayer';
-import { SvgPrimitives } from '../../../shared/stage/SvgPrimitives';
 import { useStageViewport } from '../../../shared/stage/useStageViewport';
 import { getCanvasSize } from '../../../shared/stage/ZoomControls';
 import type { ChartEditor } from '../hooks/useChartEditor';
@@ -18,8 +16,8 @@ import { useChartTool } from '../hooks/useChartTool';
 import { useEditorPreferences } from '../hooks/useEditorPreferences';
 import { useGestureHandlers } from '../hooks/useGestureHandlers';
 import { ChartMarker } from './ChartMarker';
+import { FloorDrawings } from './FloorDrawings';
 import { GestureOverlay } from './GestureOverlay';
-import { StrokeLayer } from './StrokeLayer';
 
 export function ChartCanvas({
   editor,
@@ -32,7 +30,7 @@ export function ChartCanvas({
 }): ReactElement {
   const { t } = useTranslation();
   const { data, selection, dragState, isAdjusting } = editor;
-  const { productionId, stage, placements, previousPlacements, strokes } = data;
+  const { productionId, stage, placements, strokes } = data;
   const { selectedIds } = selection;
   const { canvasRef, positions } = dragState;
   const { isPerformerView, hasOutlines, hasZoomButtons, isSnapping, isFingerDrawing } =
@@ -51,11 +49,6 @@ export function ChartCanvas({
     [targets],
   );
   const storedPositions = useDerivedValue(() => positionsBySubjectId);
-  const outlines = useMemo(
-    () =>
-      buildPreviousOutlines(stage.performers, placements, hasOutlines ? previousPlacements : [], sceneStyle),
-    [stage, placements, hasOutlines, previousPlacements, sceneStyle],
-  );
   const erasableStrokes = useMemo(
     () => (tool === 'erase' ? strokes.map(toErasableStroke) : []),
     [tool, strokes],
@@ -105,12 +98,10 @@ export function ChartCanvas({
         </SettledLayer>
         {renderMarkers(stage.setItems)}
         <SettledLayer viewport={viewport}>
-          <SvgLayer size={projection}>
-            <SvgPrimitives primitives={outlines} />
-          </SvgLayer>
-          <StrokeLayer
+          <FloorDrawings
             key={context.chartId}
-            strokes={strokes}
+            data={data}
+            hasOutlines={hasOutlines}
             hiddenStrokeIds={handlers.erasedStrokeIds}
             sceneStyle={sceneStyle}
           />

@@ -1,8 +1,9 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
+import { useValueAfterFrame } from '../hooks/useValueAfterFrame';
 import { ChartStripItems, type ChartStripProps } from './ChartStripItems';
 
 /** The neighbouring charts, between Previous and Next. */
@@ -13,7 +14,7 @@ export const ChartStrip = memo(function ChartStrip(props: ChartStripProps): Reac
   const openPrevious = useStableCallback(() => onOpenChart(previousCharts[0]!.id));
   const openNext = useStableCallback(() => onOpenChart(nextCharts[0]!.id));
   // The thumbnails follow the stage, which does not wait for them.
-  const deferredWindow = useDeferredValue(chartWindow);
+  const deferredWindow = useValueAfterFrame(chartWindow);
   return (
     <View style={styles.strip}>
       <IconButton

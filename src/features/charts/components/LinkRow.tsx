@@ -1,9 +1,10 @@
-import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../shared/components/IconButton';
 import { spacing } from '../../../shared/constants/theme';
 import type { ChartEditor } from '../hooks/useChartEditor';
+import { useValueAfterFrame } from '../hooks/useValueAfterFrame';
 import { LinkChips } from './LinkChips';
 import { ViewOptionsSheet } from './ViewOptionsSheet';
 
@@ -20,7 +21,7 @@ export function LinkRow({ editor, onToggleMultiple, onEditDetails }: LinkRowProp
   const openViewSheet = useCallback(() => setIsViewSheetOpen(true), []);
   const { canEdit, selection, data } = editor;
   // The chips follow the stage, which does not wait for them.
-  const deferredData = useDeferredValue(data);
+  const deferredData = useValueAfterFrame(data);
   return (
     <View style={styles.row}>
       <View style={styles.chips}>

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Stroke } from '../../../domain/entities';
 import type { SceneStyle } from '../../../domain/stage/chartScene';
 import { buildStrokePrimitives } from '../../../domain/stage/strokeShapes';
@@ -21,14 +21,11 @@ interface StrokeLayerProps {
   sceneStyle: SceneStyle;
 }
 
-/** Key it by chart: the strokes are outlined in the background after the first render, so markers never wait for them. */
 export const StrokeLayer = memo(function StrokeLayer({
   strokes,
   hiddenStrokeIds,
   sceneStyle,
-}: StrokeLayerProps): ReactElement | null {
-  const hasRendered = useDeferredValue(true, false);
-  if (!hasRendered) return null;
+}: StrokeLayerProps): ReactElement {
   return (
     <SvgLayer size={sceneStyle.projection} testID="strokeLayer">
       {strokes

@@ -12,6 +12,7 @@ import type { ChartContent, StageData } from '../../../domain/stage/stageData';
 import { getLocalQueryOptions, useLocalQuery, type LocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useStore } from '../../../shared/hooks/useSession';
 import { getChartRowsQuery, getChartWindowQuery, useStageData } from '../../../shared/stage/stageQueries';
+import { runAfterFrame } from '../utils/runAfterFrame';
 
 export interface ChartLinks {
   scriptLinks: ChartScriptLink[];
@@ -56,9 +57,7 @@ function useNeighborPrefetch(productionId: string, chartWindow: ChartWindow | un
         prefetchQuery(getChartRowsQuery('placement', productionId, second?.id ?? null));
       }
     };
-    // A task of its own, so that the open chart is shown first.
-    const timer = setTimeout(prefetchNeighbors);
-    return () => clearTimeout(timer);
+    return runAfterFrame(prefetchNeighbors);
   }, [store, queryClient, productionId, chartWindow]);
 }
 
