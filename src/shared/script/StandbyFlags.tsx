@@ -99,7 +99,7 @@ export function StandbyFlags({
             <CueFlag key={cue.id} cue={cue} isStandby size={flagSize} maxWidth={flagWidth - 1} />
           ))
         )}
-      </View>{' '}
+      </View>
     </MarginButton>
   );
   return (
