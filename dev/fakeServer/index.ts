@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { createApp } from '../../server/src/app';
+import { createExpressApp } from '../../server/src/app';
 import type { Settings } from '../../server/src/config/config';
 import { startHttpServer } from '../../server/src/httpServer';
 import { createLogger } from '../../server/src/logger';
@@ -52,7 +52,7 @@ export async function startFakeServer(options: FakeServerOptions): Promise<FakeS
     mailer: createSmtpMailer(smtpUrl, 'Spikebook <no-reply@spikebook.test>', logger),
     publishEvent: (event) => publishEvent(socketServer, event),
   };
-  const handleRequest = injectHttpFaults(createApp(context), faults);
+  const handleRequest = injectHttpFaults(createExpressApp(context), faults);
   const httpServer = await startHttpServer({ context, socketServer, handleRequest, host, port });
 
   return {

@@ -18,7 +18,7 @@ import type { ServiceContext } from './services/context.js';
 const COMPRESSION_CHUNK_BYTES = 128 * 1024;
 
 /** Assembles the routes. It opens no port and reads no environment variable. */
-export function createApp(context: ServiceContext): Express {
+export function createExpressApp(context: ServiceContext): Express {
   const app = express();
   app.set('trust proxy', context.settings.trustProxyHopCount);
   app.set('etag', false);

@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { createApp } from './app.js';
+import { createExpressApp } from './app.js';
 import type { Config } from './config/config.js';
 import { createPool } from './database/pool.js';
 import { createPostgresDatabase } from './database/postgresDatabase.js';
@@ -54,7 +54,7 @@ export async function startServer(config: Config, logger: Logger): Promise<Runni
   const httpServer = await startHttpServer({
     context,
     socketServer,
-    handleRequest: createApp(context),
+    handleRequest: createExpressApp(context),
     host,
     port,
   });

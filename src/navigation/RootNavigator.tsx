@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer, type InitialState, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
-import { ResetPasswordScreen } from '../features/auth/screens/ResetPasswordScreen';
+import { PasswordResetScreen } from '../features/auth/screens/PasswordResetScreen';
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { SignUpScreen } from '../features/auth/screens/SignUpScreen';
 import { colors, fonts } from '../shared/constants/theme';
@@ -84,7 +84,7 @@ export function RootNavigator({ initialState }: { initialState?: InitialState })
           <>
             <Stack.Screen name="SignIn" component={SignInScreen} />
             <Stack.Screen name="SignUp" component={SignUpScreen} />
-            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+            <Stack.Screen name="ResetPassword" component={PasswordResetScreen} />
           </>
         )}
       </Stack.Navigator>

@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from '../shared/components/ErrorBoundary';
 import { ErrorState } from '../shared/components/ErrorState';
 import { Screen } from '../shared/components/Screen';
-import { ScreenHeader } from '../shared/components/ScreenHeader';
+import { NavigationHeader } from '../shared/components/NavigationHeader';
 
 /** Confines a failure to its screen, so that the rest of the book stays reachable. */
 export function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactElement {
@@ -14,7 +14,7 @@ export function ScreenErrorBoundary({ children }: { children: ReactNode }): Reac
     <ErrorBoundary
       renderFallback={(retry) => (
         <Screen>
-          {navigation.canGoBack() && <ScreenHeader title="" />}
+          {navigation.canGoBack() && <NavigationHeader title="" />}
           <ErrorState
             onRetry={() => {
               queryErrors.reset();

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { createApp } from '../../src/app.js';
+import { createExpressApp } from '../../src/app.js';
 import { buildOpenApiJson } from '../../src/contract/openApiDocument.js';
 import { buildContent } from '../support/changes.js';
 import { applyChanges, createCompany, getOutcome, sendRequest } from '../support/client.js';
@@ -21,7 +21,7 @@ test('openapi.json describes exactly the routes that the app serves', async () =
   const describedRoutes = Object.entries(paths).flatMap(([path, item]) =>
     Object.keys(item).map((method) => `${method} ${path.replace(/\{(\w+)\}/g, ':$1')}`),
   );
-  const { router } = createApp(await openServiceContext(server));
+  const { router } = createExpressApp(await openServiceContext(server));
   const servedRoutes = router.stack.flatMap(({ route }) =>
     route ? `${route.stack[0]?.method} ${route.path}` : [],
   );

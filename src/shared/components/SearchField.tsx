@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '../constants/theme';
-import { IconButton } from './IconButton';
+import { IconOnlyButton } from './IconOnlyButton';
 import { TextField, type TextFieldProps } from './TextField';
 
 type SearchFieldProps = Pick<
@@ -30,7 +30,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       containerStyle={props.containerStyle ?? styles.field}
       trailing={
         props.value !== '' && (
-          <IconButton
+          <IconOnlyButton
             icon="close-circle"
             size={18}
             color={colors.textSecondary}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { IconOnlyButton } from './IconOnlyButton';
 
 interface StepperProps {
   label: string;
@@ -27,7 +27,7 @@ export function Stepper({
     <View style={styles.row}>
       <AppText style={styles.label}>{label}</AppText>
       <View style={styles.control}>
-        <IconButton
+        <IconOnlyButton
           icon="remove"
           label={t('common.decrease', { label })}
           isDisabled={isDisabled || value <= minimum}
@@ -36,7 +36,7 @@ export function Stepper({
         <AppText variant="header" aria-live="polite" isCentered isTabular style={styles.value}>
           {value}
         </AppText>
-        <IconButton
+        <IconOnlyButton
           icon="add"
           label={t('common.increase', { label })}
           isDisabled={isDisabled || value >= maximum}

@@ -11,7 +11,7 @@ import { countCodePoints, truncateInsertion } from '../../domain/text';
 import { colors, MAX_FONT_SCALE, fonts, radii, spacing } from '../constants/theme';
 import { FocusedFieldContext } from '../hooks/useFocusedFieldScroll';
 import { AppText } from './AppText';
-import { FieldError } from './FieldError';
+import { InlineError } from './InlineError';
 import { Icon, type IconName } from './Icon';
 
 /** The fraction of `maxCodePoints` from which the counter shows. */
@@ -94,7 +94,7 @@ export function TextField({
         )}
         {trailing}
       </View>
-      {error ? <FieldError message={error} /> : hint ? <AppText variant="secondary">{hint}</AppText> : null}
+      {error ? <InlineError message={error} /> : hint ? <AppText variant="secondary">{hint}</AppText> : null}
     </View>
   );
 }

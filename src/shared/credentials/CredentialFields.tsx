@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_DISPLAY_NAME_LENGTH, MIN_PASSWORD_LENGTH } from '../../domain/credentials';
-import { IconButton } from '../components/IconButton';
+import { IconOnlyButton } from '../components/IconOnlyButton';
 import { TextField, type TextFieldProps } from '../components/TextField';
 import { colors } from '../constants/theme';
 
@@ -23,7 +23,7 @@ export function EmailField(props: FieldProps): ReactElement {
 }
 
 /** `isNew` makes a password manager offer a new password in place of a stored one. */
-export function PasswordField({ isNew, ...props }: FieldProps & { isNew?: boolean }): ReactElement {
+export function SecureTextField({ isNew, ...props }: FieldProps & { isNew?: boolean }): ReactElement {
   const { t } = useTranslation();
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -36,7 +36,7 @@ export function PasswordField({ isNew, ...props }: FieldProps & { isNew?: boolea
       autoCorrect={false}
       enterKeyHint="go"
       trailing={
-        <IconButton
+        <IconOnlyButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
           label={t(isRevealed ? 'auth.hidePassword' : 'auth.showPassword')}
           size={20}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { FieldError } from '../components/FieldError';
+import { InlineError } from '../components/InlineError';
 import { ProgressBar } from '../components/ProgressBar';
 import { useCanEdit } from '../hooks/useCanEdit';
 import { useScriptImport } from '../pdf/useScriptImport';
@@ -27,7 +27,7 @@ export function MissingScript({ productionId }: { productionId: string }): React
           <Button variant="secondary" label={t('common.cancel')} onPress={cancel} />
         </>
       )}
-      {errorMessage && <FieldError message={errorMessage} />}
+      {errorMessage && <InlineError message={errorMessage} />}
     </EmptyState>
   );
 }

@@ -6,7 +6,7 @@ import { getPageLabel } from '../../domain/anchors/pageLabels';
 import type { ScriptFile } from '../../domain/entities';
 import { clamp } from '../../domain/numbers';
 import { AppText } from '../components/AppText';
-import { IconButton } from '../components/IconButton';
+import { IconOnlyButton } from '../components/IconOnlyButton';
 import { colors, radii, spacing, TOUCH_TARGET } from '../constants/theme';
 import { getPageName } from './scriptText';
 
@@ -48,7 +48,7 @@ export const PageScrubber = memo(function PageScrubber({
   const thumbLeft = (travel * (page - 1)) / Math.max(1, pageCount - 1);
   return (
     <View style={styles.scrubber}>
-      <IconButton
+      <IconOnlyButton
         icon="chevron-up"
         label={t('script.scrubber.previous')}
         isDisabled={currentPage <= 1}
@@ -91,7 +91,7 @@ export const PageScrubber = memo(function PageScrubber({
           )}
         </View>
       </GestureDetector>
-      <IconButton
+      <IconOnlyButton
         icon="chevron-down"
         label={t('script.scrubber.next')}
         isDisabled={currentPage >= pageCount}

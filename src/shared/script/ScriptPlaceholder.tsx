@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../components/ErrorState';
 import { LoadingState } from '../components/LoadingState';
 import { Screen } from '../components/Screen';
-import { ScreenHeader } from '../components/ScreenHeader';
+import { NavigationHeader } from '../components/NavigationHeader';
 import { MissingScript } from './MissingScript';
 import { PendingScript } from './PendingScript';
 import type { ScriptState } from './useOpenScript';
@@ -32,7 +32,7 @@ export const ScriptPlaceholder = memo(function ScriptPlaceholder({
 
   return (
     <Screen>
-      <ScreenHeader title={title} />
+      <NavigationHeader title={title} />
       {renderState()}
     </Screen>
   );

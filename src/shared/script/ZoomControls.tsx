@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../components/IconButton';
+import { IconOnlyButton } from '../components/IconOnlyButton';
 import { colors, radii, spacing } from '../constants/theme';
 import { MAX_ZOOM, ZOOM_STEP, type TextZoom } from './scriptColumns';
 
@@ -18,14 +18,14 @@ export const ZoomControls = memo(function ZoomControls({ zoom, onZoomBy }: ZoomC
     <View style={styles.controls}>
       {isOpen && (
         <>
-          <IconButton
+          <IconOnlyButton
             icon="remove"
             color={colors.text}
             label={t('script.zoom.smaller')}
             isDisabled={zoom === 'margins'}
             onPress={() => onZoomBy(1 / ZOOM_STEP)}
           />
-          <IconButton
+          <IconOnlyButton
             icon="add"
             color={colors.text}
             label={t('script.zoom.larger')}
@@ -34,7 +34,7 @@ export const ZoomControls = memo(function ZoomControls({ zoom, onZoomBy }: ZoomC
           />
         </>
       )}
-      <IconButton
+      <IconOnlyButton
         icon={isOpen ? 'checkmark' : 'text'}
         size={20}
         color={isOpen ? colors.accentText : colors.textSecondary}

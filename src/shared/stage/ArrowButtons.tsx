@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Point } from '../../domain/stage/geometry';
-import { IconButton } from '../components/IconButton';
+import { IconOnlyButton } from '../components/IconOnlyButton';
 
 const ARROWS = [
   { name: 'left', icon: 'arrow-back', direction: { x: -1, y: 0 } },
@@ -22,7 +22,7 @@ export function ArrowButtons({ getLabel, onPress, isDisabled, color }: ArrowButt
   return (
     <>
       {ARROWS.map(({ name, icon, direction }) => (
-        <IconButton
+        <IconOnlyButton
           key={name}
           icon={icon}
           size={20}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../components/IconButton';
+import { IconOnlyButton } from '../components/IconOnlyButton';
 
 interface UndoButtonsProps {
   canUndo: boolean;
@@ -14,8 +14,10 @@ export function UndoButtons({ canUndo, canRedo, undo, redo }: UndoButtonsProps):
   const { t } = useTranslation();
   return (
     <>
-      {canRedo && <IconButton icon="arrow-redo-outline" size={22} label={t('common.redo')} onPress={redo} />}
-      <IconButton
+      {canRedo && (
+        <IconOnlyButton icon="arrow-redo-outline" size={22} label={t('common.redo')} onPress={redo} />
+      )}
+      <IconOnlyButton
         icon="arrow-undo-outline"
         size={22}
         label={t('common.undo')}

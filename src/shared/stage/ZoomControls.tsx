@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Point, Size } from '../../domain/stage/geometry';
 import { canStepZoom, type ZoomStep } from '../../domain/stage/projection';
-import { IconButton } from '../components/IconButton';
+import { IconOnlyButton } from '../components/IconOnlyButton';
 import { colors, radii, spacing, TOUCH_TARGET } from '../constants/theme';
 import { ArrowButtons } from './ArrowButtons';
 import type { StageViewport } from './useStageViewport';
@@ -40,7 +40,7 @@ function ScaleButton({
   const { icon, scaleFactor } = SCALE_BUTTONS[name];
   const step = { x: 0, y: 0, scaleFactor };
   return (
-    <IconButton
+    <IconOnlyButton
       icon={icon}
       size={20}
       label={t(`charts.zoom.${name}`)}

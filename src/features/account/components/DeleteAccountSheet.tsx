@@ -7,7 +7,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Notice } from '../../../shared/components/Notice';
 import { RequestFormSheet } from '../../../shared/components/RequestFormSheet';
 import { Sheet } from '../../../shared/components/Sheet';
-import { PasswordField } from '../../../shared/credentials/CredentialFields';
+import { SecureTextField } from '../../../shared/credentials/CredentialFields';
 import { validateCurrentPassword } from '../../../shared/credentials/validators';
 import { useConfirm } from '../../../shared/hooks/useConfirm';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
@@ -61,7 +61,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactE
       submitButton={{ variant: 'danger', label: t('account.deleteMyAccount') }}
     >
       <AppText>{t('account.deleteMessage')}</AppText>
-      <PasswordField {...form.getFieldProps('password')} onSubmitEditing={form.submit} />
+      <SecureTextField {...form.getFieldProps('password')} onSubmitEditing={form.submit} />
     </RequestFormSheet>
   );
 }

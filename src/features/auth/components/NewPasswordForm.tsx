@@ -6,7 +6,7 @@ import { addEmailBreakPoints } from '../../../domain/text';
 import { Button } from '../../../shared/components/Button';
 import { FormError } from '../../../shared/components/FormError';
 import { Notice } from '../../../shared/components/Notice';
-import { MailedCodeField, PasswordField } from '../../../shared/credentials/CredentialFields';
+import { MailedCodeField, SecureTextField } from '../../../shared/credentials/CredentialFields';
 import { validateMailedCode, validateNewPassword } from '../../../shared/credentials/validators';
 import { useRequest } from '../../../shared/hooks/useRequest';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
@@ -44,7 +44,7 @@ export function NewPasswordForm({
         message={t('auth.resetCodeSent', { email: addEmailBreakPoints(email) })}
       />
       <MailedCodeField autoFocus {...form.getFieldProps('code')} />
-      <PasswordField
+      <SecureTextField
         isNew
         label={t('auth.newPassword')}
         {...form.getFieldProps('password')}

@@ -6,10 +6,10 @@ import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { FormError } from '../../../shared/components/FormError';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { BAR_MAX_FONT_SCALE, colors } from '../../../shared/constants/theme';
-import { EmailField, PasswordField } from '../../../shared/credentials/CredentialFields';
+import { EmailField, SecureTextField } from '../../../shared/credentials/CredentialFields';
 import { validateCurrentPassword, validateEmail } from '../../../shared/credentials/validators';
 import { useRequestForm } from '../../../shared/hooks/useRequestForm';
 import { useSessionManager, useSessionSelector } from '../../../shared/hooks/useSession';
@@ -31,7 +31,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 
   return (
     <Screen>
-      {expiredUser && <ScreenHeader title={t('auth.expiredTitle')} />}
+      {expiredUser && <NavigationHeader title={t('auth.expiredTitle')} />}
       <ScrollContent contentContainerStyle={[styles.form, styles.centeredForm]}>
         <View style={styles.brand}>
           <Image
@@ -52,7 +52,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           submitBehavior="submit"
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
-        <PasswordField
+        <SecureTextField
           ref={passwordInput}
           {...form.getFieldProps('password')}
           onSubmitEditing={form.submit}

@@ -4,9 +4,9 @@ import type { TextInput } from 'react-native';
 import { Button } from '../../../shared/components/Button';
 import { FormError } from '../../../shared/components/FormError';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
-import { DisplayNameField, EmailField, PasswordField } from '../../../shared/credentials/CredentialFields';
+import { DisplayNameField, EmailField, SecureTextField } from '../../../shared/credentials/CredentialFields';
 import {
   validateDisplayName,
   validateEmail,
@@ -31,7 +31,7 @@ export function SignUpScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('auth.createAccount')} />
+      <NavigationHeader title={t('auth.createAccount')} />
       <ScrollContent contentContainerStyle={styles.form}>
         <DisplayNameField
           {...form.getFieldProps('displayName')}
@@ -46,7 +46,7 @@ export function SignUpScreen(): ReactElement {
           submitBehavior="submit"
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
-        <PasswordField
+        <SecureTextField
           isNew
           ref={passwordInput}
           {...form.getFieldProps('password')}

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '../../../domain/numbers';
 import { AppText } from '../../../shared/components/AppText';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
 import { useToastClearance } from '../../../shared/hooks/useToastClearance';
 
@@ -42,14 +42,14 @@ export function CallingListPanel({ children }: { children: ReactNode }): ReactEl
           >
             {t('callingScript.list.label')}
           </AppText>
-          <IconButton
+          <IconOnlyButton
             icon="chevron-down"
             size={20}
             label={t('callingScript.list.collapse')}
             isDisabled={sizeIndex === 0}
             onPress={() => resizePanel(-1)}
           />
-          <IconButton
+          <IconOnlyButton
             icon="chevron-up"
             size={20}
             label={t('callingScript.list.expand')}

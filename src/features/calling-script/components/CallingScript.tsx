@@ -6,9 +6,9 @@ import type { PageSelection } from '../../../domain/anchors/wordSelection';
 import { filterCueTypes } from '../../../domain/cues/scriptAnnotations';
 import type { CueType } from '../../../domain/entities';
 import { BottomBar } from '../../../shared/components/BottomBar';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
@@ -70,13 +70,13 @@ export function CallingScript({ script, initialPosition }: CallingScriptProps): 
   );
   return (
     <Screen>
-      <ScreenHeader
+      <NavigationHeader
         title={t('callingScript.title')}
         subtitle={describePagePosition(t, scriptFile, navigation.currentPage)}
         right={
           <>
-            <IconButton icon="search" label={t('common.search')} onPress={() => setIsSearching(true)} />
-            <IconButton
+            <IconOnlyButton icon="search" label={t('common.search')} onPress={() => setIsSearching(true)} />
+            <IconOnlyButton
               icon="moon-outline"
               label={t('callingScript.show.title')}
               onPress={() => navigate('ShowMode', { productionId })}

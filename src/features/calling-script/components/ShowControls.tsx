@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { BAR_MAX_FONT_SCALE, colors, spacing } from '../../../shared/constants/theme';
 
 // The two ends of show mode's header. They are memoised because the header renders at every cue.
@@ -37,21 +37,21 @@ export const ShowControls = memo(function ShowControls({
   const navigation = useNavigation();
   return (
     <>
-      <IconButton
+      <IconOnlyButton
         icon={brightness === 1 ? 'sunny' : 'sunny-outline'}
         size={21}
         color={colors.textSecondary}
         label={t('callingScript.show.dim', { percentage: brightness * 100 })}
         onPress={onDim}
       />
-      <IconButton
+      <IconOnlyButton
         icon="search"
         size={21}
         color={colors.textSecondary}
         label={t('callingScript.jump.open')}
         onPress={onJump}
       />
-      <IconButton
+      <IconOnlyButton
         icon="close"
         color={colors.textSecondary}
         label={t('callingScript.show.exit')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SetItem } from '../../../domain/entities';
 import { AppText } from '../../../shared/components/AppText';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { useStoredFile } from '../../../shared/hooks/useStoredFile';
 import { ImageImportProgress } from '../../../shared/images/ImageImportProgress';
@@ -37,7 +37,7 @@ export function ImageField({
           <ImageSourceChips imageImport={imageImport} />
         </View>
         {imageKey && (
-          <IconButton
+          <IconOnlyButton
             icon="close-circle"
             color={colors.textSecondary}
             label={t('cast.form.removePicture')}

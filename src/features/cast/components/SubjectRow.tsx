@@ -7,7 +7,7 @@ import { formatDimensions } from '../../../domain/stage/lengths';
 import { isPerformer, type Subject } from '../../../domain/stage/stageData';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Touchable } from '../../../shared/components/Touchable';
 import { radii, spacing } from '../../../shared/constants/theme';
 import { TONES } from '../../../shared/constants/tones';
@@ -54,7 +54,7 @@ export function SubjectRow({ production, subject, chartCount, onEdit }: SubjectR
           )}
         </View>
       </Touchable>
-      <IconButton
+      <IconOnlyButton
         icon="footsteps-outline"
         size={20}
         label={t('cast.openTrack', { name: subject.name })}

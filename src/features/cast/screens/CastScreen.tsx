@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -27,7 +27,7 @@ export function CastScreen({ route }: ScreenProps<'Cast'>): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader title={t('cast.title')} subtitle={summary} />
+      <NavigationHeader title={t('cast.title')} subtitle={summary} />
       {cast ? (
         <View style={styles.panes}>
           <CastPane

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { ArrowButtons } from '../../../shared/stage/ArrowButtons';
 import { hasAngle, listOnstagePlacements } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
@@ -20,20 +20,20 @@ export function AdjustRow({ editor: { actions, selection } }: { editor: ChartEdi
         onPress={({ x, y }) => actions.nudge({ x: x * sign, y: y * sign })}
       />
       <View style={styles.mirrored}>
-        <IconButton
+        <IconOnlyButton
           icon="refresh"
           size={22}
           label={t('charts.adjust.anticlockwise')}
           onPress={() => actions.turn(-1)}
         />
       </View>
-      <IconButton
+      <IconOnlyButton
         icon="refresh"
         size={22}
         label={t('charts.adjust.clockwise')}
         onPress={() => actions.turn(1)}
       />
-      <IconButton
+      <IconOnlyButton
         icon={isTurned ? 'location' : 'location-outline'}
         size={22}
         label={t(isTurned ? 'charts.adjust.resetAngle' : 'charts.adjust.showFacing')}

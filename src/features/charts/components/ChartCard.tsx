@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { NumberedChart } from '../../../domain/stage/chartSearch';
 import { AppText } from '../../../shared/components/AppText';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors } from '../../../shared/constants/theme';
 import { ChartThumbnail } from '../../../shared/stage/ChartThumbnail';
@@ -53,7 +53,7 @@ export const ChartCard = memo(function ChartCard({
         </View>
       </Touchable>
       <View style={styles.cardMenu}>
-        <IconButton
+        <IconOnlyButton
           icon="ellipsis-horizontal"
           size={18}
           color={colors.textSecondary}

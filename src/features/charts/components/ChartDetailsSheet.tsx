@@ -6,7 +6,7 @@ import type { Chart } from '../../../domain/entities';
 import { pickChangedFields } from '../../../domain/fields';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { parseCountRange } from '../../../domain/stage/chartDetails';
-import { FieldError } from '../../../shared/components/FieldError';
+import { InlineError } from '../../../shared/components/InlineError';
 import { FormSheet } from '../../../shared/components/FormSheet';
 import { FieldPair } from '../../../shared/components/LengthField';
 import { Notice } from '../../../shared/components/Notice';
@@ -94,7 +94,7 @@ export function ChartDetailsSheet({ productionId, chart, onClose }: ChartDetails
               {...getFieldProps('countEnd')}
             />
           </FieldPair>
-          {hasSubmitted && 'error' in counts && <FieldError message={t(`charts.details.${counts.error}`)} />}
+          {hasSubmitted && 'error' in counts && <InlineError message={t(`charts.details.${counts.error}`)} />}
         </View>
       )}
     </FormSheet>

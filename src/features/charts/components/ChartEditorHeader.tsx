@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getChartCounts } from '../../../database/repositories/scoreLinks';
 import { joinParts } from '../../../domain/text';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import { describeCounts } from '../../../shared/stage/describeCounts';
@@ -33,13 +33,13 @@ export function ChartEditorHeader({
   const position = t('charts.position', { number: chart.number, total: chartCount });
   const counts = describeCounts(t, getChartCounts(chart, links.scoreLinks));
   return (
-    <ScreenHeader
+    <NavigationHeader
       title={getChartTitle(t, chart)}
       subtitle={joinParts([position, counts])}
       right={
         <>
           {canEdit && <UndoButtons {...{ canUndo, canRedo, undo, redo }} />}
-          <IconButton
+          <IconOnlyButton
             icon="ellipsis-horizontal-circle-outline"
             label={t('common.more')}
             onPress={onOpenMenu}

@@ -5,9 +5,9 @@ import type { NumberedChart } from '../../../domain/stage/chartSearch';
 import { joinParts } from '../../../domain/text';
 import { AppText } from '../../../shared/components/AppText';
 import { Icon } from '../../../shared/components/Icon';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { Touchable } from '../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing, TOUCH_TARGET } from '../../../shared/constants/theme';
 import { ChartPlayback } from '../../../shared/stage/ChartPlayback';
@@ -35,7 +35,7 @@ function Transport({ playback, chartCount }: { playback: Playback; chartCount: n
   return (
     <View style={styles.transport}>
       <View style={styles.speedButton} />
-      <IconButton
+      <IconOnlyButton
         icon="play-skip-back"
         label={t('charts.strip.previous')}
         isDisabled={nearestIndex === 0}
@@ -48,7 +48,7 @@ function Transport({ playback, chartCount }: { playback: Playback; chartCount: n
       >
         <Icon name={isPlaying ? 'pause' : 'play'} size={26} color={colors.textOnAccent} />
       </Touchable>
-      <IconButton
+      <IconOnlyButton
         icon="play-skip-forward"
         label={t('charts.strip.next')}
         isDisabled={nearestIndex === chartCount - 1}
@@ -93,7 +93,10 @@ function LoadedPlayer({
   return (
     <EditorLayout
       header={
-        <ScreenHeader title={getChartTitle(t, chart)} subtitle={joinParts([position, chart.sceneTitle])} />
+        <NavigationHeader
+          title={getChartTitle(t, chart)}
+          subtitle={joinParts([position, chart.sceneTitle])}
+        />
       }
       canvas={
         <MeasuredArea>

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
 import { useValueAfterFrame } from '../hooks/useValueAfterFrame';
 import { ChartStripItems, type ChartStripProps } from './ChartStripItems';
@@ -17,14 +17,14 @@ export const ChartStrip = memo(function ChartStrip(props: ChartStripProps): Reac
   const deferredWindow = useValueAfterFrame(chartWindow);
   return (
     <View style={styles.strip}>
-      <IconButton
+      <IconOnlyButton
         icon="chevron-back"
         label={t('charts.strip.previous')}
         isDisabled={!previousCharts[0]}
         onPress={openPrevious}
       />
       <ChartStripItems {...props} chartWindow={deferredWindow} />
-      <IconButton
+      <IconOnlyButton
         icon="chevron-forward"
         label={t('charts.strip.next')}
         isDisabled={!nextCharts[0]}

@@ -1,7 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { spacing } from '../../../shared/constants/theme';
 import type { ChartEditor } from '../hooks/useChartEditor';
 import { useValueAfterFrame } from '../hooks/useValueAfterFrame';
@@ -28,7 +28,7 @@ export function LinkRow({ editor, onToggleMultiple, onEditDetails }: LinkRowProp
         <LinkChips data={deferredData} canEdit={canEdit} onEditDetails={onEditDetails} />
       </View>
       {canEdit && (
-        <IconButton
+        <IconOnlyButton
           icon="checkmark-done"
           size={22}
           label={t('charts.selection.multiple')}
@@ -36,7 +36,7 @@ export function LinkRow({ editor, onToggleMultiple, onEditDetails }: LinkRowProp
           onPress={onToggleMultiple}
         />
       )}
-      <IconButton icon="layers-outline" size={22} label={t('charts.view.open')} onPress={openViewSheet} />
+      <IconOnlyButton icon="layers-outline" size={22} label={t('charts.view.open')} onPress={openViewSheet} />
       {isViewSheetOpen && <ViewOptionsSheet canEdit={canEdit} onClose={() => setIsViewSheetOpen(false)} />}
     </View>
   );

@@ -3,7 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../shared/components/Button';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Sheet } from '../../../shared/components/Sheet';
 import { getPresence } from '../utils/placementActions';
 import type { ChartEditor } from '../hooks/useChartEditor';
@@ -49,7 +49,7 @@ export function MovePanel({
       return <UnplacedTray editor={editor} handlers={trayHandlers} entries={unplaced} />;
     return (
       <HintCard hint={t(canEdit ? 'charts.trays.hint' : 'charts.trays.viewerHint')}>
-        <IconButton icon="list" size={22} label={t('charts.selection.open')} onPress={openList} />
+        <IconOnlyButton icon="list" size={22} label={t('charts.selection.open')} onPress={openList} />
       </HintCard>
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isOnstage } from '../../../domain/stage/stageData';
 import { AppText } from '../../../shared/components/AppText';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { BAR_MAX_FONT_SCALE } from '../../../shared/constants/theme';
 import { describeReadout } from '../../../shared/stage/describePosition';
 import { describeSubjectLocation } from '../utils/describeSubjectLocation';
@@ -65,10 +65,10 @@ export function SelectionCard({ editor, onOpenList, onOpenActions }: SelectionCa
       </View>
       <View style={styles.cardButtons}>
         {!single && (
-          <IconButton icon="list" size={22} label={t('charts.selection.open')} onPress={onOpenList} />
+          <IconOnlyButton icon="list" size={22} label={t('charts.selection.open')} onPress={onOpenList} />
         )}
         {canEdit && hasOnstage && (
-          <IconButton
+          <IconOnlyButton
             icon="navigate-outline"
             size={22}
             label={t('charts.selection.adjust')}
@@ -77,10 +77,15 @@ export function SelectionCard({ editor, onOpenList, onOpenActions }: SelectionCa
           />
         )}
         {canEdit && single && !hasOnstage && (
-          <IconButton icon="close" size={22} label={t('charts.selection.clear')} onPress={selection.clear} />
+          <IconOnlyButton
+            icon="close"
+            size={22}
+            label={t('charts.selection.clear')}
+            onPress={selection.clear}
+          />
         )}
         {canEdit && (
-          <IconButton
+          <IconOnlyButton
             icon="shapes-outline"
             size={22}
             label={t('charts.selection.arrange')}

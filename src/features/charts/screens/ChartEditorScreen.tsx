@@ -4,7 +4,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { ChartEditorView } from '../components/ChartEditorView';
@@ -35,7 +35,7 @@ export function ChartEditorScreen({ route, navigation }: ScreenProps<'ChartEdito
     if (isMissing && !fallbackChartId) {
       return (
         <>
-          <ScreenHeader title={t('charts.title')} />
+          <NavigationHeader title={t('charts.title')} />
           <EmptyState
             icon="trash-outline"
             tone="neutral"
@@ -53,7 +53,7 @@ export function ChartEditorScreen({ route, navigation }: ScreenProps<'ChartEdito
     if (!data) {
       return (
         <>
-          <ScreenHeader title={t('charts.title')} />
+          <NavigationHeader title={t('charts.title')} />
           <LoadingState />
         </>
       );

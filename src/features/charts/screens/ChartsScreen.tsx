@@ -8,7 +8,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { SETTING_KEYS } from '../../../shared/constants/settingKeys';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useSave } from '../../../shared/hooks/useSave';
@@ -88,7 +88,7 @@ export function ChartsScreen({ route, navigation }: ScreenProps<'Charts'>): Reac
   ]);
   return (
     <Screen>
-      <ScreenHeader title={t('charts.title')} subtitle={subtitle} />
+      <NavigationHeader title={t('charts.title')} subtitle={subtitle} />
       {renderContent()}
       <ChartSheets productionId={productionId} sheet={sheet} onChange={setSheet} onChartAdded={openChart} />
     </Screen>

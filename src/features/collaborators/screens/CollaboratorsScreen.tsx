@@ -9,7 +9,7 @@ import { LoadingState } from '../../../shared/components/LoadingState';
 import { MenuSheet } from '../../../shared/components/MenuSheet';
 import { Notice } from '../../../shared/components/Notice';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { useMembers, useRole } from '../../../shared/hooks/useRole';
 import { useUser } from '../../../shared/hooks/useSession';
@@ -50,7 +50,7 @@ export function CollaboratorsScreen({ route }: ScreenProps<'Collaborators'>): Re
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} />
+      <NavigationHeader title={t('title')} />
       {syncedMembers ? (
         <ScrollContent>
           {!isOnline && <Notice icon="cloud-offline" message={t('offline')} />}

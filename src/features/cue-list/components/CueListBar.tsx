@@ -6,7 +6,7 @@ import { listPendingPlacements } from '../../../domain/cueLists/pendingPlacement
 import type { ScriptCue } from '../../../domain/cues/callingOrder';
 import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 
 interface CueListBarProps {
   productionId: string;
@@ -34,7 +34,7 @@ export function CueListBar({ productionId, cues, onImport }: CueListBarProps): R
   }
   return (
     <BottomBar style={styles.bar}>
-      <IconButton icon="download-outline" label={t('cueList.import.open')} onPress={onImport} />
+      <IconOnlyButton icon="download-outline" label={t('cueList.import.open')} onPress={onImport} />
       <Button
         icon="locate"
         label={t('cueList.placeNext', { count: placeCueIds.length })}

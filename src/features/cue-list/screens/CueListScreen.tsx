@@ -5,10 +5,10 @@ import { EMPTY_CUE_FILTER, filterCues } from '../../../domain/cueLists/filterCue
 import type { ScriptCue } from '../../../domain/cues/callingOrder';
 import { listAllCues } from '../../../domain/cues/scriptAnnotations';
 import { joinParts } from '../../../domain/text';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useIsKeyboardVisible } from '../../../shared/hooks/useIsKeyboardVisible';
 import { useUndo } from '../../../shared/hooks/useUndo';
@@ -82,15 +82,19 @@ export function CueListScreen({ route, navigation }: ScreenProps<'CueList'>): Re
 
   return (
     <Screen>
-      <ScreenHeader
+      <NavigationHeader
         title={t('cueList.title')}
         subtitle={joinParts(subtitleParts)}
         right={
           <>
             {canEdit && history.canUndo && (
-              <IconButton icon="arrow-undo-outline" label={t('cueList.undoImport')} onPress={undoImport} />
+              <IconOnlyButton
+                icon="arrow-undo-outline"
+                label={t('cueList.undoImport')}
+                onPress={undoImport}
+              />
             )}
-            <IconButton
+            <IconOnlyButton
               icon="share-outline"
               label={t('cueList.export.open')}
               isDisabled={cues.length === 0}

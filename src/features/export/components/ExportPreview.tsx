@@ -6,7 +6,7 @@ import type { Size } from '../../../domain/stage/geometry';
 import { joinParts } from '../../../domain/text';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { BAR_MAX_FONT_SCALE, spacing } from '../../../shared/constants/theme';
 import { getSheetGeometry } from '../../../shared/print/sheets';
 import { MeasuredArea } from '../../../shared/stage/MeasuredArea';
@@ -80,7 +80,7 @@ export function ExportPreview({ document, file, options, message, style }: Expor
         )}
       </MeasuredArea>
       <View style={styles.pager}>
-        <IconButton
+        <IconOnlyButton
           icon="chevron-back"
           label={t('pdfExport.preview.previous')}
           isDisabled={spreadIndex === 0}
@@ -95,7 +95,7 @@ export function ExportPreview({ document, file, options, message, style }: Expor
         >
           {document ? positionText : ''}
         </AppText>
-        <IconButton
+        <IconOnlyButton
           icon="chevron-forward"
           label={t('pdfExport.preview.next')}
           isDisabled={spreadIndex === spreads.length - 1}

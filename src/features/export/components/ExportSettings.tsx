@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../../shared/components/Notice';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { ScrollContent } from '../../../shared/components/ScrollContent';
 import { useHasSidePane } from '../../../shared/hooks/useHasSidePane';
 import type { DisplayedScript } from '../../../shared/pdf/useDisplayedScript';
@@ -68,7 +68,7 @@ export function ExportSettings({
 
   return (
     <>
-      <ScreenHeader title={t('pdfExport.title')} subtitle={summary ?? undefined} />
+      <NavigationHeader title={t('pdfExport.title')} subtitle={summary ?? undefined} />
       <View style={styles.panes}>
         <View style={hasSidePane ? styles.sideOptions : styles.mainPane}>
           <ScrollContent contentContainerStyle={styles.fields}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useHasSidePane } from '../../../shared/hooks/useHasSidePane';
 import { useRowCount } from '../../../shared/hooks/useRows';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -45,7 +45,7 @@ function ExportChoices({ productionId, script, pagesByContent }: ExportChoicesPr
   }
   return (
     <>
-      <ScreenHeader title={t('pdfExport.title')} />
+      <NavigationHeader title={t('pdfExport.title')} />
       <View style={hasSidePane ? styles.panes : styles.mainPane}>
         <View style={[styles.emptyPicker, hasSidePane && styles.sideOptions]}>
           <ContentPicker value={content} onChange={(value) => form.updateOptions({ content: value })} />
@@ -68,7 +68,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   if (script === undefined || chartCount === undefined || sectionCount === undefined) {
     return (
       <Screen>
-        <ScreenHeader title={t('pdfExport.title')} />
+        <NavigationHeader title={t('pdfExport.title')} />
         <LoadingState />
       </Screen>
     );

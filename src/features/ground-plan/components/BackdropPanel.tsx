@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { BackdropTransform } from '../../../domain/entities';
 import { rotateBackdrop, translateBackdrop } from '../../../domain/ground-plan/backdrop';
 import { Chip } from '../../../shared/components/Chip';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import type { PlanEditor } from '../hooks/usePlanEditor';
 import { NudgeButtons } from './NudgeButtons';
 import { PanelCard } from './PanelCard';
@@ -48,13 +48,13 @@ export function BackdropPanel({
         unit={plan.unit}
         onNudge={(offset) => transformBackdrop(translateBackdrop(transform, offset))}
       >
-        <IconButton
+        <IconOnlyButton
           icon="refresh"
           size={22}
           label={t('groundPlan.backdrop.rotate')}
           onPress={() => transformBackdrop(rotateBackdrop(transform, transform.rotation + 90, plan))}
         />
-        <IconButton
+        <IconOnlyButton
           icon="ellipsis-horizontal-circle-outline"
           label={t('groundPlan.backdrop.more')}
           onPress={() => editor.setSheet({ type: 'backdropMenu', transform })}

@@ -5,7 +5,7 @@ import { calibrateBackdrop } from '../../../domain/ground-plan/backdrop';
 import { getDistance, type Point } from '../../../domain/stage/geometry';
 import { LENGTH_RANGES } from '../../../domain/stage/lengthRanges';
 import { formatLength } from '../../../domain/stage/lengths';
-import { FieldError } from '../../../shared/components/FieldError';
+import { InlineError } from '../../../shared/components/InlineError';
 import { FormSheet } from '../../../shared/components/FormSheet';
 import { LengthField } from '../../../shared/components/LengthField';
 import { useLengthInput } from '../../../shared/hooks/useLengthInput';
@@ -52,7 +52,7 @@ export function BackdropScaleSheet({
         input={distance}
         autoFocus
       />
-      {isOutOfRange && <FieldError message={t('groundPlan.scale.outOfRange')} />}
+      {isOutOfRange && <InlineError message={t('groundPlan.scale.outOfRange')} />}
     </FormSheet>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDimensions } from '../../../domain/stage/lengths';
-import { IconButton } from '../../../shared/components/IconButton';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import { UndoButtons } from '../../../shared/stage/UndoButtons';
 import type { PlanEditor } from '../hooks/usePlanEditor';
@@ -18,13 +18,13 @@ export function PlanHeader({ editor, hasZoomButtons, onToggleZoomButtons }: Plan
   const { productionId, plan, canEdit } = editor;
   const undoControls = useUndo(productionId, 'groundPlan');
   return (
-    <ScreenHeader
+    <NavigationHeader
       title={t('groundPlan.title')}
       subtitle={formatDimensions(plan.stageWidth, plan.stageDepth, plan.unit)}
       right={
         <>
           {canEdit && <UndoButtons {...undoControls} />}
-          <IconButton
+          <IconOnlyButton
             icon="search-outline"
             size={22}
             label={t('charts.zoom.buttons')}

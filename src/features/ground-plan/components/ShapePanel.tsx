@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { PlanShape } from '../../../domain/entities';
 import { NUDGE_METERS, translateShape } from '../../../domain/ground-plan/shapes';
 import { Chip } from '../../../shared/components/Chip';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { colors } from '../../../shared/constants/theme';
 import { describeShape } from '../describeShape';
 import type { PlanEditor } from '../hooks/usePlanEditor';
@@ -27,13 +27,13 @@ export function ShapePanel({ editor, shape }: { editor: PlanEditor; shape: PlanS
       message={t(`groundPlan.selectedHints.${shape.type}`)}
       trailing={
         <>
-          <IconButton
+          <IconOnlyButton
             icon="copy-outline"
             size={20}
             label={t('groundPlan.shape.duplicate')}
             onPress={duplicateShape}
           />
-          <IconButton
+          <IconOnlyButton
             icon="trash-outline"
             size={20}
             color={colors.dangerText}

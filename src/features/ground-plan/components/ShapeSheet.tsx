@@ -10,7 +10,7 @@ import {
 import { TEXT_LIMITS } from '../../../domain/limits';
 import { LENGTH_RANGES } from '../../../domain/stage/lengthRanges';
 import { AppText } from '../../../shared/components/AppText';
-import { FieldError } from '../../../shared/components/FieldError';
+import { InlineError } from '../../../shared/components/InlineError';
 import { FormSheet } from '../../../shared/components/FormSheet';
 import { FieldPair, LengthField } from '../../../shared/components/LengthField';
 import { TextField } from '../../../shared/components/TextField';
@@ -88,7 +88,7 @@ export function ShapeSheet({ editor, shape, shapeId, onClose }: ShapeSheetProps)
           <LengthField label={t(`groundPlan.shape.parameters.${name}.y`)} input={inputs[index]!.y} />
         </FieldPair>
       ))}
-      {error === 'degenerate' && <FieldError message={t('groundPlan.shape.degenerate')} />}
+      {error === 'degenerate' && <InlineError message={t('groundPlan.shape.degenerate')} />}
       <AppText variant="secondary">{t('groundPlan.length.coordinateHint')}</AppText>
     </FormSheet>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useStageData } from '../../../shared/stage/stageQueries';
 import { PlanWorkspace } from '../components/PlanWorkspace';
@@ -14,7 +14,7 @@ export function GroundPlanScreen({ route }: ScreenProps<'GroundPlan'>): ReactEle
   if (!stage) {
     return (
       <Screen>
-        <ScreenHeader title={t('groundPlan.title')} />
+        <NavigationHeader title={t('groundPlan.title')} />
         <LoadingState />
       </Screen>
     );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { colors, spacing } from '../../../shared/constants/theme';
 
 interface WarningCardProps {
@@ -23,7 +23,7 @@ export function WarningCard({ title, onDismiss, children }: WarningCardProps): R
         <AppText variant="bodyStrong" style={styles.title}>
           {title}
         </AppText>
-        <IconButton
+        <IconOnlyButton
           icon="close"
           size={20}
           color={colors.textSecondary}

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteProduction } from '../../../database/repositories/productions';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { MenuSheet, type MenuItem } from '../../../shared/components/MenuSheet';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useConfirm } from '../../../shared/hooks/useConfirm';
 import { useRole } from '../../../shared/hooks/useRole';
 import { useRow } from '../../../shared/hooks/useRows';
@@ -60,11 +60,11 @@ export function ProductionHomeScreen({
 
   return (
     <Screen>
-      <ScreenHeader
+      <NavigationHeader
         title={title}
         subtitle={venueNote}
         right={
-          <IconButton
+          <IconOnlyButton
             icon="ellipsis-horizontal-circle-outline"
             label={t('common.more')}
             onPress={() => setOpenSheet('menu')}

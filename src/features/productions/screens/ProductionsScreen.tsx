@@ -8,7 +8,7 @@ import { listProductions } from '../../../database/repositories/productions';
 import { ACCOUNT_SCOPE } from '../../../database/settings';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
 import { TabHeader } from '../../../shared/components/TabHeader';
@@ -96,7 +96,7 @@ export function ProductionsScreen(): ReactElement {
       <TabHeader
         title={t('productions.title')}
         right={
-          <IconButton
+          <IconOnlyButton
             icon="add-circle"
             size={32}
             label={t('productions.newProduction')}

@@ -15,7 +15,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useConfirm } from '../../../shared/hooks/useConfirm';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useSave } from '../../../shared/hooks/useSave';
@@ -57,7 +57,7 @@ export function RejectedChangesScreen({ route }: ScreenProps<'RejectedChanges'>)
 
   return (
     <Screen>
-      <ScreenHeader title={t('title')} />
+      <NavigationHeader title={t('title')} />
       {!actions && <LoadingState />}
       {actions?.length === 0 && (
         <EmptyState

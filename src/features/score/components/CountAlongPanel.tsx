@@ -7,7 +7,7 @@ import { DEFAULT_TEMPO } from '../../../domain/counts/tempo';
 import { AppText } from '../../../shared/components/AppText';
 import { BottomBar } from '../../../shared/components/BottomBar';
 import { Icon } from '../../../shared/components/Icon';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Touchable } from '../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
 import { useSetting, useSettingWriter } from '../../../shared/hooks/useSetting';
@@ -71,7 +71,7 @@ export function CountAlongPanel({
     <View style={[styles.panel, layout.isWide ? styles.sidePanel : hasStage && styles.tallPanel]}>
       <View style={styles.header}>
         <PlayingPosition />
-        <IconButton
+        <IconOnlyButton
           icon="close"
           color={colors.textSecondary}
           label={t('score.countAlong.close')}
@@ -87,7 +87,7 @@ export function CountAlongPanel({
       <BottomBar style={styles.controls}>
         {storedTempo !== undefined && <TempoControl initialTempo={tempo} onChange={storeTempo} />}
         <View style={styles.transport}>
-          <IconButton
+          <IconOnlyButton
             icon="play-skip-back"
             size={22}
             label={t('score.countAlong.restart')}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { applyUndoStep } from '../../../database/commitAction';
 import { getSectionUndoScope } from '../../../database/repositories/scoreTimelines';
 import type { UndoDirection } from '../../../database/UndoHistory';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { MenuSheet, type MenuItem } from '../../../shared/components/MenuSheet';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import { useEditorState, useOpenScore } from '../state/scoreContext';
 import { describeTimeline } from '../utils/scoreText';
@@ -59,20 +59,20 @@ export function ScoreHeader({ onOpenFilter, onEditSection }: ScoreHeaderProps): 
   ];
   return (
     <>
-      <ScreenHeader
+      <NavigationHeader
         title={section.title}
         subtitle={describeTimeline(t, timeline)}
         right={
           <>
             {canEdit && (
-              <IconButton
+              <IconOnlyButton
                 icon="arrow-undo-outline"
                 label={t('common.undo')}
                 isDisabled={!canUndo && !hasDraft}
                 onPress={() => applyStep('undo')}
               />
             )}
-            <IconButton
+            <IconOnlyButton
               icon="ellipsis-horizontal-circle-outline"
               size={26}
               label={t('common.more')}

@@ -6,7 +6,7 @@ import type { SectionSummary } from '../../../database/repositories/scoreSection
 import { AppText } from '../../../shared/components/AppText';
 import { Card } from '../../../shared/components/Card';
 import { Icon } from '../../../shared/components/Icon';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, radii, spacing } from '../../../shared/constants/theme';
 import { ChartThumbnail, THUMBNAIL_ASPECT_RATIO } from '../../../shared/stage/ChartThumbnail';
@@ -55,7 +55,7 @@ export function SectionCard({
         {!onOpenMenu && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />}
       </Touchable>
       {onOpenMenu && (
-        <IconButton
+        <IconOnlyButton
           icon="ellipsis-horizontal"
           color={colors.textSecondary}
           label={t('score.sections.options', { title: section.title })}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { appendTap, getTappedTempo, parseTempo, TEMPO_LIMITS } from '../../../domain/counts/tempo';
 import { AppText } from '../../../shared/components/AppText';
-import { FieldError } from '../../../shared/components/FieldError';
+import { InlineError } from '../../../shared/components/InlineError';
 import { TextField } from '../../../shared/components/TextField';
 import { Touchable } from '../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing } from '../../../shared/constants/theme';
@@ -66,7 +66,7 @@ export function TempoControl({ initialTempo, onChange }: TempoControlProps): Rea
           </AppText>
         </Touchable>
       </View>
-      {hasError && <FieldError message={t('score.countAlong.tempoError', TEMPO_LIMITS)} />}
+      {hasError && <InlineError message={t('score.countAlong.tempoError', TEMPO_LIMITS)} />}
     </View>
   );
 }

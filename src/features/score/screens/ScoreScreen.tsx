@@ -7,7 +7,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useRow, useRows } from '../../../shared/hooks/useRows';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -52,7 +52,7 @@ export function ScoreScreen({ route: { params }, navigation }: ScreenProps<'Scor
   }
   return (
     <Screen>
-      <ScreenHeader title={section?.title ?? t('score.title')} />
+      <NavigationHeader title={section?.title ?? t('score.title')} />
       {section === null ? (
         <EmptyState
           icon="musical-notes"

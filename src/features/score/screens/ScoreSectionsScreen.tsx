@@ -7,10 +7,10 @@ import { listSectionSummaries, type SectionSummary } from '../../../database/rep
 import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useUndo } from '../../../shared/hooks/useUndo';
@@ -83,12 +83,12 @@ export function ScoreSectionsScreen({ route, navigation }: ScreenProps<'ScoreSec
     : undefined;
   return (
     <Screen>
-      <ScreenHeader
+      <NavigationHeader
         title={t('score.title')}
         subtitle={canEdit ? sectionCountText : t('common.viewOnly')}
         right={
           canEdit && (
-            <IconButton
+            <IconOnlyButton
               icon="arrow-undo-outline"
               label={t('common.undo')}
               isDisabled={!canUndo}

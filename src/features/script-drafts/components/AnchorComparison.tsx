@@ -9,7 +9,7 @@ import type { ScriptFile } from '../../../domain/entities';
 import { AppText } from '../../../shared/components/AppText';
 import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Notice } from '../../../shared/components/Notice';
 import { BAR_MAX_FONT_SCALE, colors } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
@@ -131,20 +131,20 @@ export function AnchorComparison({
           title={t('scriptDrafts.review.currentPage', { label: getPageLabel(currentFile, view.page) })}
           controls={
             <>
-              <IconButton
+              <IconOnlyButton
                 icon="search"
                 size={20}
                 label={t('scriptDrafts.review.search')}
                 isDisabled={path === null}
                 onPress={() => setIsSearching(true)}
               />
-              <IconButton
+              <IconOnlyButton
                 icon="chevron-back"
                 label={t('scriptDrafts.review.previousPage')}
                 isDisabled={view.page === 1}
                 onPress={() => showPage(view.page - 1)}
               />
-              <IconButton
+              <IconOnlyButton
                 icon="chevron-forward"
                 label={t('scriptDrafts.review.nextPage')}
                 isDisabled={view.page === currentFile.pageCount}

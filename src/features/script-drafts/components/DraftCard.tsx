@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { ScriptFile } from '../../../domain/entities';
 import { Card } from '../../../shared/components/Card';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Notice } from '../../../shared/components/Notice';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { spacing } from '../../../shared/constants/theme';
@@ -53,7 +53,7 @@ export function DraftCard({ productionId, scriptFile, onOpenMenu }: DraftCardPro
         details={`${t('scriptDrafts.pageCount', { count: pageCount })}\n${new Date(uploadedAt).toLocaleString(undefined, DATE_FORMAT)}`}
         trailing={
           onOpenMenu && (
-            <IconButton
+            <IconOnlyButton
               icon="ellipsis-horizontal"
               label={t('scriptDrafts.openMenu', { fileName })}
               onPress={onOpenMenu}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import type { ScreenProps } from '../../../shared/navigation/routes';
@@ -32,7 +32,7 @@ export function AnchorReviewScreen({ route, navigation }: ScreenProps<'AnchorRev
   usePreventRemove(openIndex !== null, () => setOpenIndex(null));
 
   const undoButton = canEdit && (
-    <IconButton icon="arrow-undo-outline" label={t('common.undo')} isDisabled={!canUndo} onPress={undo} />
+    <IconOnlyButton icon="arrow-undo-outline" label={t('common.undo')} isDisabled={!canUndo} onPress={undo} />
   );
 
   if (items?.length && currentFile && openIndex !== null) {
@@ -40,14 +40,14 @@ export function AnchorReviewScreen({ route, navigation }: ScreenProps<'AnchorRev
     const item = items[index]!;
     return (
       <Screen>
-        <ScreenHeader
+        <NavigationHeader
           title={t(item.location ? 'scriptDrafts.review.checkTitle' : 'scriptDrafts.review.orphanTitle')}
           subtitle={t('scriptDrafts.review.position', { position: index + 1, itemCount: items.length })}
           right={
             <>
               {undoButton}
               {canEdit && (
-                <IconButton
+                <IconOnlyButton
                   icon="trash-outline"
                   label={t('common.delete')}
                   onPress={() => deleteItem(item)}
@@ -100,7 +100,7 @@ export function AnchorReviewScreen({ route, navigation }: ScreenProps<'AnchorRev
 
   return (
     <Screen>
-      <ScreenHeader
+      <NavigationHeader
         title={t('scriptDrafts.review.title')}
         subtitle={canEdit ? undefined : t('common.viewOnly')}
         right={undoButton}

@@ -8,7 +8,7 @@ import { LoadingState } from '../../../shared/components/LoadingState';
 import { Notice } from '../../../shared/components/Notice';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useDrafts } from '../../../shared/pdf/useDrafts';
@@ -37,7 +37,7 @@ export function ScriptDraftsScreen({ route, navigation }: ScreenProps<'ScriptDra
   if (pendingReplacement && currentDraft) {
     return (
       <Screen>
-        <ScreenHeader title={t('scriptDrafts.summary.title')} />
+        <NavigationHeader title={t('scriptDrafts.summary.title')} />
         <ReplacementSummary
           plan={pendingReplacement.plan}
           path={pendingReplacement.path}
@@ -52,7 +52,7 @@ export function ScriptDraftsScreen({ route, navigation }: ScreenProps<'ScriptDra
   if (progress !== null) {
     return (
       <Screen>
-        <ScreenHeader title={t('scriptDrafts.summary.title')} />
+        <NavigationHeader title={t('scriptDrafts.summary.title')} />
         <EmptyState
           icon="git-compare"
           title={t('scriptDrafts.readingTitle')}
@@ -67,7 +67,10 @@ export function ScriptDraftsScreen({ route, navigation }: ScreenProps<'ScriptDra
 
   return (
     <Screen>
-      <ScreenHeader title={t('scriptDrafts.title')} subtitle={canEdit ? undefined : t('common.viewOnly')} />
+      <NavigationHeader
+        title={t('scriptDrafts.title')}
+        subtitle={canEdit ? undefined : t('common.viewOnly')}
+      />
       {!drafts && <LoadingState />}
       {drafts?.length === 0 && (
         <EmptyState

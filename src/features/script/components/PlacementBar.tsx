@@ -5,7 +5,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { BAR_MAX_FONT_SCALE, colors, spacing, TOUCH_TARGET } from '../../../shared/constants/theme';
 import { CueFlag } from '../../../shared/script/CueFlag';
 import { CUE_ROW_FLAG_WIDTH } from '../../../shared/script/CueRow';
@@ -96,7 +96,7 @@ export function CueQueueBar({
         />
       )}
       <View style={styles.row}>
-        <IconButton
+        <IconOnlyButton
           icon="arrow-undo-outline"
           size={22}
           label={t('common.undo')}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../shared/components/AppText';
 import { Badge } from '../../../shared/components/Badge';
 import { BottomBar } from '../../../shared/components/BottomBar';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { spacing } from '../../../shared/constants/theme';
 import { useUndo } from '../../../shared/hooks/useUndo';
 import type { OpenScript } from '../../../shared/script/openScript';
@@ -33,14 +33,14 @@ export function ReadingBar({ script, navigation, canEdit, hasHint }: ReadingBarP
       <View style={styles.row}>
         {canEdit ? (
           <>
-            <IconButton
+            <IconOnlyButton
               icon="arrow-undo-outline"
               size={22}
               label={t('common.undo')}
               isDisabled={!canUndo}
               onPress={undo}
             />
-            <IconButton
+            <IconOnlyButton
               icon="arrow-redo-outline"
               size={22}
               label={t('common.redo')}

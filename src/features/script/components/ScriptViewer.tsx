@@ -2,9 +2,9 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScriptCue } from '../../../domain/cues/callingOrder';
 import { getPageAnnotations } from '../../../domain/cues/scriptAnnotations';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useBackHandler } from '../../../shared/hooks/useBackHandler';
 import type { RootStackParams } from '../../../shared/navigation/routes';
 import { usePageWordsPrefetch } from '../../../shared/pdf/usePdfQueries';
@@ -83,18 +83,18 @@ export function ScriptViewer({
 
   return (
     <Screen>
-      <ScreenHeader
+      <NavigationHeader
         title={t('script.title')}
         subtitle={describePagePosition(t, script.scriptFile, navigation.currentPage)}
         right={
           <>
-            <IconButton
+            <IconOnlyButton
               icon="search"
               label={t('common.search')}
               onPress={() => editor.setSheet({ kind: 'search' })}
             />
             {!isPlacing && (
-              <IconButton
+              <IconOnlyButton
                 icon="ellipsis-horizontal-circle-outline"
                 label={t('common.more')}
                 onPress={() => editor.setSheet({ kind: 'menu' })}

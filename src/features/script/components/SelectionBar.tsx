@@ -8,7 +8,7 @@ import {
 } from '../../../domain/anchors/wordSelection';
 import { AppText } from '../../../shared/components/AppText';
 import { BottomBar } from '../../../shared/components/BottomBar';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { ToolButton } from '../../../shared/components/ToolButton';
 import { CUE_COLORS, CUE_ICONS, CUE_TYPES } from '../../../shared/constants/cueTypes';
 import { BAR_MAX_FONT_SCALE, colors, CONTENT_MAX_WIDTH, spacing } from '../../../shared/constants/theme';
@@ -33,7 +33,7 @@ export function SelectionBar({ path, selection, onChange, onOpenSheet }: Selecti
   return (
     <BottomBar style={[styles.bar, isOneRow && styles.row]}>
       <View style={[styles.row, isOneRow && styles.half]}>
-        <IconButton
+        <IconOnlyButton
           icon="close"
           size={20}
           color={colors.textSecondary}
@@ -50,13 +50,13 @@ export function SelectionBar({ path, selection, onChange, onOpenSheet }: Selecti
         >
           {describeSelection(t, selection)}
         </AppText>
-        <IconButton
+        <IconOnlyButton
           icon="play-skip-back-outline"
           size={18}
           label={t('script.selection.extendStart')}
           onPress={() => extendEdge('start')}
         />
-        <IconButton
+        <IconOnlyButton
           icon="play-skip-forward-outline"
           size={18}
           label={t('script.selection.extendEnd')}

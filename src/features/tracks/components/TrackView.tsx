@@ -8,7 +8,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { CardList } from '../../../shared/components/CardList';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { IconButton } from '../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { spacing } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
@@ -83,7 +83,7 @@ export function TrackView({ productionId, plan, subject }: TrackViewProps): Reac
               </AppText>
               <AppText variant="secondary">{describeTotals(t, steps)}</AppText>
             </View>
-            <IconButton
+            <IconOnlyButton
               icon="share-outline"
               label={t('tracks.export.openTrack')}
               onPress={() => setIsExporting(true)}

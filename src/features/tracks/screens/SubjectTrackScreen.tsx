@@ -5,7 +5,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import type { ScreenProps } from '../../../shared/navigation/routes';
 import { useStageData } from '../../../shared/stage/stageQueries';
 import { TrackView } from '../components/TrackView';
@@ -35,7 +35,7 @@ export function SubjectTrackScreen({ route, navigation }: ScreenProps<'SubjectTr
 
   return (
     <Screen>
-      <ScreenHeader title={t('tracks.trackTitle')} />
+      <NavigationHeader title={t('tracks.trackTitle')} />
       <View style={styles.column}>{renderContent()}</View>
     </Screen>
   );

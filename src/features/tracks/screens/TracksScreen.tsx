@@ -5,7 +5,7 @@ import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useIsKeyboardVisible } from '../../../shared/hooks/useIsKeyboardVisible';
 import { useIsTablet } from '../../../shared/hooks/useIsTablet';
 import { useRowCount } from '../../../shared/hooks/useRows';
@@ -81,7 +81,7 @@ export function TracksScreen({ route, navigation }: ScreenProps<'Tracks'>): Reac
 
   return (
     <Screen>
-      <ScreenHeader title={t('tracks.title')} />
+      <NavigationHeader title={t('tracks.title')} />
       {renderContent()}
     </Screen>
   );

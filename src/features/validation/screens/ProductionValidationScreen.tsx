@@ -8,7 +8,7 @@ import { EmptyState } from '../../../shared/components/EmptyState';
 import { ListRow } from '../../../shared/components/ListRow';
 import { LoadingState } from '../../../shared/components/LoadingState';
 import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useRowCount } from '../../../shared/hooks/useRows';
 import { useSyncStatus } from '../../../shared/hooks/useSyncStatus';
@@ -80,7 +80,7 @@ export function ProductionValidationScreen({
 
   return (
     <Screen>
-      <ScreenHeader title={t('validation.title')} />
+      <NavigationHeader title={t('validation.title')} />
       <View style={styles.column}>{renderContent()}</View>
     </Screen>
   );

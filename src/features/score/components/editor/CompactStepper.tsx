@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../../../shared/components/AppText';
-import { IconButton } from '../../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../../shared/components/IconOnlyButton';
 import { BAR_MAX_FONT_SCALE, colors, radii } from '../../../../shared/constants/theme';
 
 interface CompactStepperProps {
@@ -27,7 +27,7 @@ export function CompactStepper({
   const { t } = useTranslation();
   return (
     <View style={[styles.stepper, style]}>
-      <IconButton
+      <IconOnlyButton
         icon="remove"
         size={20}
         label={t('common.decrease', { label })}
@@ -44,7 +44,7 @@ export function CompactStepper({
       >
         {valueText}
       </AppText>
-      <IconButton
+      <IconOnlyButton
         icon="add"
         size={20}
         label={t('common.increase', { label })}

@@ -7,7 +7,7 @@ import { clamp } from '../../../../domain/numbers';
 import { countCodePoints } from '../../../../domain/text';
 import { AppText } from '../../../../shared/components/AppText';
 import { Icon } from '../../../../shared/components/Icon';
-import { IconButton } from '../../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../../shared/components/IconOnlyButton';
 import { TextField } from '../../../../shared/components/TextField';
 import { Touchable } from '../../../../shared/components/Touchable';
 import {
@@ -65,7 +65,7 @@ export function MoveField({ selection, move, layout }: MoveFieldProps): ReactEle
   const prompt = t(isLyric ? 'score.editor.lyricsPlaceholder' : 'score.editor.movePlaceholder');
   return (
     <View style={styles.row}>
-      <IconButton
+      <IconOnlyButton
         icon="arrow-back"
         label={t('score.editor.previous')}
         isDisabled={selection.range.start === 1}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../shared/components/AppText';
-import { IconButton } from '../../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../../shared/components/IconOnlyButton';
 import { colors, spacing } from '../../../../shared/constants/theme';
 import { useEditorState, useOpenScore } from '../../state/scoreContext';
 import type { ScoreSelection } from '../../state/selection';
@@ -20,7 +20,7 @@ export function MoveReader({
   const countTotal = useEditorState((state) => state.timeline.countTotal);
   return (
     <View style={styles.row}>
-      <IconButton
+      <IconOnlyButton
         icon="arrow-back"
         label={t('score.editor.previous')}
         isDisabled={range.start === 1}
@@ -35,7 +35,7 @@ export function MoveReader({
       >
         {text || t('score.editor.nothingWritten')}
       </AppText>
-      <IconButton
+      <IconOnlyButton
         icon="arrow-forward"
         label={t('score.editor.next')}
         isDisabled={range.end === countTotal}

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { LYRICS_ROW_KEY } from '../../../../domain/counts/spans';
 import { AppText } from '../../../../shared/components/AppText';
 import { Icon } from '../../../../shared/components/Icon';
-import { IconButton } from '../../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../../shared/components/IconOnlyButton';
 import { IconTile } from '../../../../shared/components/IconTile';
 import { Touchable } from '../../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, spacing, TOUCH_TARGET } from '../../../../shared/constants/theme';
@@ -84,7 +84,7 @@ export function SelectionSummary({
           {describeGlobalRange(t, range)}
         </AppText>
       </View>
-      <IconButton
+      <IconOnlyButton
         icon={isKeyboardVisible ? 'chevron-down' : 'close'}
         color={colors.textSecondary}
         label={t(isKeyboardVisible ? 'score.editor.hideKeyboard' : 'score.editor.deselect')}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { TimelineBar } from '../../../../domain/counts/timeline';
 import { AppText } from '../../../../shared/components/AppText';
-import { IconButton } from '../../../../shared/components/IconButton';
+import { IconOnlyButton } from '../../../../shared/components/IconOnlyButton';
 import { Touchable } from '../../../../shared/components/Touchable';
 import { BAR_MAX_FONT_SCALE, colors, radii, spacing, TOUCH_TARGET } from '../../../../shared/constants/theme';
 import { useBarInsertion } from '../../hooks/useBarInsertion';
@@ -99,7 +99,7 @@ export const BarChips = memo(function BarChips({ currentBar, onPressBar }: BarCh
         style={styles.list}
       />
       {canEdit && (
-        <IconButton
+        <IconOnlyButton
           icon="add-circle-outline"
           size={28}
           label={t('score.bar.add')}

@@ -2,16 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderBar, type HeaderBarProps } from './HeaderBar';
-import { IconButton } from './IconButton';
+import { IconOnlyButton } from './IconOnlyButton';
 
 /** The header of a stacked screen. */
-export function ScreenHeader(props: Omit<HeaderBarProps, 'left'>): ReactElement {
+export function NavigationHeader(props: Omit<HeaderBarProps, 'left'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <HeaderBar
       {...props}
-      left={<IconButton icon="chevron-back" size={26} label={t('common.back')} onPress={navigation.goBack} />}
+      left={
+        <IconOnlyButton icon="chevron-back" size={26} label={t('common.back')} onPress={navigation.goBack} />
+      }
     />
   );
 }

@@ -4,7 +4,7 @@ import { colors, spacing } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export function FieldError({ message }: { message: string }): ReactElement {
+export function InlineError({ message }: { message: string }): ReactElement {
   return (
     <View role="alert" aria-live="polite" style={styles.error}>
       <Icon name="alert-circle" size={17} color={colors.dangerText} />

@@ -4,7 +4,7 @@ import { colors, radii, TOUCH_TARGET } from '../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps {
+interface IconOnlyButtonProps {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
@@ -15,7 +15,7 @@ interface IconButtonProps {
   isActive?: boolean;
 }
 
-export const IconButton = memo(function IconButton({
+export const IconOnlyButton = memo(function IconOnlyButton({
   icon,
   label,
   onPress,
@@ -23,7 +23,7 @@ export const IconButton = memo(function IconButton({
   color,
   isDisabled,
   isActive,
-}: IconButtonProps): ReactElement {
+}: IconOnlyButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
