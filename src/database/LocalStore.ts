@@ -3,9 +3,12 @@ import { SerialQueue } from '../domain/SerialQueue';
 import { migrateDatabase } from './migrateDatabase';
 import { UndoHistory } from './UndoHistory';
 
-/** FULL makes an accepted edit survive a power loss. The 16 MB cache holds the pages that one pulled page writes. */
-const CONNECTION_PRAGMAS =
-  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000;';
+/**
+ * FULL makes an accepted edit survive a power loss. The 16 MB cache holds the pages that one pulled page
+ * writes. A 32 MB log holds several pulled pages, so the index pages that they share are copied once.
+ */
+const CONNECTION_PRAGMAS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000;
+  PRAGMA wal_autocheckpoint = 8000;`;
 
 /** Long enough for a screen to render a result and ask for the next. */
 const READ_PAUSE_MS = 30;
