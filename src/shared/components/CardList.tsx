@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '../constants/theme';
 import { AppText } from './AppText';
+import { RecyclingList } from './RecyclingList';
 
 export interface CardSection<Item> {
   /** Unique within the list. */
@@ -53,7 +53,7 @@ export function CardList<Item>(props: CardListProps<Item>): ReactElement {
   const { getItemType, renderItem, controls, header, emptyState, footer, hasBottomInset = true } = props;
   const { bottom } = useSafeAreaInsets();
   return (
-    <FlashList
+    <RecyclingList
       data={flattenSections(props)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => (row.type === 'item' && getItemType ? getItemType(row.item) : row.type)}

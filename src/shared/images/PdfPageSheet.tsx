@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { RecyclingList } from '../components/RecyclingList';
 import { Sheet } from '../components/Sheet';
 import { Touchable } from '../components/Touchable';
 import { colors, radii, spacing } from '../constants/theme';
@@ -68,7 +68,7 @@ export function PdfPageSheet({ path, pageCount, onChoose, onClose }: PdfPageShee
   const { bottom } = useSafeAreaInsets();
   return (
     <Sheet title={t('images.choosePage')} hasOwnScrolling onClose={onClose}>
-      <FlashList
+      <RecyclingList
         data={Array.from({ length: pageCount }, (_, index) => index + 1)}
         numColumns={2}
         keyExtractor={String}

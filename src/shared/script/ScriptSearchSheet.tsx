@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import type { PageSelection } from '../../domain/anchors/wordSelection';
 import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { ListRow } from '../components/ListRow';
+import { RecyclingList } from '../components/RecyclingList';
 import { SearchField } from '../components/SearchField';
 import { Sheet } from '../components/Sheet';
 import { BAR_MAX_FONT_SCALE, colors, spacing } from '../constants/theme';
@@ -126,7 +126,7 @@ export function ScriptSearchSheet({
         onChangeText={setQuery}
         onSubmitEditing={() => results[0] && openResult(results[0])}
       />
-      <FlashList
+      <RecyclingList
         data={results}
         renderItem={renderResult}
         getItemType={(result) => result.kind}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { EmptyState } from '../components/EmptyState';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { LoadingState } from '../components/LoadingState';
+import { RecyclingList } from '../components/RecyclingList';
 import { Sheet } from '../components/Sheet';
 import { spacing } from '../constants/theme';
 import { ChartSearchField } from './ChartSearchField';
@@ -55,7 +55,7 @@ export function ChartPickerSheet({
         {matches.length === 0 ? (
           <NoMatchingCharts />
         ) : (
-          <FlashList
+          <RecyclingList
             key={searchText}
             data={matches}
             keyExtractor={({ id }) => id}

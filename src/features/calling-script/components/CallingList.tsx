@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { filterCueTypes } from '../../../domain/cues/scriptAnnotations';
 import type { CueType } from '../../../domain/entities';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { spacing } from '../../../shared/constants/theme';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
 import { useStableCallback } from '../../../shared/hooks/useStableCallback';
@@ -107,7 +108,7 @@ function EntryList({
   if (entries.length === 0)
     return <EmptyList productionId={script.productionId} isFiltered={cueTypes.length > 0} />;
   return (
-    <FlashList
+    <RecyclingList
       ref={listRef}
       testID="calling-list"
       data={entries}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import type { Subject } from '../../../domain/stage/stageData';
 import { getSubjectKind, searchSubjects, type SubjectKind } from '../../../domain/stage/subjects';
 import { AppText } from '../../../shared/components/AppText';
 import { EmptyState } from '../../../shared/components/EmptyState';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { SearchField } from '../../../shared/components/SearchField';
 import { KIND_ICONS } from '../../../shared/constants/subjectKinds';
 import { spacing } from '../../../shared/constants/theme';
@@ -51,7 +51,7 @@ export function SubjectList({ cast, kind, onEdit }: SubjectListProps): ReactElem
   );
 
   return (
-    <FlashList
+    <RecyclingList
       data={searchSubjects(subjects, query)}
       keyExtractor={(subject) => subject.id}
       renderItem={({ item }) => (

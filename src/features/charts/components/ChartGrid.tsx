@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { getChartCounts } from '../../../database/repositories/scoreLinks';
 import { groupByScene } from '../../../domain/stage/chartDetails';
 import type { NumberedChart } from '../../../domain/stage/chartSearch';
 import { AppText } from '../../../shared/components/AppText';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { useScoreLinks } from '../../../shared/score/useScoreLinks';
 import { describeCounts } from '../../../shared/stage/describeCounts';
@@ -97,7 +97,7 @@ function ChartRows({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       testID="chartGrid"
       data={items}
       keyExtractor={({ key }) => key}
@@ -115,6 +115,6 @@ function ChartRows({
 export const ChartGrid = memo(function ChartGrid(props: ChartGridProps): ReactElement {
   const { minCount, preferredWidth } = COLUMNS[useIsLargeText() ? 'largeText' : 'regularText'];
   const columnCount = Math.max(minCount, Math.floor(props.width / preferredWidth));
-  // A new list for each column count: FlashList throws if a row that was just dropped reports a new size.
+  // A new list for each column count opens at the current chart, whose row has changed.
   return <ChartRows key={columnCount} {...props} columnCount={columnCount} />;
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { AppText } from '../../../shared/components/AppText';
 import { Chip } from '../../../shared/components/Chip';
 import { ChipRow } from '../../../shared/components/ChipRow';
 import { Icon } from '../../../shared/components/Icon';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
 import { describeSubjectLocation } from '../utils/describeSubjectLocation';
@@ -63,7 +63,7 @@ export const SubjectList = memo(function SubjectList({
         />
         <Chip label={t('charts.selection.none')} onPress={() => selectEntries([])} />
       </ChipRow>
-      <FlashList
+      <RecyclingList
         data={selection.subjects}
         extraData={selection.selectedIds}
         keyExtractor={({ subject }) => subject.id}

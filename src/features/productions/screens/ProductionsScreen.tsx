@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -10,6 +9,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { Screen } from '../../../shared/components/Screen';
 import { TabHeader } from '../../../shared/components/TabHeader';
 import { AccountNotices } from '../../../shared/credentials/AccountNotices';
@@ -68,7 +68,7 @@ export function ProductionsScreen(): ReactElement {
       );
     }
     return (
-      <FlashList
+      <RecyclingList
         data={items}
         keyExtractor={(item) => item.id}
         getItemType={(item) => ('productionTitle' in item ? 'invitation' : 'production')}

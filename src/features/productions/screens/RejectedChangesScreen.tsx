@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,6 +13,7 @@ import { BottomBar } from '../../../shared/components/BottomBar';
 import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadingState } from '../../../shared/components/LoadingState';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { Screen } from '../../../shared/components/Screen';
 import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useConfirm } from '../../../shared/hooks/useConfirm';
@@ -70,7 +70,7 @@ export function RejectedChangesScreen({ route }: ScreenProps<'RejectedChanges'>)
       {actions && actions.length > 0 && (
         <>
           <View style={styles.column}>
-            <FlashList
+            <RecyclingList
               data={actions}
               keyExtractor={(action) => action.actionId}
               contentContainerStyle={styles.list}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,6 +7,7 @@ import { Avatar } from '../../../shared/components/Avatar';
 import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
 import { IconTile } from '../../../shared/components/IconTile';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { Sheet } from '../../../shared/components/Sheet';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing } from '../../../shared/constants/theme';
@@ -86,7 +86,7 @@ export function PerformerPickerSheet({
         />
       }
     >
-      <FlashList
+      <RecyclingList
         data={performers}
         extraData={checkedIds}
         keyExtractor={({ id }) => id}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { Button } from '../../../shared/components/Button';
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { IconOnlyButton } from '../../../shared/components/IconOnlyButton';
 import { LoadingState } from '../../../shared/components/LoadingState';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { Screen } from '../../../shared/components/Screen';
 import { NavigationHeader } from '../../../shared/components/NavigationHeader';
 import { useCanEdit } from '../../../shared/hooks/useCanEdit';
@@ -57,7 +57,7 @@ export function ScoreSectionsScreen({ route, navigation }: ScreenProps<'ScoreSec
     return (
       <>
         <View style={styles.column}>
-          <FlashList
+          <RecyclingList
             data={sections}
             keyExtractor={({ id }) => id}
             maintainVisibleContentPosition={{ disabled: true }}

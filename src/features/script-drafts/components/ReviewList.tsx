@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import type { ScriptFile } from '../../../domain/entities';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Icon } from '../../../shared/components/Icon';
+import { RecyclingList } from '../../../shared/components/RecyclingList';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors } from '../../../shared/constants/theme';
 import { getAttachmentText, getOriginalQuote } from '../describeReviewItem';
@@ -77,7 +77,7 @@ export function ReviewList({ items, scriptFiles, onOpenItem, onKeepAll }: Review
 
   return (
     <View style={styles.list}>
-      <FlashList
+      <RecyclingList
         data={rows}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.anchorId)}
         getItemType={(row) => typeof row}
